@@ -4,7 +4,9 @@ import { TRIGGERS } from '../src/foods/triggers.ts';
 import { nutrientsPer100gSchema } from '../src/nutrients/nutrients.ts';
 
 const idSchema = type(/^[a-z0-9]+(?:-[a-z0-9]+)*$/);
-const namesSchema = type(/^\S(?:.*\S)?$/).array().atLeastLength(1);
+const namesSchema = type(/^\S(?:.*\S)?$/)
+  .array()
+  .atLeastLength(1);
 const triggersSchema = type.enumerated(...TRIGGERS).array();
 
 const compositionSchema = type({

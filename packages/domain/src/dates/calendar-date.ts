@@ -18,7 +18,7 @@ export const timeZoneSchema = type('0 < string <= 64').narrow(
   (timeZone, context) => isTimeZone(timeZone) || context.mustBe('an IANA time zone'),
 );
 
-// Constructing a formatter costs about 50 times as much as using one.
+// Constructing a formatter costs far more than using one.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -26,7 +26,12 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const cacheKey = timeZone.toLowerCase();
   const formatter =
     formattersByTimeZone.get(cacheKey) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
   formattersByTimeZone.set(cacheKey, formatter);
   return formatter;
 }

@@ -21,7 +21,15 @@ export const AISLES = [
 ] as const;
 
 /** `meat` is every land animal except the pig. */
-export const ANIMAL_SOURCES = ['pork', 'meat', 'fish', 'shellfish', 'milk', 'egg', 'honey'] as const;
+export const ANIMAL_SOURCES = [
+  'pork',
+  'meat',
+  'fish',
+  'shellfish',
+  'milk',
+  'egg',
+  'honey',
+] as const;
 
 /** Units whose weight depends on the food. `milliliter` holds the density. */
 export const FOOD_UNITS = [

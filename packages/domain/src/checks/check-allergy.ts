@@ -1,0 +1,112 @@
+import type { FoodCatalog } from '../foods/food-catalog.ts';
+import type { Source } from '../foods/food-contents.ts';
+import type { Food } from '../foods/food.ts';
+import { type Allergen, EU_ALLERGENS } from '../foods/triggers.ts';
+import type { FoodMatch } from '../matching/match-foods.ts';
+import { normalizeText } from '../matching/normalize-text.ts';
+import type { HealthProfile } from '../profiles/profile.ts';
+import type { Doubt, Finding } from './check-result.ts';
+import { findConfidenceDoubts, findRecipeDoubts, findRecognitionDoubts } from './doubts.ts';
+import { createFinding, findTriggers, getEvidence } from './findings.ts';
+import type { IngredientCheck } from './ingredient-checks.ts';
+import type { MatchedMeal, Mention } from './mentions.ts';
+import { resolveAllergen, type ResolvedAllergen } from './resolve-allergen.ts';
+
+const CROSS_REACTIONS: Partial<Record<Allergen, Allergen>> = {
+  peanuts: 'lupin',
+  lupin: 'peanuts',
+  crustaceans: 'molluscs',
+  molluscs: 'crustaceans',
+};
+
+function findAllergens(mentions: readonly Mention[], allergens: readonly Allergen[]): Finding[] {
+  const triggerLevels = Object.fromEntries(allergens.map((allergen) => [allergen, 'critical']));
+  return findTriggers(mentions, { triggerLevels, requiresConfidence: true });
+}
+
+function findCrossReactions(
+  mentions: readonly Mention[],
+  allergens: readonly Allergen[],
+): Finding[] {
+  const relatedAllergens = allergens
+    .flatMap((allergen) => CROSS_REACTIONS[allergen] ?? [])
+    .filter((allergen) => !allergens.includes(allergen));
+  return findAllergens(mentions, relatedAllergens)
+    .filter(({ evidence }) => evidence === 'contains' || evidence === 'uncertainItem')
+    .map((finding) => ({ ...finding, level: 'noteworthy', evidence: 'crossReaction' }));
+}
+
+function findFoodSource(match: FoodMatch, allergenFood: Food): Source | undefined {
+  const ingredientSource = match.ingredientSources.get(allergenFood.id);
+  if (ingredientSource) return ingredientSource;
+
+  // A hazelnut allergy also concerns a food that is only known to contain nuts.
+  const groupSource = EU_ALLERGENS.filter((allergen) => allergenFood.triggers.includes(allergen))
+    .map((allergen) => match.triggerSources.get(allergen))
+    .find((source) => source !== undefined);
+  return groupSource && { ...groupSource, isCertain: false };
+}
+
+function findFreeTextAllergen(mention: Mention, allergen: ResolvedAllergen): Finding[] {
+  const sources = mention.textMatch.matches.flatMap((match) =>
+    allergen.foods.flatMap((food) => findFoodSource(match, food) ?? []),
+  );
+  const isNamed = allergen.unmatchedWords.some((word) =>
+    normalizeText(mention.text).includes(normalizeText(word)),
+  );
+  if (isNamed) sources.push({ isCertain: true, foodPath: [] });
+
+  return sources.map((source) =>
+    createFinding({
+      mention,
+      source,
+      concern: { kind: 'freeText', text: allergen.text },
+      evidence: getEvidence(mention, source, true),
+      certainLevel: 'critical',
+    }),
+  );
+}
+
+export function createAllergyCheck(profile: HealthProfile, catalog: FoodCatalog): IngredientCheck {
+  const resolvedAllergens = profile.allergens.map((text) => resolveAllergen(text, catalog));
+  const allergens = resolvedAllergens.flatMap((resolved) => resolved.allergens);
+  // Quick scans, chat and the shopping list run no gluten check, so the allergy check covers it.
+  if (profile.conditions.includes('celiac')) allergens.push('gluten');
+  const freeTextAllergens = resolvedAllergens.filter(
+    ({ foods, unmatchedWords }) => foods.length > 0 || unmatchedWords.length > 0,
+  );
+
+  function listFindings(mentions: readonly Mention[]): Finding[] {
+    return [
+      ...findAllergens(mentions, allergens),
+      ...mentions.flatMap((mention) =>
+        freeTextAllergens.flatMap((allergen) => findFreeTextAllergen(mention, allergen)),
+      ),
+      ...findCrossReactions(mentions, allergens),
+    ];
+  }
+
+  function listDoubts(matchedMeal: MatchedMeal): Doubt[] {
+    const doubts = findConfidenceDoubts(matchedMeal);
+    if (allergens.length === 0 && freeTextAllergens.length === 0) return doubts;
+
+    return [
+      ...doubts,
+      ...findRecognitionDoubts(matchedMeal),
+      ...findRecipeDoubts(matchedMeal, freeTextAllergens.length > 0 ? null : allergens),
+      ...freeTextAllergens
+        .filter(({ unmatchedWords }) => unmatchedWords.length > 0)
+        .map(({ text }): Doubt => ({ code: 'unmatchedAllergen', level: 'notRated', text })),
+    ];
+  }
+
+  return { listFindings, listDoubts };
+}
+
+/** Without health consent there is no profile to check against; lists the allergens seen instead. */
+export function describeSeenAllergens({ mentions }: MatchedMeal): Doubt {
+  const seenAllergens = EU_ALLERGENS.filter(
+    (allergen) => findAllergens(mentions, [allergen]).length > 0,
+  );
+  return { code: 'noProfile', level: 'notRated', seenAllergens };
+}

@@ -1,0 +1,100 @@
+import type { Medication } from '../profiles/profile.ts';
+import type { Doubt, Finding } from './check-result.ts';
+import { findConfidenceDoubts, findRecipeDoubts, findRecognitionDoubts } from './doubts.ts';
+import { findTriggers, type TriggerLevels } from './findings.ts';
+import type { MatchedMeal, Mention } from './mentions.ts';
+
+/** A check that looks for ingredients. Without a finding, any doubt makes it Not Rated. */
+export interface IngredientCheck {
+  listFindings: (mentions: readonly Mention[]) => Finding[];
+  listDoubts: (matchedMeal: MatchedMeal) => Doubt[];
+}
+
+const MIN_GOUT_ITEM_GRAMS = 10;
+
+const GOUT_LEVELS: TriggerLevels = {
+  highPurine: 'critical',
+  moderatePurine: 'noteworthy',
+  alcohol: 'noteworthy',
+  sugaryDrink: 'noteworthy',
+};
+
+const PREGNANCY_LEVELS: TriggerLevels = {
+  rawMeat: 'critical',
+  rawFish: 'critical',
+  rawEgg: 'critical',
+  rawMilk: 'critical',
+  softCheese: 'critical',
+  rawProduce: 'critical',
+  highMercury: 'critical',
+  liver: 'critical',
+  alcohol: 'critical',
+  caffeine: 'noteworthy',
+  quinine: 'noteworthy',
+  liquorice: 'noteworthy',
+};
+
+const MEDICATION_LEVELS: Record<Medication, TriggerLevels> = {
+  statin: { grapefruit: 'critical', redYeastRice: 'critical' },
+  anticoagulant: {
+    highVitaminK: 'critical',
+    affectsClotting: 'noteworthy',
+    grapefruit: 'noteworthy',
+  },
+  tetracycline: { highCalcium: 'critical' },
+  antihypertensive: {
+    liquorice: 'critical',
+    potassiumSalt: 'noteworthy',
+    grapefruit: 'noteworthy',
+  },
+};
+
+export const GOUT_CHECK: IngredientCheck = {
+  listFindings: (mentions) =>
+    findTriggers(
+      mentions.filter(({ item }) => item === null || item.grams >= MIN_GOUT_ITEM_GRAMS),
+      { triggerLevels: GOUT_LEVELS, requiresConfidence: false },
+    ),
+  listDoubts: findRecognitionDoubts,
+};
+
+export const IBS_CHECK: IngredientCheck = {
+  listFindings: (mentions) =>
+    findTriggers(mentions, {
+      triggerLevels: { highFodmap: 'noteworthy' },
+      requiresConfidence: false,
+    }),
+  listDoubts: findRecognitionDoubts,
+};
+
+export const GLUTEN_CHECK: IngredientCheck = {
+  listFindings: (mentions) =>
+    findTriggers(mentions, { triggerLevels: { gluten: 'critical' }, requiresConfidence: true }),
+  listDoubts: (matchedMeal) => [
+    ...findRecognitionDoubts(matchedMeal),
+    ...findConfidenceDoubts(matchedMeal),
+    ...findRecipeDoubts(matchedMeal, ['gluten']),
+  ],
+};
+
+export const PREGNANCY_CHECK: IngredientCheck = {
+  listFindings: (mentions) =>
+    findTriggers(mentions, { triggerLevels: PREGNANCY_LEVELS, requiresConfidence: true }),
+  listDoubts: (matchedMeal) => [
+    ...findRecognitionDoubts(matchedMeal),
+    ...findConfidenceDoubts(matchedMeal),
+  ],
+};
+
+export function createMedicationCheck(medications: readonly Medication[]): IngredientCheck {
+  return {
+    listFindings: (mentions) =>
+      medications.flatMap((medication) =>
+        findTriggers(mentions, {
+          triggerLevels: MEDICATION_LEVELS[medication],
+          requiresConfidence: false,
+        }),
+      ),
+    listDoubts: findRecognitionDoubts,
+  };
+}

@@ -1,0 +1,89 @@
+import { describe, expect, it } from 'vitest';
+import { buildMeal, runCheck } from '../../test/builders.ts';
+
+const HYPERTENSION = { conditions: ['hypertension'] };
+
+describe('blood pressure check', () => {
+  it.each([
+    [499, 'unremarkable'],
+    [500, 'noteworthy'],
+    [799.4, 'noteworthy'],
+    [799.6, 'critical'],
+    [800, 'critical'],
+  ])('rates %d mg of sodium as %s', (sodiumMg, expectedLevel) => {
+    const meal = buildMeal([{ nutrientsPer100g: { sodiumMg } }]);
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe(expectedLevel);
+  });
+
+  it('rates the portion, not 100 g', () => {
+    const meal = buildMeal([{ grams: 150, nutrientsPer100g: { sodiumMg: 550 } }]);
+
+    const result = runCheck('bloodPressure', meal, HYPERTENSION);
+
+    expect(result.reasons).toMatchObject([{ amount: 825, level: 'critical' }]);
+  });
+
+  it('counts an item that weighs less than a gram', () => {
+    const meal = buildMeal([
+      { nutrientsPer100g: { sodiumMg: 650 } },
+      { grams: 0.4, nutrientsPer100g: { sodiumMg: 40_000 } },
+    ]);
+
+    const result = runCheck('bloodPressure', meal, HYPERTENSION);
+
+    expect(result.reasons).toMatchObject([{ amount: 810, level: 'critical' }]);
+  });
+
+  it.each([
+    [100, 'notRated'],
+    [600, 'noteworthy'],
+  ])('rates %d mg beside an unknown amount as %s', (sodiumMg, expectedLevel) => {
+    const meal = buildMeal([
+      { nutrientsPer100g: { sodiumMg } },
+      { nutrientsPer100g: { sodiumMg: null } },
+    ]);
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe(expectedLevel);
+  });
+
+  it('asks to check an estimated portion whose error could reach the next threshold', () => {
+    const meal = buildMeal([{ nutrientsPer100g: { sodiumMg: 600 } }], {
+      isPortionConfirmed: false,
+    });
+
+    const result = runCheck('bloodPressure', meal, HYPERTENSION);
+
+    expect(result.reasons).toMatchObject([{ level: 'noteworthy', shouldCheckPortion: true }]);
+  });
+});
+
+describe('diabetes check', () => {
+  it.each([
+    [{ sugar: 14.9, carbs: 59.9 }, 'unremarkable'],
+    [{ sugar: 15 }, 'noteworthy'],
+    [{ sugar: 24.5 }, 'noteworthy'],
+    [{ sugar: 24.95 }, 'critical'],
+    [{ carbs: 60 }, 'noteworthy'],
+    [{ carbs: 90 }, 'critical'],
+  ])('rates %o as %s', (nutrientsPer100g, expectedLevel) => {
+    const meal = buildMeal([{ nutrientsPer100g }]);
+
+    expect(runCheck('diabetes', meal, { conditions: ['diabetes2'] }).level).toBe(expectedLevel);
+  });
+});
+
+describe('cholesterol check', () => {
+  it.each([
+    [4.9, 'unremarkable'],
+    [5, 'noteworthy'],
+    [7.9, 'noteworthy'],
+    [8, 'critical'],
+  ])('rates %d g of saturated fat as %s', (satFat, expectedLevel) => {
+    const meal = buildMeal([{ nutrientsPer100g: { satFat } }]);
+
+    expect(runCheck('cholesterol', meal, { conditions: ['cholesterol'] }).level).toBe(
+      expectedLevel,
+    );
+  });
+});

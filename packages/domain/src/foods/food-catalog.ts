@@ -1,0 +1,36 @@
+import { splitWords } from '../matching/normalize-text.ts';
+import { type FoodContents, resolveFoodContents } from './food-contents.ts';
+import type { Food } from './food.ts';
+
+export interface FoodCatalog {
+  foods: readonly Food[];
+  foodsByName: ReadonlyMap<string, Food>;
+  findFood: (foodId: string) => Food | undefined;
+  getFood: (foodId: string) => Food;
+  getContents: (foodId: string) => FoodContents;
+}
+
+export function createFoodCatalog(foods: readonly Food[]): FoodCatalog {
+  const foodsById = new Map(foods.map((food) => [food.id, food]));
+  const contentsById = new Map<string, FoodContents>();
+  const foodsByName = new Map<string, Food>();
+  for (const food of foods) {
+    for (const name of [...food.names.de, ...food.names.en]) {
+      foodsByName.set(splitWords(name).join(''), food);
+    }
+  }
+
+  function getFood(foodId: string): Food {
+    const food = foodsById.get(foodId);
+    if (!food) throw new RangeError(`foodId must be in the catalog, received ${foodId}`);
+    return food;
+  }
+
+  function getContents(foodId: string): FoodContents {
+    const contents = contentsById.get(foodId) ?? resolveFoodContents(getFood(foodId), getContents);
+    contentsById.set(foodId, contents);
+    return contents;
+  }
+
+  return { foods, foodsByName, findFood: (foodId) => foodsById.get(foodId), getFood, getContents };
+}
