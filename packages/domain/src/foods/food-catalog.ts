@@ -1,9 +1,10 @@
-import { splitWords } from '../matching/normalize-text.ts';
+import { toNameKey } from '../matching/normalize-text.ts';
 import { type FoodContents, resolveFoodContents } from './food-contents.ts';
 import type { Food } from './food.ts';
 
 export interface FoodCatalog {
   foods: readonly Food[];
+  /** By the `toNameKey` of each name. */
   foodsByName: ReadonlyMap<string, Food>;
   findFood: (foodId: string) => Food | undefined;
   getFood: (foodId: string) => Food;
@@ -15,9 +16,7 @@ export function createFoodCatalog(foods: readonly Food[]): FoodCatalog {
   const contentsById = new Map<string, FoodContents>();
   const foodsByName = new Map<string, Food>();
   for (const food of foods) {
-    for (const name of [...food.names.de, ...food.names.en]) {
-      foodsByName.set(splitWords(name).join(''), food);
-    }
+    for (const name of [...food.names.de, ...food.names.en]) foodsByName.set(toNameKey(name), food);
   }
 
   function getFood(foodId: string): Food {
@@ -33,4 +32,16 @@ export function createFoodCatalog(foods: readonly Food[]): FoodCatalog {
   }
 
   return { foods, foodsByName, findFood: (foodId) => foodsById.get(foodId), getFood, getContents };
+}
+
+/** Returns a getter that builds an index of a catalog on first use, so that loading stays fast. */
+export function createLazyIndex<Index>(
+  buildIndex: (catalog: FoodCatalog) => Index,
+): (catalog: FoodCatalog) => Index {
+  const indexes = new WeakMap<FoodCatalog, Index>();
+  return (catalog) => {
+    const index = indexes.get(catalog) ?? buildIndex(catalog);
+    indexes.set(catalog, index);
+    return index;
+  };
 }

@@ -19,7 +19,7 @@ export interface FoodContents {
 }
 
 /** Keeps the first source of `key`, unless a later one is certain and the first is not. */
-function addSource<Key>(sources: Map<Key, Source>, key: Key, source: Source): void {
+export function addSource<Key>(sources: Map<Key, Source>, key: Key, source: Source): void {
   const existingSource = sources.get(key);
   if (!existingSource || (source.isCertain && !existingSource.isCertain)) sources.set(key, source);
 }

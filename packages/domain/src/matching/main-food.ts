@@ -1,7 +1,10 @@
 import type { Food } from '../foods/food.ts';
 import type { TextMatch } from './match-foods.ts';
 
-/** Returns the food that an amount or a unit refers to. */
-export function getMainFood({ matches }: TextMatch): Food | undefined {
-  return matches[0]?.food;
+/**
+ * Returns the food that an amount or a unit refers to: the soup of "chicken soup", the bread of
+ * "Vollkornbrot mit Butter". A trace or a guessed spelling is never the main food.
+ */
+export function getMainFood({ components }: TextMatch): Food | undefined {
+  return components?.[0]?.headFood;
 }

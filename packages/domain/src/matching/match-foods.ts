@@ -1,37 +1,36 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
-import type { FoodContents } from '../foods/food-contents.ts';
-import type { Food } from '../foods/food.ts';
-import type { Trigger } from '../foods/triggers.ts';
-import { splitWords } from './normalize-text.ts';
+import { attachGroups } from './attach-groups.ts';
+import type { FoodMatch } from './food-match.ts';
+import { groupTerms } from './group-terms.ts';
+import { type Component, listComponents } from './list-components.ts';
+import { listUnrecognizedWords } from './list-unrecognized-words.ts';
+import { matchGroup } from './match-group.ts';
+import { hasTermOfKind, readTerms } from './read-terms.ts';
+import { reorderInvertedName } from './reorder-inverted-name.ts';
+import { tokenizeText } from './tokenize-text.ts';
 
-const MAX_PHRASE_WORD_COUNT = 6;
-
-/** One food in a text, with its contents as the surrounding words leave them. */
-export interface FoodMatch extends FoodContents {
-  food: Food;
-  /** Triggers that a qualifier such as "glutenfrei" rules out. They stay in `triggerSources`. */
-  clearedTriggers: readonly Trigger[];
-}
+export type { FoodMatch };
 
 export interface TextMatch {
   matches: FoodMatch[];
+  /** In the user's own spelling. */
   unrecognizedWords: string[];
+  /** The parts of the dish that have weight, the main one first. */
+  components?: Component[];
 }
 
-/** Finds the catalog's foods in `text`, the longest known phrase first. */
+/** Finds the catalog's foods in German or English `text`: tokens, then terms, groups and matches. */
 export function matchFoods(text: string, catalog: FoodCatalog): TextMatch {
-  const words = splitWords(text);
-  const textMatch: TextMatch = { matches: [], unrecognizedWords: [] };
-  let startIndex = 0;
-  while (startIndex < words.length) {
-    const phraseWords = words.slice(startIndex, startIndex + MAX_PHRASE_WORD_COUNT);
-    while (phraseWords.length > 1 && !catalog.foodsByName.has(phraseWords.join('')))
-      phraseWords.pop();
-    const food = catalog.foodsByName.get(phraseWords.join(''));
-    if (food)
-      textMatch.matches.push({ ...catalog.getContents(food.id), food, clearedTriggers: [] });
-    else textMatch.unrecognizedWords.push(...phraseWords);
-    startIndex += phraseWords.length;
-  }
-  return textMatch;
+  const tokens = reorderInvertedName(tokenizeText(text), catalog);
+  const terms = readTerms(tokens, catalog);
+  const trustsQualifiers = !hasTermOfKind(terms, 'negation', 'condition');
+  const groups = groupTerms(
+    trustsQualifiers ? terms : readTerms(tokens, catalog, trustsQualifiers),
+  );
+  const nounGroups = attachGroups(groups);
+  return {
+    matches: nounGroups.flatMap((group) => matchGroup(group, catalog)),
+    unrecognizedWords: listUnrecognizedWords(groups, catalog),
+    components: listComponents(nounGroups, catalog),
+  };
 }

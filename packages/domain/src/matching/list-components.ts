@@ -1,0 +1,59 @@
+import type { FoodCatalog } from '../foods/food-catalog.ts';
+import type { Food } from '../foods/food.ts';
+import type { Group } from './group-terms.ts';
+import { listNamedFoods, type NamedFood } from './list-named-foods.ts';
+import { listPreparations } from './read-terms.ts';
+import type { FoodState } from './vocabulary/meaning.ts';
+
+/** A part of a dish that has a weight of its own: the "Tomatensalat" of "Tomatensalat mit Brot". */
+export interface Component {
+  headFood: Food;
+  /** The other foods of its compound or phrase, and its coating. */
+  minorFoods: Food[];
+  /** Set if the text says "roh", "gekocht" or the like. */
+  state: FoodState | undefined;
+}
+
+/** The head comes last, except in German menu style: "Pizza Spinat", "Joghurt Kirsche". */
+function findHead(namedFoods: readonly NamedFood[]): NamedFood | undefined {
+  const [first] = namedFoods;
+  const last = namedFoods.at(-1);
+  if (!first || !last) return undefined;
+
+  const isMenuStyle =
+    first.wordIndex !== last.wordIndex &&
+    /^\p{Lu}/u.test(last.text) &&
+    (first.food.hasVariableRecipe || first.food.aisle === 'dairy') &&
+    first.food.defaultPortionGrams >= last.food.defaultPortionGrams;
+  return isMenuStyle ? first : last;
+}
+
+function createComponent(group: Group, catalog: FoodCatalog): Component | undefined {
+  const namedFoods = listNamedFoods(group).filter(({ hasWeight }) => hasWeight);
+  const head = findHead(namedFoods);
+  if (!head) return undefined;
+
+  const minorFoods = namedFoods.filter((namedFood) => namedFood !== head).map(({ food }) => food);
+  let state: FoodState | undefined;
+  for (const preparation of listPreparations(group.terms)) {
+    const coatingIds = preparation.additions.flatMap(({ ingredientIds = [] }) => ingredientIds);
+    minorFoods.push(...coatingIds.map(catalog.getFood));
+    state = preparation.state ?? state;
+  }
+  return { headFood: head.food, minorFoods, state };
+}
+
+/** Lists what has weight: no bracketed ingredient, alternative, origin ("vom Kalb") or trace. */
+export function listComponents(groups: readonly Group[], catalog: FoodCatalog): Component[] {
+  const components: Component[] = [];
+  for (const group of groups) {
+    const describesPrevious =
+      components.length > 0 &&
+      (group.bracketDepth > 0 || group.link === 'or' || group.link === 'of');
+    if (group.presence !== 'present' || describesPrevious) continue;
+
+    const component = createComponent(group, catalog);
+    if (component) components.push(component);
+  }
+  return components;
+}

@@ -1,0 +1,129 @@
+import type { FoodCatalog } from '../foods/food-catalog.ts';
+import { findMeaning } from './find-meaning.ts';
+import { guessFoods } from './guess-foods.ts';
+import { ADJECTIVE_ENDING } from './inflection.ts';
+import { splitCompound } from './split-compound.ts';
+import type { Token } from './tokenize-text.ts';
+import type { Meaning, Preparation } from './vocabulary/meaning.ts';
+import { PUNCTUATION_LINKS } from './vocabulary/structure-words.ts';
+
+const MAX_PHRASE_TOKEN_COUNT = 6;
+const QUALIFIER_IN_NAME =
+  /frei|free|vegan|veggie|vegetari|pflanzlich|ohne|without|koffeiniert|decaf/;
+const MENU_CODE = /^(?:[a-z]|\d\d?(?:,\d\d?)*)$/i;
+
+/** A phrase, a word or a part of a compound, with its meaning. */
+export interface Term {
+  meaning: Meaning;
+  /** The user's own spelling of the whole word or phrase. */
+  text: string;
+  key: string;
+  /** The same for all parts of a compound. */
+  wordIndex: number;
+}
+
+interface Phrase {
+  tokens: readonly Token[];
+  meanings: Meaning[];
+}
+
+function joinKeys(tokens: readonly Token[]): string {
+  return tokens.reduce((key, token) => key + token.key, '');
+}
+
+/** The catalog lists "saure Sahne", and a text says "mit saurer Sahne". */
+function listAdjectiveForms(key: string): string[] {
+  if (!ADJECTIVE_ENDING.test(key) || key.length < 'rote'.length) return [key];
+
+  const stem = key.replace(ADJECTIVE_ENDING, '');
+  return [...new Set([key, `${stem}e`, `${stem}er`, `${stem}es`])];
+}
+
+function findPhraseMeaning(tokens: readonly Token[], catalog: FoodCatalog): Meaning | undefined {
+  const middleKey = joinKeys(tokens.slice(1, -1));
+  for (const firstKey of listAdjectiveForms(tokens[0]?.key ?? '')) {
+    const meaning = findMeaning(tokens.at(-1)?.key ?? '', catalog, firstKey + middleKey);
+    if (meaning) return meaning;
+  }
+  return undefined;
+}
+
+function findLongestPhrase(
+  nextTokens: readonly Token[],
+  catalog: FoodCatalog,
+  trustsQualifiers: boolean,
+): Phrase | undefined {
+  const endIndex = nextTokens.findIndex(({ kind, key }) => kind === 'punctuation' || key === '');
+  for (let length = endIndex < 0 ? nextTokens.length : endIndex; length > 1; length -= 1) {
+    const tokens = nextTokens.slice(0, length);
+    const meaning = findPhraseMeaning(tokens, catalog);
+    if (!meaning) continue;
+
+    const isQualifiedFood = meaning.kind === 'food' && QUALIFIER_IN_NAME.test(joinKeys(tokens));
+    if (trustsQualifiers || !isQualifiedFood) return { tokens, meanings: [meaning] };
+  }
+  return undefined;
+}
+
+/** Menus mark allergens with letters or numbers, "(G)" or "(1, 7)", whose legend is unknown. */
+function isMenuCode(tokens: readonly Token[], index: number): boolean {
+  return (
+    tokens[index - 1]?.kind === 'punctuation' &&
+    (tokens[index + 1]?.kind ?? 'punctuation') === 'punctuation' &&
+    MENU_CODE.test(tokens[index]?.text ?? '')
+  );
+}
+
+function listTokenMeanings({ kind, key }: Token, catalog: FoodCatalog): Meaning[] {
+  if (kind === 'number') return [{ kind: 'filler' }];
+  if (key === '?') return [{ kind: 'condition' }, { kind: 'link', link: 'sentence' }];
+  if (kind === 'punctuation') return [{ kind: 'link', link: PUNCTUATION_LINKS[key] ?? 'comma' }];
+
+  const meaning = findMeaning(key, catalog);
+  if (meaning) return [meaning];
+  return splitCompound(key, catalog) ?? [{ kind: 'unknown' }, ...guessFoods(key, catalog)];
+}
+
+/**
+ * Reads `tokens`, the longest known phrase first. Without `trustsQualifiers`, a catalog name such
+ * as "glutenfreie Nudeln" is read as a qualifier and an ordinary food.
+ */
+export function readTerms(
+  tokens: readonly Token[],
+  catalog: FoodCatalog,
+  trustsQualifiers = true,
+): Term[] {
+  const terms: Term[] = [];
+  let nextIndex = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (index < nextIndex) continue;
+
+    const nextTokens = tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT);
+    const phrase: Phrase = findLongestPhrase(nextTokens, catalog, trustsQualifiers) ?? {
+      tokens: [token],
+      meanings: isMenuCode(tokens, index)
+        ? [{ kind: 'unknown' }]
+        : listTokenMeanings(token, catalog),
+    };
+    const text = phrase.tokens.map((phraseToken) => phraseToken.text).join(' ');
+    const key = joinKeys(phrase.tokens);
+    for (const meaning of phrase.meanings)
+      terms.push({ meaning, text, key, wordIndex: token.wordIndex });
+    nextIndex = index + phrase.tokens.length;
+  }
+  return terms;
+}
+
+export function hasTermOfKind(terms: readonly Term[], ...kinds: Meaning['kind'][]): boolean {
+  return terms.some(({ meaning }) => kinds.includes(meaning.kind));
+}
+
+/** Lists each preparation among `terms` once. */
+export function listPreparations(terms: readonly Term[]): Preparation[] {
+  const preparations: Preparation[] = [];
+  for (const { meaning } of terms) {
+    if (meaning.kind === 'preparation' && !preparations.includes(meaning))
+      preparations.push(meaning);
+  }
+  return preparations;
+}
