@@ -27,6 +27,16 @@ describe('createPhotoItem', () => {
     expect(getNutrientsPer100g({ name: 'Xylqz', kcal: 100 }).sodiumMg).toBeNull();
   });
 
+  it.each([
+    ['kcal', { kcal: 5000 }],
+    ['sodiumMg', { sodiumMg: -5 }],
+    ['protein', { protein: 80, carbs: 80, fat: 0 }],
+    ['carbs', { carbs: 5, sugar: 30 }],
+    ['fat', { fat: 2, satFat: 9 }],
+  ])('discards %s from the impossible figures %o', (key, nutrients) => {
+    expect(getNutrientsPer100g({ name: 'Xylqz', ...nutrients })[key]).toBeNull();
+  });
+
   it('computes kcal from macronutrients that contradict it', () => {
     expect(getNutrientsPer100g({ protein: 10, carbs: 30, fat: 10, kcal: 1046 }).kcal).toBe(250);
   });

@@ -1,10 +1,18 @@
 import { estimateComposition } from '../foods/estimate-composition.ts';
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { matchFoods, type TextMatch } from '../matching/match-foods.ts';
-import { KCAL_PER_GRAM, mapNutrients, type Nutrients } from '../nutrients/nutrients.ts';
+import {
+  KCAL_PER_GRAM,
+  mapNutrients,
+  type NutrientKey,
+  type Nutrients,
+  nutrientsPer100gSchema,
+} from '../nutrients/nutrients.ts';
 import type { MealItem } from './meal.ts';
 
 const KCAL_TOLERANCE = { absolute: 20, relative: 0.25 };
+const MAX_MACRO_MASS_RATIO = 1.05;
+const ROUNDING_GRAMS = 1;
 
 // The energy of the ethanol in a spirit of 40 % by volume, which no macronutrient accounts for.
 const MAX_ALCOHOL_KCAL_PER_GRAM = 2.4;
@@ -18,12 +26,39 @@ export interface EstimatedItem {
   nutrients: Nutrients;
 }
 
+function convertToPer100g(amount: number | null, grams: number): number | null {
+  return amount === null ? null : (amount * 100) / grams;
+}
+
+function exceedsWhole(partGrams: number | null, wholeGrams: number | null): boolean {
+  return partGrams !== null && wholeGrams !== null && partGrams > wholeGrams + ROUNDING_GRAMS;
+}
+
+/** Replaces the figures that no food can have with null. */
+function discardImpossibleFigures({ nutrients, grams }: EstimatedItem): Nutrients {
+  const { protein, carbs, fat, satFat, sugar } = nutrients;
+  const impossibleKeys: NutrientKey[] = [];
+  if ((protein ?? 0) + (carbs ?? 0) + (fat ?? 0) > grams * MAX_MACRO_MASS_RATIO) {
+    impossibleKeys.push('protein', 'carbs', 'fat');
+  }
+  // The parts stand, because they are what the checks rate.
+  if (exceedsWhole(sugar, carbs)) impossibleKeys.push('carbs');
+  if (exceedsWhole(satFat, fat)) impossibleKeys.push('fat');
+
+  return mapNutrients((key) => {
+    const isInRange = nutrientsPer100gSchema
+      .get(key)
+      .allows(convertToPer100g(nutrients[key], grams));
+    return isInRange && !impossibleKeys.includes(key) ? nutrients[key] : null;
+  });
+}
+
 function mayContainAlcohol({ matches }: TextMatch): boolean {
   return matches.some((match) => match.triggerSources.has('alcohol'));
 }
 
 /** Returns the item's kcal, or the energy of its macronutrients where they contradict it. */
-function reconcileKcal({ nutrients, grams }: EstimatedItem, textMatch: TextMatch): number | null {
+function reconcileKcal(nutrients: Nutrients, grams: number, textMatch: TextMatch): number | null {
   const { kcal, protein, carbs, fat, fibre } = nutrients;
   if (protein === null || carbs === null || fat === null) return kcal;
 
@@ -43,15 +78,15 @@ function reconcileKcal({ nutrients, grams }: EstimatedItem, textMatch: TextMatch
 export function createPhotoItem(estimatedItem: EstimatedItem, catalog: FoodCatalog): MealItem {
   const { name, grams, confidence, likelyIngredients } = estimatedItem;
   const textMatch = matchFoods(name, catalog);
+  const possibleNutrients = discardImpossibleFigures(estimatedItem);
   const modelNutrients = {
-    ...estimatedItem.nutrients,
-    kcal: reconcileKcal(estimatedItem, textMatch),
+    ...possibleNutrients,
+    kcal: reconcileKcal(possibleNutrients, grams, textMatch),
   };
   const catalogNutrients = estimateComposition(textMatch, 'served').nutrientsPer100g;
 
-  const nutrientsPer100g = mapNutrients((key) => {
-    const modelAmount = modelNutrients[key];
-    return modelAmount === null ? catalogNutrients[key] : (modelAmount * 100) / grams;
-  });
+  const nutrientsPer100g = mapNutrients(
+    (key) => convertToPer100g(modelNutrients[key], grams) ?? catalogNutrients[key],
+  );
   return { name, nameSource: 'model', grams, confidence, likelyIngredients, nutrientsPer100g };
 }

@@ -1,0 +1,77 @@
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import cors from '@fastify/cors';
+import { loadFoodCatalog } from '@photo-calorie/domain/catalog';
+import type { MailSender } from '../src/adapters/mail-sender/mail-sender.ts';
+import { createOpenAiCompletionClient } from '../src/adapters/vision-model/openai-completion-client.ts';
+import { createVisionModel } from '../src/adapters/vision-model/vision-model.ts';
+import { createApp } from '../src/app.ts';
+import { createDatabase, createPool } from '../src/database/database.ts';
+import { migrateDatabase } from '../src/database/migrate-database.ts';
+import { type Dependencies, systemClock } from '../src/dependencies.ts';
+import { createSigningKeys } from '../src/features/auth/signing-keys.ts';
+import { createLogger } from '../src/logger.ts';
+import { startServer } from '../src/server.ts';
+import { DEMO_ACCOUNTS, seedDemoAccounts } from './demo-accounts.ts';
+import { DEV_MODEL_TIMEOUT_MS, type DevConfig } from './dev-config.ts';
+import { createFakeCompletionClient } from './fake-completion-client.ts';
+import { ensureDatabase } from './postgres-server.ts';
+
+const DEV_DATABASE_NAME = 'photo_calorie_dev';
+
+const consoleMailSender: MailSender = {
+  sendMail({ to, subject }) {
+    console.log(`Mail to ${to}: ${subject}`);
+    return Promise.resolve();
+  },
+};
+
+async function createDevDependencies({ serverUrl, model }: DevConfig): Promise<Dependencies> {
+  const logger = createLogger('warn');
+  const pool = createPool(await ensureDatabase(serverUrl, DEV_DATABASE_NAME), logger);
+  const catalog = loadFoodCatalog();
+  const completionClient = model
+    ? createOpenAiCompletionClient(model, DEV_MODEL_TIMEOUT_MS)
+    : createFakeCompletionClient(catalog);
+
+  return {
+    pool,
+    database: createDatabase(pool),
+    logger,
+    clock: systemClock,
+    catalog,
+    signingKeys: await createSigningKeys('development only'),
+    mailSender: consoleMailSender,
+    visionModel: createVisionModel(completionClient),
+    settings: {
+      photoDirectory: join(tmpdir(), 'photo-calorie-dev-photos'),
+      modelTimeoutMs: DEV_MODEL_TIMEOUT_MS,
+      trustedProxies: [],
+      signInCodesPerIpPerHour: 10_000,
+      modelCallsPerUserPerHour: 1000,
+    },
+  };
+}
+
+function printSummary({ port, model }: DevConfig): void {
+  console.log(`API: http://localhost:${port} (database ${DEV_DATABASE_NAME})`);
+  console.log(
+    model
+      ? `Vision model: ${model.VISION_MODEL_NAME} at ${model.VISION_MODEL_URL}`
+      : 'Vision model: a fake that returns samples. Set VISION_MODEL_URL to use a real one.',
+  );
+  console.log('Sign in with any address; its code appears here. Demo accounts:');
+  for (const { email, description } of DEMO_ACCOUNTS) console.log(`  ${email}: ${description}`);
+}
+
+export async function startDevApi(config: DevConfig): Promise<void> {
+  const dependencies = await createDevDependencies(config);
+  await migrateDatabase(dependencies.database);
+  await seedDemoAccounts(dependencies);
+
+  const app = await createApp(dependencies);
+  // The browser preview runs on another origin.
+  await app.register(cors, { methods: '*' });
+  await startServer(app, dependencies, config.port);
+  printSummary(config);
+}

@@ -1,0 +1,26 @@
+export interface CompletionRequest {
+  /** Constant text, which the model server caches. */
+  systemPrompt: string;
+  userText: string;
+  jpegImages: Buffer[];
+  replySchema: { name: string; schema: Record<string, unknown> };
+  maxTokens: number;
+}
+
+/** The transport to the model server. It rejects with a `ModelError`. */
+export interface CompletionClient {
+  /** Returns the complete text of the model's reply. */
+  requestCompletion: (request: CompletionRequest) => Promise<string>;
+}
+
+type ModelErrorCode = 'modelTimeout' | 'modelBusy' | 'modelUnavailable' | 'invalidModelReply';
+
+/** Its message never quotes the model or its server, because their text can hold personal data. */
+export class ModelError extends Error {
+  readonly code: ModelErrorCode;
+
+  constructor(code: ModelErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}

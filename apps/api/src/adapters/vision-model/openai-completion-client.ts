@@ -1,0 +1,86 @@
+import OpenAI from 'openai';
+import type { Config } from '../../config.ts';
+import { type CompletionClient, type CompletionRequest, ModelError } from './completion-client.ts';
+
+export type ModelConfig = Pick<Config, Extract<keyof Config, `VISION_MODEL_${string}`>>;
+
+const BUSY_STATUSES = [429, 503];
+
+function createMessages({
+  systemPrompt,
+  userText,
+  jpegImages,
+}: CompletionRequest): OpenAI.ChatCompletionMessageParam[] {
+  const imageParts = jpegImages.map((image) => ({
+    type: 'image_url' as const,
+    image_url: { url: `data:image/jpeg;base64,${image.toString('base64')}` },
+  }));
+  return [
+    { role: 'system', content: systemPrompt },
+    { role: 'user', content: [...imageParts, { type: 'text', text: userText }] },
+  ];
+}
+
+function toModelError(error: unknown, timeoutSignal: AbortSignal): ModelError {
+  if (error instanceof ModelError) return error;
+  if (timeoutSignal.aborted) return new ModelError('modelTimeout', 'The model call timed out');
+
+  const status = error instanceof OpenAI.APIError ? Number(error.status) : NaN;
+  return BUSY_STATUSES.includes(status)
+    ? new ModelError('modelBusy', `The model server answered with status ${status}`)
+    : new ModelError('modelUnavailable', 'The model server is unreachable or reported an error');
+}
+
+/** Talks to the operator's own OpenAI-compatible server: vLLM, llama-server or Ollama. */
+export function createOpenAiCompletionClient(
+  config: ModelConfig,
+  timeoutMs: number,
+): CompletionClient {
+  const openAi = new OpenAI({
+    baseURL: config.VISION_MODEL_URL,
+    apiKey: config.VISION_MODEL_API_KEY,
+    maxRetries: 0,
+    logLevel: 'off',
+  });
+  let activeCallCount = 0;
+
+  async function sendRequest(request: CompletionRequest, signal: AbortSignal): Promise<string> {
+    const { choices } = await openAi.chat.completions.create(
+      {
+        ...config.VISION_MODEL_EXTRA_BODY,
+        model: config.VISION_MODEL_NAME,
+        messages: createMessages(request),
+        response_format: { type: 'json_schema', json_schema: request.replySchema },
+        max_tokens: request.maxTokens,
+        temperature: 0,
+      },
+      { signal },
+    );
+
+    // A truncated reply is never repaired: the lost item may be the allergen.
+    const [choice] = choices;
+    if (choice?.finish_reason !== 'stop' || !choice.message.content) {
+      throw new ModelError('invalidModelReply', 'The reply is truncated or empty');
+    }
+    return choice.message.content;
+  }
+
+  async function requestCompletion(request: CompletionRequest): Promise<string> {
+    if (activeCallCount >= config.VISION_MODEL_CONCURRENCY) {
+      throw new ModelError('modelBusy', `${activeCallCount} model calls are already running`);
+    }
+
+    // Unlike the client's timeout option, a signal also covers reading the response body.
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    activeCallCount += 1;
+    try {
+      return await sendRequest(request, timeoutSignal);
+    } catch (error) {
+      throw toModelError(error, timeoutSignal);
+    } finally {
+      activeCallCount -= 1;
+    }
+  }
+
+  return { requestCompletion };
+}

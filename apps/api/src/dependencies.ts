@@ -1,0 +1,36 @@
+import type { FoodCatalog } from '@photo-calorie/domain';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { MailSender } from './adapters/mail-sender/mail-sender.ts';
+import type { VisionModel } from './adapters/vision-model/vision-model.ts';
+import type { Database } from './database/database.ts';
+import type { SigningKeys } from './features/auth/signing-keys.ts';
+
+export interface Clock {
+  getTime: () => Date;
+}
+
+export const systemClock: Clock = { getTime: () => new Date() };
+
+interface Settings {
+  /** Holds the photos of scans that wait for an answer. All API processes share it. */
+  photoDirectory: string;
+  modelTimeoutMs: number;
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  trustedProxies: string[];
+  signInCodesPerIpPerHour: number;
+  modelCallsPerUserPerHour: number;
+}
+
+/** What an entry point hands to `createApp`. */
+export interface Dependencies {
+  pool: Pool;
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  catalog: FoodCatalog;
+  signingKeys: SigningKeys;
+  mailSender: MailSender;
+  visionModel: VisionModel;
+  settings: Settings;
+}

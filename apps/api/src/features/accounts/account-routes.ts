@@ -1,0 +1,14 @@
+import { getAccountRoute, updateAccountRoute } from '@photo-calorie/api-contract';
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../../dependencies.ts';
+import { registerRoute } from '../../http/register-route.ts';
+import { getAccount } from './account-service.ts';
+import { updateUser } from './user-repository.ts';
+
+export function registerAccountRoutes(app: FastifyInstance, { database }: Dependencies): void {
+  registerRoute(app, getAccountRoute, ({ caller }) => getAccount(database, caller));
+
+  registerRoute(app, updateAccountRoute, async ({ caller, body }) =>
+    getAccount(database, await updateUser(database, caller, body)),
+  );
+}

@@ -1,0 +1,18 @@
+import type { Account } from '@photo-calorie/api-contract';
+import type { Database } from '../../database/database.ts';
+import { findProfile } from '../profiles/profile-repository.ts';
+import type { User } from './user-tables.ts';
+
+export async function getAccount(database: Database, user: User): Promise<Account> {
+  const { id, role, email, displayName, country, timeZone } = user;
+  return {
+    id,
+    role,
+    email,
+    displayName,
+    country,
+    timeZone,
+    consents: { health: user.healthConsent, coachSharing: user.coachSharingConsent },
+    profile: await findProfile(database, user),
+  };
+}

@@ -1,0 +1,33 @@
+import { CONSENT_KINDS, type ConsentRequest } from '@photo-calorie/api-contract';
+import type { Dependencies } from '../../dependencies.ts';
+import { runWithUserLock } from '../accounts/user-repository.ts';
+import type { User } from '../accounts/user-tables.ts';
+
+/** Appends each decision to the consent log and returns the user with the new state. */
+export function recordConsents(
+  { database, clock }: Dependencies,
+  userId: string,
+  { decisions, textVersion, language }: ConsentRequest,
+): Promise<User> {
+  return runWithUserLock(database, userId, async (transaction) => {
+    for (const kind of CONSENT_KINDS) {
+      const isGranted = decisions[kind];
+      if (isGranted === undefined) continue;
+
+      await transaction
+        .insertInto('consents')
+        .values({ userId, kind, isGranted, textVersion, language, createdAt: clock.getTime() })
+        .execute();
+      await transaction
+        .updateTable('users')
+        .set(`${kind}Consent`, isGranted)
+        .where('id', '=', userId)
+        .execute();
+    }
+    return transaction
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+  });
+}

@@ -1,0 +1,29 @@
+import { ERROR_STATUSES, type ErrorResponse } from '@photo-calorie/api-contract';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from './api-error.ts';
+
+function toErrorResponse(error: FastifyError, request: FastifyRequest): ErrorResponse {
+  if (error instanceof ApiError) return { code: error.code, message: error.message };
+
+  const statusCode = error.statusCode ?? 500;
+  if (statusCode === 413) {
+    const { bodyLimit } = request.routeOptions;
+    return { code: 'payloadTooLarge', message: `body must be at most ${bodyLimit} bytes` };
+  }
+  if (statusCode < 500) return { code: 'invalidRequest', message: error.message };
+  return { code: 'internalError', message: `Unexpected error in request ${request.id}` };
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const response = toErrorResponse(error, request);
+  const statusCode = ERROR_STATUSES[response.code];
+  if (statusCode >= 500) request.log.error({ err: error.cause ?? error }, 'request failed');
+  void reply.status(statusCode).send(response);
+}
+
+export function registerErrorHandlers(app: FastifyInstance): void {
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('notFound', 'No route matches the method and path');
+  });
+}

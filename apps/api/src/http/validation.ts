@@ -1,0 +1,23 @@
+import { type Type, type } from 'arktype';
+import type { FastifyInstance } from 'fastify';
+import { containsUnstorableText } from '../database/unstorable-text.ts';
+
+/** Validates requests and responses with their arktype schemas and strips undeclared fields. */
+export function registerValidation(app: FastifyInstance): void {
+  app.setValidatorCompiler<Type>(({ schema }) => {
+    const parse = schema.onDeepUndeclaredKey('delete');
+    return (input: unknown) => {
+      const value = parse(input);
+      if (value instanceof type.errors) return { error: new Error(value.summary) };
+      if (containsUnstorableText(value)) {
+        return { error: new Error('strings must contain no NUL character or unpaired surrogate') };
+      }
+      return { value };
+    };
+  });
+
+  app.setSerializerCompiler<Type>(({ schema }) => {
+    const parse = schema.onDeepUndeclaredKey('delete');
+    return (output: unknown) => JSON.stringify(parse.assert(output));
+  });
+}

@@ -1,0 +1,43 @@
+import { loadFoodCatalog } from '@photo-calorie/domain/catalog';
+import { createSmtpMailSender } from './adapters/mail-sender/smtp-mail-sender.ts';
+import { createOpenAiCompletionClient } from './adapters/vision-model/openai-completion-client.ts';
+import { createVisionModel } from './adapters/vision-model/vision-model.ts';
+import { createApp } from './app.ts';
+import { configSchema, loadEnvironment, parseConfig, runEntryPoint } from './config.ts';
+import { createDatabase, createPool } from './database/database.ts';
+import { migrateDatabase } from './database/migrate-database.ts';
+import { type Dependencies, systemClock } from './dependencies.ts';
+import { createSigningKeys } from './features/auth/signing-keys.ts';
+import { createLogger } from './logger.ts';
+import { startServer } from './server.ts';
+
+const MODEL_TIMEOUT_MS = 20_000;
+
+async function startProductionApi(): Promise<void> {
+  const config = parseConfig(configSchema, loadEnvironment());
+  const logger = createLogger('info');
+  const pool = createPool(config.DATABASE_URL, logger);
+  const database = createDatabase(pool);
+  await migrateDatabase(database);
+
+  const dependencies: Dependencies = {
+    pool,
+    database,
+    logger,
+    clock: systemClock,
+    catalog: loadFoodCatalog(),
+    signingKeys: await createSigningKeys(config.TOKEN_SECRET),
+    mailSender: createSmtpMailSender({ url: config.SMTP_URL, from: config.MAIL_FROM }),
+    visionModel: createVisionModel(createOpenAiCompletionClient(config, MODEL_TIMEOUT_MS)),
+    settings: {
+      photoDirectory: config.PHOTO_DIRECTORY,
+      modelTimeoutMs: MODEL_TIMEOUT_MS,
+      trustedProxies: config.TRUSTED_PROXIES,
+      signInCodesPerIpPerHour: 100,
+      modelCallsPerUserPerHour: 120,
+    },
+  };
+  await startServer(await createApp(dependencies), dependencies, config.PORT);
+}
+
+await runEntryPoint(startProductionApi);

@@ -1,0 +1,40 @@
+import { mkdtemp } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { catalog } from '@photo-calorie/domain/test';
+import { createFakeCompletionClient } from '../dev/fake-completion-client.ts';
+import { createVisionModel } from '../src/adapters/vision-model/vision-model.ts';
+import { createDatabase } from '../src/database/database.ts';
+import { createSigningKeys } from '../src/features/auth/signing-keys.ts';
+import { createLogger } from '../src/logger.ts';
+import { TEST_TIME } from './builders.ts';
+import { createScriptedCompletionClient } from './scripted-completion-client.ts';
+
+/** Returns the app's dependencies on real PostgreSQL, and the state of the fakes among them. */
+export async function createTestDependencies(pool) {
+  const fakes = {
+    time: new Date(TEST_TIME),
+    mails: [],
+    logLines: [],
+    model: createScriptedCompletionClient(createFakeCompletionClient(catalog)),
+  };
+
+  const dependencies = {
+    pool,
+    database: createDatabase(pool),
+    catalog,
+    clock: { getTime: () => fakes.time },
+    logger: createLogger('trace', { write: (line) => fakes.logLines.push(line) }),
+    signingKeys: await createSigningKeys('test secret'),
+    mailSender: { sendMail: async (mail) => void fakes.mails.push(mail) },
+    visionModel: createVisionModel(fakes.model),
+    settings: {
+      photoDirectory: await mkdtemp(join(tmpdir(), 'photo-calorie-test-')),
+      modelTimeoutMs: 20_000,
+      trustedProxies: [],
+      signInCodesPerIpPerHour: 1000,
+      modelCallsPerUserPerHour: 120,
+    },
+  };
+  return { dependencies, fakes };
+}

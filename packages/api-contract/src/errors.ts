@@ -1,0 +1,30 @@
+import { type } from 'arktype';
+
+/** Every error code with its HTTP status. Codes are stable; the app translates them. */
+export const ERROR_STATUSES = {
+  invalidRequest: 400,
+  unauthenticated: 401,
+  quotaExceeded: 402,
+  forbidden: 403,
+  healthConsentRequired: 403,
+  notFound: 404,
+  payloadTooLarge: 413,
+  invalidCode: 422,
+  expiredCode: 422,
+  invalidAge: 422,
+  invalidPhoto: 422,
+  rateLimited: 429,
+  internalError: 500,
+  mailUnavailable: 503,
+  databaseUnavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorResponseSchema = type({
+  code: type.enumerated(...(Object.keys(ERROR_STATUSES) as ErrorCode[])),
+  /** For developers. Users see the translation of `code`. */
+  message: 'string',
+});
+
+export type ErrorResponse = typeof errorResponseSchema.infer;
