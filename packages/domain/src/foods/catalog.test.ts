@@ -156,11 +156,14 @@ describe('substitutes', () => {
   });
 
   it('offers none that leaves all triggers as they are', () => {
-    const uselessSubstitutes = foods.flatMap((food) =>
-      food.substituteIds
-        .filter((substituteId) => !reducesAnyTrigger(food, substituteId))
-        .map((substituteId) => `${food.id}: ${substituteId}`),
-    );
+    // The substitutes of a food without triggers serve free-text allergies.
+    const uselessSubstitutes = foods
+      .filter(({ id }) => getTriggerSources(id).size > 0)
+      .flatMap((food) =>
+        food.substituteIds
+          .filter((substituteId) => !reducesAnyTrigger(food, substituteId))
+          .map((substituteId) => `${food.id}: ${substituteId}`),
+      );
 
     expect(uselessSubstitutes).toEqual([]);
   });

@@ -59,14 +59,10 @@ const getSearchEntries = createLazyIndex(({ foods }): SearchEntry[] => {
 });
 
 function startsWithTypo(key: string, queryKey: string): boolean {
-  // One edit cannot remove both of the first two letters from the start of the name.
-  if (
-    key[0] !== queryKey[0] &&
-    key[1] !== queryKey[1] &&
-    key[0] !== queryKey[1] &&
-    key[1] !== queryKey[0]
-  )
-    return false;
+  // One edit leaves a letter in common between the first two of the name and of the query.
+  const queryStart = queryKey.slice(0, 2);
+  if (!queryStart.includes(key.charAt(0)) && !queryStart.includes(key.charAt(1))) return false;
+
   return [-1, 0, 1].some((offset) =>
     isWithinOneEdit(key.slice(0, queryKey.length + offset), queryKey),
   );

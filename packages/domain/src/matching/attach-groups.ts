@@ -19,6 +19,11 @@ function isNotQualifier({ meaning }: Term): boolean {
   return meaning.kind !== 'qualifier';
 }
 
+/** Any other word could be what a qualifier refers to: "Nudeln, Beilage glutenfrei". */
+function hasOnlyQualifiers({ terms }: Group): boolean {
+  return terms.every(({ meaning }) => meaning.kind === 'qualifier' || meaning.kind === 'filler');
+}
+
 function isAttributive({ key }: Term): boolean {
   return ATTRIBUTIVE_ADJECTIVE.test(key) && !key.endsWith('gebraten');
 }
@@ -60,18 +65,25 @@ export function attachGroups(groups: readonly Group[]): NounGroup[] {
     if (group.link === 'openBracket')
       referents[group.bracketDepth] = referents[group.bracketDepth - 1];
     const referent = referents[group.bracketDepth];
+    const previousGroup = groups[index - 1];
 
     if (group.presence === 'excluded') {
+      const followsReferent =
+        !!previousGroup &&
+        leadingGroups.length === 0 &&
+        (hasNoun(previousGroup) || hasOnlyQualifiers(previousGroup));
       // A compound such as "ohne Nussstreusel" says nothing about the nuts in the rest.
-      if (group.terms.length === 1) referent?.exclusions.push(...group.terms);
+      if (followsReferent && group.terms.length === 1) referent?.exclusions.push(...group.terms);
     } else if (hasNoun(group)) {
       const nounGroup = createNounGroup(group, leadingGroups);
       nounGroups.push(nounGroup);
       referents[group.bracketDepth] = nounGroup;
       if (['sentence', 'comma', 'colon'].includes(nounGroup.link)) mainGroup = nounGroup;
       leadingGroups = [];
-    } else if (referent && leadingGroups.length === 0 && refersBack(group, groups[index - 1])) {
-      referent.terms.push(...group.terms);
+    } else if (referent && leadingGroups.length === 0 && refersBack(group, previousGroup)) {
+      referent.terms.push(
+        ...(hasOnlyQualifiers(group) ? group.terms : group.terms.filter(isNotQualifier)),
+      );
       // In "Steak mit Pommes, blutig", the preparation may belong to either food.
       if (mainGroup !== referent) mainGroup?.terms.push(...group.terms.filter(isPreparation));
     } else if (group.terms.length > 0) {

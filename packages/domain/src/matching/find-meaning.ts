@@ -22,7 +22,7 @@ const VOCABULARY: ReadonlyMap<string, Meaning> = new Map(
 
 // A catalog name wins over the vocabulary, but these would become the head of "Paprika, gefüllt".
 const MODIFIERS_WITH_CATALOG_NAME = new Set(
-  'ueberbacken gratiniert augratin gratinated gefuellt stuffed filled crusted brat knochen'.split(
+  'ueberbacken gratiniert augratin gratinated gefuellt stuffed filled crusted geschwefelt knochen'.split(
     ' ',
   ),
 );

@@ -1,6 +1,9 @@
 import { hasTermOfKind, type Term } from './read-terms.ts';
 import type { Link } from './vocabulary/meaning.ts';
 
+const ORDINARY_VERSION =
+  /^(?:normal|klassi|original|tradition|herkoemmlich|regul|classic|standard|plain)/;
+
 /** The terms between two links: one food with the words that describe it. */
 export interface Group {
   link: Link;
@@ -54,7 +57,7 @@ function markExclusions(groups: readonly Group[], isConditional: boolean): void 
     const previousGroup = groups[index - 1];
     const isAlternative = previousGroup?.link === 'or' && previousGroup.terms.length === 0;
     const isNegated = hasTermOfKind(previousGroup?.terms ?? [], 'negation');
-    const isOneWord = group.terms.every(({ wordIndex }) => wordIndex === group.terms[0]?.wordIndex);
+    const isOneWord = group.terms.every(({ text }) => text === group.terms[0]?.text);
     const isExcluded =
       group.link === 'without' && isOneWord && !isConditional && !isAlternative && !isNegated;
     group.presence = isExcluded ? 'excluded' : 'uncertain';
@@ -84,8 +87,18 @@ function removeUnreliableQualifiers(groups: readonly Group[], isConditional: boo
   }
 }
 
+/** Whether the text offers its qualifiers as a choice: "auf Wunsch vegan", "normal oder vegan". */
+export function offersChoice(terms: readonly Term[]): boolean {
+  return terms.some(({ meaning, key }, index) => {
+    const nextMeaning = terms[index + 1]?.meaning;
+    const precedesAlternative =
+      nextMeaning?.kind === 'link' && ['and', 'or'].includes(nextMeaning.link);
+    return meaning.kind === 'condition' || (precedesAlternative && ORDINARY_VERSION.test(key));
+  });
+}
+
 export function groupTerms(terms: readonly Term[]): Group[] {
-  const isConditional = hasTermOfKind(terms, 'condition');
+  const isConditional = offersChoice(terms);
   const groups = splitAtLinks(terms);
   markTraces(groups);
   markExclusions(groups, isConditional);

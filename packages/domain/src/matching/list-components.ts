@@ -30,7 +30,9 @@ function findHead(namedFoods: readonly NamedFood[]): NamedFood | undefined {
 
 function createComponent(group: Group, catalog: FoodCatalog): Component | undefined {
   const namedFoods = listNamedFoods(group).filter(({ hasWeight }) => hasWeight);
-  const head = findHead(namedFoods);
+  // A style such as "Müllerin Art" follows the food that it garnishes.
+  const head =
+    findHead(namedFoods.filter(({ food }) => !food.id.endsWith('-style'))) ?? namedFoods[0];
   if (!head) return undefined;
 
   const minorFoods = namedFoods.filter((namedFood) => namedFood !== head).map(({ food }) => food);

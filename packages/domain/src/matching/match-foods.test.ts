@@ -41,6 +41,10 @@ describe('names', () => {
     expect(getPresence('E 220', 'sulphites')).toBe('certain');
   });
 
+  it('reads an additive instead of the class before it', () => {
+    expect(getPresence('Emulgator: Sonnenblumenlecithin', 'soybeans')).toBe('absent');
+  });
+
   it('takes the longest phrase first', () => {
     expect(listFoodIds('peanut butter')).toEqual(['peanut-butter']);
   });
@@ -117,7 +121,7 @@ describe('compounds', () => {
     expect(getAllergyLevel(text, allergen)).toBe('critical');
   });
 
-  it.each(['Hausdressing', 'Kiwireis', 'Kürbissterne'])(
+  it.each(['Hausdressing', 'Kiwireis', 'Kürbissterne', 'Kiwibecher', 'Mohnstück'])(
     'gives no all-clear for %s, whose recipe is unknown',
     (text) => {
       expect(getAllergyLevel(text, 'peanuts')).toBe('notRated');
@@ -140,6 +144,8 @@ describe('unrecognized words', () => {
     ['Reis 🥜', ['🥜']],
     ['Reis арахис', ['арахис']],
     ['Reis (G)', ['G']],
+    ['Reis G', ['G']],
+    ['Reis³', ['³']],
     ['Reis (1,7)', ['1,7']],
     ['Reis mit Keule', ['Keule']],
     ['Reis, Extrakt', ['Extrakt']],
@@ -267,6 +273,8 @@ describe('qualifiers', () => {
     'Spätzle, glutenfrei: Reis',
     'Spätzle mit glutenfreier Beilage',
     'pasta, gluten-free side',
+    'Spätzle, Beilage glutenfrei',
+    'Spätzle, Beilage ohne Gluten',
     'Spätzle mit Beilage (glutenfrei)',
     'Spätzle mit Beilage ohne Gluten',
   ])('does not reach the other food of %s', (text) => {
@@ -285,7 +293,7 @@ describe('qualifiers', () => {
     'normale oder glutenfreie Nudeln',
     'Nudeln (klassisch/glutenfrei)',
     'Nudeln (glutenfrei: nein)',
-    'keine glutenfreien Nudeln',
+    'regular or gluten-free pasta',
   ])('clears nothing in %s', (text) => {
     expect(getPresence(text, 'gluten')).not.toBe('absent');
   });
@@ -312,6 +320,9 @@ describe('exclusions', () => {
     ['Reis mit/ohne Käse', 'milk', 'possible'],
     ['Reis, auf Wunsch ohne Käse', 'milk', 'possible'],
     ['Reis, nicht ohne Käse', 'milk', 'possible'],
+    ['no-salt-peanuts', 'peanuts', 'possible'],
+    ['egg free-range', 'eggs', 'certain'],
+    ['Fisch frei von Gräten', 'fish', 'certain'],
     ['Sahne ohne Milch', 'milk', 'possible'],
     ['Marzipan ohne Nüsse', 'nuts', 'possible'],
     ['Spätzle ohne rohes Ei', 'eggs', 'certain'],
@@ -338,6 +349,8 @@ describe('getMainFood', () => {
     ['Vollkornbrot mit Butter', 'wholegrain-bread'],
     ['Yogurt, plain', 'yogurt'],
     ['Pizza Kiwi', 'pizza'],
+    ['Kohlrabi Müllerin Art', 'kohlrabi'],
+    ['Kohlrabi, überbacken', 'kohlrabi'],
     ['Kartofel', undefined],
     ['Spuren von Sesam', undefined],
   ])('finds that of %s', (text, foodId) => {

@@ -1,7 +1,7 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { attachGroups } from './attach-groups.ts';
-import type { FoodMatch } from './food-match.ts';
-import { groupTerms } from './group-terms.ts';
+import { createMatch, type FoodMatch } from './food-match.ts';
+import { groupTerms, offersChoice } from './group-terms.ts';
 import { type Component, listComponents } from './list-components.ts';
 import { listUnrecognizedWords } from './list-unrecognized-words.ts';
 import { matchGroup } from './match-group.ts';
@@ -21,9 +21,16 @@ export interface TextMatch {
 
 /** Finds the catalog's foods in German or English `text`: tokens, then terms, groups and matches. */
 export function matchFoods(text: string, catalog: FoodCatalog): TextMatch {
+  // A name picked from the search means its food even if it has punctuation: "Gelierzucker 2:1".
+  const food = catalog.foodsByName.get(toNameKey(text));
+  if (food && (food.names.de.includes(text) || food.names.en.includes(text))) {
+    const components = [{ headFood: food, minorFoods: [], state: undefined }];
+    return { matches: [createMatch(food, catalog)], unrecognizedWords: [], components };
+  }
+
   const tokens = reorderInvertedName(tokenizeText(text), catalog);
   const terms = readTerms(tokens, catalog);
-  const trustsQualifiers = !hasTermOfKind(terms, 'negation', 'condition');
+  const trustsQualifiers = !hasTermOfKind(terms, 'negation') && !offersChoice(terms);
   const groups = groupTerms(
     trustsQualifiers ? terms : readTerms(tokens, catalog, trustsQualifiers),
   );

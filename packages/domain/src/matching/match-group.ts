@@ -1,4 +1,5 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
+import type { Aisle } from '../foods/food.ts';
 import { applyAddition } from './apply-addition.ts';
 import { applyAllergenExclusion, createMatchWithout } from './apply-exclusion.ts';
 import { applyQualifier, isChangedByQualifier } from './apply-qualifier.ts';
@@ -15,6 +16,7 @@ interface Modifier {
   maxWordIndex: number;
 }
 
+const AISLES_OF_CUT_FOODS: Aisle[] = ['produce', 'meat', 'fish', 'dairy', 'chilled', 'canned'];
 const WHOLE_GROUP = { minWordIndex: 0, maxWordIndex: Infinity };
 
 /**
@@ -70,6 +72,19 @@ function matchPreparations(terms: readonly Term[], catalog: FoodCatalog): FoodMa
     .flatMap(({ ingredientIds = [] }) => ingredientIds.map(createIngredientMatch));
 }
 
+/** A container or shape after a food can name a dish, "Kiwibecher", or a pastry, "Mohnstück". */
+function hasDishCompound(terms: readonly Term[]): boolean {
+  return terms.some(({ meaning, wordIndex }, index) => {
+    const nextTerm = terms[index + 1];
+    if (meaning.kind !== 'food' || nextTerm?.wordIndex !== wordIndex) return false;
+
+    const { kind } = nextTerm.meaning;
+    return kind === 'shape'
+      ? !AISLES_OF_CUT_FOODS.includes(meaning.food.aisle)
+      : kind === 'filler' || kind === 'descriptor';
+  });
+}
+
 export function matchGroup(group: NounGroup, catalog: FoodCatalog): FoodMatch[] {
   const namedFoods = listNamedFoods(group);
   if (namedFoods.length === 0) return matchPreparations(group.terms, catalog);
@@ -77,6 +92,8 @@ export function matchGroup(group: NounGroup, catalog: FoodCatalog): FoodMatch[] 
   const modifiers =
     group.terms.length > namedFoods.length ? listModifiers(group.terms, namedFoods, catalog) : [];
   const exclusions = [...new Map(group.exclusions.map((term) => [term.key, term])).values()];
+  // A combination that the catalog lacks, such as "Zitronenreis", is a dish of unknown recipe.
+  const isDish = namedFoods.length > 1 || hasDishCompound(group.terms);
   return namedFoods.map(({ food, isCertain, wordIndex }) => {
     let match = createMatchWithout(food, exclusions, catalog);
     for (const modifier of modifiers) {
@@ -87,8 +104,7 @@ export function matchGroup(group: NounGroup, catalog: FoodCatalog): FoodMatch[] 
     if (wordIndex === namedFoods.at(-1)?.wordIndex) {
       for (const exclusion of exclusions) match = applyAllergenExclusion(match, exclusion, catalog);
     }
-    // A combination that the catalog lacks, such as "Zitronenreis", is a dish of unknown recipe.
-    if (namedFoods.length > 1) match = { ...match, hasVariableRecipe: true };
+    if (isDish) match = { ...match, hasVariableRecipe: true };
     return isCertain && group.presence === 'present' ? match : toUncertainMatch(match);
   });
 }

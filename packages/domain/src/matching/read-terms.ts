@@ -2,14 +2,17 @@ import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { findMeaning } from './find-meaning.ts';
 import { guessFoods } from './guess-foods.ts';
 import { ADJECTIVE_ENDING } from './inflection.ts';
-import { splitCompound } from './split-compound.ts';
+import { isFormOfFood, splitCompound } from './split-compound.ts';
 import type { Token } from './tokenize-text.ts';
+import { ADDITIVE_CLASS_WORDS } from './vocabulary/dependent-words.ts';
 import type { Meaning, Preparation } from './vocabulary/meaning.ts';
 import { PUNCTUATION_LINKS } from './vocabulary/structure-words.ts';
 
-const MAX_PHRASE_TOKEN_COUNT = 6;
+const MAX_PHRASE_TOKEN_COUNT = 7;
 const QUALIFIER_IN_NAME =
   /frei|free|vegan|veggie|vegetari|pflanzlich|ohne|without|koffeiniert|decaf/;
+const SUPERSCRIPT_DIGIT = /[¹²³⁴-⁹]/;
+const WORDS_AFTER_FREE = ['range', 'from', 'of', 'von'];
 const MENU_CODE = /^(?:[a-z]|\d\d?(?:,\d\d?)*)$/i;
 
 /** A phrase, a word or a part of a compound, with its meaning. */
@@ -58,6 +61,9 @@ function findLongestPhrase(
     const tokens = nextTokens.slice(0, length);
     const meaning = findPhraseMeaning(tokens, catalog);
     if (!meaning) continue;
+    // "Egg free range" and "Fisch frei von Gräten" still contain their noun.
+    if (meaning.kind === 'qualifier' && WORDS_AFTER_FREE.includes(nextTokens[length]?.key ?? ''))
+      continue;
 
     const isQualifiedFood = meaning.kind === 'food' && QUALIFIER_IN_NAME.test(joinKeys(tokens));
     if (trustsQualifiers || !isQualifiedFood) return { tokens, meanings: [meaning] };
@@ -65,19 +71,40 @@ function findLongestPhrase(
   return undefined;
 }
 
-/** Menus mark allergens with letters or numbers, "(G)" or "(1, 7)", whose legend is unknown. */
-function isMenuCode(tokens: readonly Token[], index: number): boolean {
-  return (
-    tokens[index - 1]?.kind === 'punctuation' &&
-    (tokens[index + 1]?.kind ?? 'punctuation') === 'punctuation' &&
-    MENU_CODE.test(tokens[index]?.text ?? '')
-  );
+/** Menus mark allergens with letters or numbers, "G" or "(1, 7)", whose legend is unknown. */
+function isMenuCode({ text }: Token, previousToken?: Token, nextToken?: Token): boolean {
+  if (!previousToken) return false;
+  if (SUPERSCRIPT_DIGIT.test(text)) return true;
+  if (/^[A-Z]$/.test(text) && previousToken.kind === 'word') return true;
+
+  const isAlone =
+    previousToken.kind === 'punctuation' && (!nextToken || nextToken.kind === 'punctuation');
+  return isAlone && MENU_CODE.test(text);
 }
 
-function listTokenMeanings({ kind, key }: Token, catalog: FoodCatalog): Meaning[] {
+interface TokenContext {
+  previousToken: Token | undefined;
+  nextToken: Token | undefined;
+  previousTerm: Term | undefined;
+}
+
+function isFormInContext(
+  { key, wordIndex }: Token,
+  { nextToken, previousTerm }: TokenContext,
+  catalog: FoodCatalog,
+): boolean {
+  if (previousTerm?.wordIndex === wordIndex)
+    return isFormOfFood(key, previousTerm.meaning, catalog);
+  return ADDITIVE_CLASS_WORDS.has(key) && /^[a-z:(]/.test(nextToken?.key ?? '');
+}
+
+function listTokenMeanings(token: Token, context: TokenContext, catalog: FoodCatalog): Meaning[] {
+  const { kind, key } = token;
+  if (isMenuCode(token, context.previousToken, context.nextToken)) return [{ kind: 'unknown' }];
   if (kind === 'number') return [{ kind: 'filler' }];
   if (key === '?') return [{ kind: 'condition' }, { kind: 'link', link: 'sentence' }];
   if (kind === 'punctuation') return [{ kind: 'link', link: PUNCTUATION_LINKS[key] ?? 'comma' }];
+  if (isFormInContext(token, context, catalog)) return [{ kind: 'form' }];
 
   const meaning = findMeaning(key, catalog);
   if (meaning) return [meaning];
@@ -99,11 +126,14 @@ export function readTerms(
     if (index < nextIndex) continue;
 
     const nextTokens = tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT);
+    const context = {
+      previousToken: tokens[index - 1],
+      nextToken: nextTokens[1],
+      previousTerm: terms.at(-1),
+    };
     const phrase: Phrase = findLongestPhrase(nextTokens, catalog, trustsQualifiers) ?? {
       tokens: [token],
-      meanings: isMenuCode(tokens, index)
-        ? [{ kind: 'unknown' }]
-        : listTokenMeanings(token, catalog),
+      meanings: listTokenMeanings(token, context, catalog),
     };
     const text = phrase.tokens.map((phraseToken) => phraseToken.text).join(' ');
     const key = joinKeys(phrase.tokens);

@@ -18,6 +18,7 @@ const SHORT_PARTS = {
 const PART_KINDS = new Set<Meaning['kind']>([
   'food',
   'filler',
+  'shape',
   'descriptor',
   'form',
   'cut',
@@ -44,7 +45,7 @@ function isAllowedPart(word: string, startIndex: number, endIndex: number): bool
 }
 
 /** Whether `key` is a form of the food before it: Fenchelsamen are no seed mix, Erbseneiweiß no egg. */
-function isFormOfFood(
+export function isFormOfFood(
   key: string,
   previousPart: Meaning | undefined,
   catalog: FoodCatalog,

@@ -11,7 +11,8 @@ export interface Token {
 
 const ABBREVIATION = /(?:[zZ]\. ?[bB]|u\. ?a)\./u;
 const WORD = /\p{L}[\p{L}\p{M}\d\u00ad]*(?:['’`´]\p{L}+)*/u;
-const NUMBER = /\p{N}+(?:[.,/]\p{N}+)*(?: ?%)?/u;
+// A footnote's asterisk counts as a number, since it names no food either.
+const NUMBER = /\p{N}+(?:[.,/]\p{N}+)*(?: ?%)?|\*+/u;
 const PUNCTUATION = /[,;:.!?()[\]{}/|+\n•·–—]|\s-(?=\s)/u;
 const SYMBOL = /&|(?![®™©°])\p{So}/u;
 const TOKEN = new RegExp(

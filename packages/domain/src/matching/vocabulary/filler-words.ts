@@ -15,6 +15,7 @@ const AMOUNT_WORDS = `zwei drei vier fuenf sechs sieben acht neun zehn zwoelf ha
   gestr geh pk pr hauch
   gram kilogram litre oz ounce lb pound fl tbsp tsp tablespoon teaspoon spoon spoonful cup pint quart
   pinch dash splash drop dollop drizzle knob serving handful bunch scoop inch percent hour amount size sized
+  groesse_s groesse_m groesse_l size_s size_m size_l
   heaped heaping level packed to_taste needed desired divided`;
 
 const PACKAGING_WORDS = `dose glas glaeser flasche becher packung paeckchen pck pkg pkt paket beutel tuete tube tafel
@@ -29,13 +30,13 @@ const SIZE_WORDS = `gross klein mittel mittler mittelgross riesig riesen mini ma
 
 const CONDITION_WORDS = `frisch warm lauwarm kalt eiskalt heiss kochend gekuehlt abgekuehlt tiefgekuehlt gefroren tiefgefroren
   aufgetaut zimmerwarm zimmertemperatur raumtemperatur reif vollreif ueberreif unreif gereift jung mittelalt
-  altbacken vortag hart fest zart saftig knackig mager mild leicht kraeftig stark locker
+  alte altbacken vortag hart fest zart saftig knackig mager mild leicht kraeftig stark locker
   festkochend mehligkochend mehlig vorwiegend still unbehandelt ungespritzt ungesalzen gesalzen ungesuesst
   ungezuckert ungewuerzt unpaniert nicht_paniert ungeschwefelt ungeroestet fettarm fettreduziert fettfrei vollfett
   salzarm salzfrei entrahmt teilentrahmt entoelt haltbar homogenisiert kaltgepresst nativ raffiniert
   unraffiniert gehaertet ungehaertet jodiert naturtrueb naturbelassen loeslich geschmolzen zerlassen neutral
   handwarm siedend erwaermt glatt griffig glattblaettrig durchwachsen geschmacksneutral saeuerlich poliert
-  unpoliert ungefuellt magerstufe halbfettstufe leafy unroasted reconstituted part_skim low_calorie
+  unpoliert ungefuellt magerstufe halbfettstufe leafy chunky unroasted reconstituted part_skim low_calorie
   fresh freshly lukewarm cold ice_cold iced hot boiling chilled cooled frozen thawed room_temperature ripe unripe
   young mature aged stale softened hard firm liquid tender juicy crisp lean light lightly strong
   unsalted salted unsweetened unseasoned unbreaded unflavored skim skimmed semi low_fat nonfat fat_free full_fat
@@ -60,7 +61,7 @@ const SHAPE_WORDS = `scheibe wuerfel streifen stueck stueckchen spalte haelfte s
   peel zest rind skin bone`;
 
 const MARKETING_WORDS = `bio oeko haus hausgemacht selbstgemacht handgemacht hausmacher original klassisch traditionell
-  regional saisonal heimisch lecker koestlich edel feinst beste premium extra echt rein pur natur natuerlich einfach
+  regional saisonal heimisch lecker koestlich edel edle feinst beste premium extra echt rein pur natur natuerlich einfach
   normal ganz bunt gemischt verschieden rustikal aromatisch nachhaltig fairtrade msc asc demeter bioland freiland
   bodenhaltung weide land garten sommer winter herbst fruehling saison tages oma speise grund hochwertig schoen selber gemacht home
   organic homemade house handmade classic traditional local seasonal delicious tasty finest best good quality real
@@ -74,13 +75,15 @@ const LABEL_WORDS = `zutat allergene hergestellt herkunft anbau landwirtschaft k
 
 /** None of these words can stand for an ingredient. */
 export const FILLER_WORDS: VocabularyEntry[] = [
-  GRAMMAR_WORDS,
-  AMOUNT_WORDS,
-  PACKAGING_WORDS,
-  SIZE_WORDS,
-  CONDITION_WORDS,
-  HANDLING_WORDS,
-  SHAPE_WORDS,
-  MARKETING_WORDS,
-  LABEL_WORDS,
-].map((words) => ({ kind: 'filler', words }));
+  { kind: 'shape', words: SHAPE_WORDS },
+  ...[
+    GRAMMAR_WORDS,
+    AMOUNT_WORDS,
+    PACKAGING_WORDS,
+    SIZE_WORDS,
+    CONDITION_WORDS,
+    HANDLING_WORDS,
+    MARKETING_WORDS,
+    LABEL_WORDS,
+  ].map((words): VocabularyEntry => ({ kind: 'filler', words })),
+];

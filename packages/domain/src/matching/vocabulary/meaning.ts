@@ -46,6 +46,8 @@ export type Link =
 type PlainKind =
   /** Names no food, wherever it stands. */
   | 'filler'
+  /** A filler that leaves a food as it is even at the end of a compound: "Tomatenwürfel". */
+  | 'shape'
   /** An adjective that can name a food when it stands alone: "ein Helles". */
   | 'descriptor'
   /** Needs a food beside it: "Pulver". */

@@ -46,7 +46,7 @@ const COOKING_METHODS: PreparationEntry[] = [
 
 const COATINGS: PreparationEntry[] = [
   {
-    words: 'paniert wiener_art breaded crumbed',
+    words: 'paniert breaded crumbed',
     additions: [{ ingredientIds: ['breading'] }, UNNAMED_INGREDIENTS],
     state: 'served',
   },
@@ -61,8 +61,8 @@ const COATINGS: PreparationEntry[] = [
   },
   { words: 'mehliert bemehlt floured', additions: [{ ingredientIds: ['wheat-flour'] }] },
   {
-    words: 'muellerin muellerinart meuniere',
-    additions: [{ ingredientIds: ['wheat-flour', 'butter'] }, UNNAMED_INGREDIENTS],
+    words: 'scalloped',
+    additions: [{ ingredientIds: ['cream'], possibleIngredientIds: ['roux'] }, UNNAMED_INGREDIENTS],
   },
   {
     words: 'ueberbacken gratiniert au_gratin gratinated cheesy',
@@ -136,7 +136,7 @@ const RAW_STATES: PreparationEntry[] = [
     ],
   },
   {
-    words: 'weich_gekocht wachsweich pochiert soft_boiled poached runny sunny_side_up over_easy',
+    words: 'weich_gekocht wachsweich pochiert soft_boiled poached runny over_easy',
     additions: [SOFT_EGG],
     state: 'served',
   },
@@ -145,7 +145,7 @@ const RAW_STATES: PreparationEntry[] = [
 
 const PRESERVATION_METHODS: PreparationEntry[] = [
   {
-    words: 'geraeuchert heissgeraeuchert raeucher gepoekelt smoked cured',
+    words: 'geraeuchert heissgeraeuchert raeucher gepoekelt poekel smoked cured',
     additions: [CURED_MEAT, CURED_FISH],
   },
   {
@@ -177,6 +177,10 @@ const PRESERVATION_METHODS: PreparationEntry[] = [
 
 const RECIPE_HINTS: PreparationEntry[] = [
   {
+    words: 'vollkorn mehrkorn whole_grain wholemeal multigrain',
+    additions: [{ possibleTriggers: ['wheat', 'gluten'] }, UNNAMED_INGREDIENTS],
+  },
+  {
     words: 'gefuellt stuffed filled',
     additions: [{ ingredientIds: ['filling'] }, UNNAMED_INGREDIENTS],
   },
@@ -186,9 +190,10 @@ const RECIPE_HINTS: PreparationEntry[] = [
   },
   {
     words: `fertigprodukt rezept grundrezept exotisch salzig getraenkt betraeufelt gestreckt geschichtet eingemacht
+      rohkost fruehstueck mittagessen abendessen breakfast lunch dinner imitation blended
       recipe salty frosted scrambled rotisserie barbecued deli bakery cafeteria substitute gewuerzt wuerzig pikant scharf feurig herzhaft deftig fruchtig garniert belegt bestreut getoppt
       ueberzogen aromatisiert gesuesst zubereitet zubereitung fertig instant mischung mix allerlei variation auswahl
-      beilage einlage garnitur topping geschmack spezial art hausfrauen hausfrauenart bauern gaertnerin foerster mus masse
+      beilage einlage garnitur topping geschmack spezial art hausfrauen bauern gaertnerin foerster mus masse
       seasoned spiced spicy savory savoury hearty tangy smoky fruity garnished garnish topped loaded
       covered wrapped tossed blackened flavored flavoured flavor flavour sweetened prepared ready mixture blend medley
       side special style a_la alla nfs restaurant`,
