@@ -5,6 +5,7 @@ import { groupTerms, offersChoice } from './group-terms.ts';
 import { type Component, listComponents } from './list-components.ts';
 import { listUnrecognizedWords } from './list-unrecognized-words.ts';
 import { matchGroup } from './match-group.ts';
+import { toNameKey } from './normalize-text.ts';
 import { hasTermOfKind, readTerms } from './read-terms.ts';
 import { reorderInvertedName } from './reorder-inverted-name.ts';
 import { tokenizeText } from './tokenize-text.ts';
