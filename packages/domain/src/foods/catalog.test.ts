@@ -92,7 +92,8 @@ describe('nutrients', () => {
   const KCAL_TOLERANCE = { absolute: 25, relative: 0.15 };
   const MAX_ALCOHOL_KCAL = 450;
   // Polyols count as carbohydrates but yield less energy; organic acids yield energy but count as nothing.
-  const POLYOL_OR_ACID = /itol|isomalt|sweetener|sugar-free|acid|vinegar|tartar/;
+  const POLYOL_OR_ACID =
+    /itol|isomalt|glycerol|sugar alcohol|chewing gum|sweetener|sugar-free|acid|vinegar|tartar/;
 
   function hasConsistentKcal({ id, names }, { kcal, protein, carbs, fat, fibre }) {
     if ([kcal, protein, carbs, fat].includes(null) || POLYOL_OR_ACID.test(names.en[0])) return true;
@@ -102,7 +103,10 @@ describe('nutrients', () => {
       carbs * KCAL_PER_GRAM.carbs +
       fat * KCAL_PER_GRAM.fat +
       (fibre ?? 0) * KCAL_PER_GRAM.fibre;
-    const tolerance = Math.max(KCAL_TOLERANCE.absolute, macroKcal * KCAL_TOLERANCE.relative);
+    // The source tables credit a gram of fibre with anything from 0 to 4 kcal.
+    const fibreTolerance = (fibre ?? 0) * KCAL_PER_GRAM.fibre;
+    const tolerance =
+      Math.max(KCAL_TOLERANCE.absolute, macroKcal * KCAL_TOLERANCE.relative) + fibreTolerance;
     const alcoholKcal = getTriggerSources(id).has('alcohol') ? MAX_ALCOHOL_KCAL : 0;
     return kcal >= macroKcal - tolerance && kcal <= macroKcal + tolerance + alcoholKcal;
   }

@@ -56,10 +56,9 @@ function markExclusions(groups: readonly Group[], isConditional: boolean): void 
 
     const previousGroup = groups[index - 1];
     const isAlternative = previousGroup?.link === 'or' && previousGroup.terms.length === 0;
-    const isNegated = hasTermOfKind(previousGroup?.terms ?? [], 'negation');
+
     const isOneWord = group.terms.every(({ text }) => text === group.terms[0]?.text);
-    const isExcluded =
-      group.link === 'without' && isOneWord && !isConditional && !isAlternative && !isNegated;
+    const isExcluded = group.link === 'without' && isOneWord && !isConditional && !isAlternative;
     group.presence = isExcluded ? 'excluded' : 'uncertain';
   }
 }
@@ -72,23 +71,17 @@ function removeUnreliableQualifiers(groups: readonly Group[], isConditional: boo
     const precedesAlternative =
       groups[index + 1]?.link === 'or' && group.terms.at(-1)?.meaning.kind !== 'food';
     const isAlternative = precedesAlternative || (group.link === 'or' && !hasNoun(group));
-    const isNegated = hasTermOfKind(group.terms, 'negation');
+
     // "glutenfrei: nein", or the heading of the next list.
     const isHeading = groups[index + 1]?.link === 'colon' && !hasNoun(group);
-    if (
-      isConditional ||
-      isAlternative ||
-      isNegated ||
-      isHeading ||
-      group.presence === 'uncertain'
-    ) {
+    if (isConditional || isAlternative || isHeading || group.presence === 'uncertain') {
       group.terms = group.terms.filter(({ meaning }) => meaning.kind !== 'qualifier');
     }
   }
 }
 
-/** Whether the text offers its qualifiers as a choice: "auf Wunsch vegan", "normal oder vegan". */
-export function offersChoice(terms: readonly Term[]): boolean {
+/** Whether the text denies a qualifier or offers it as a choice: "normal oder vegan". */
+export function hasCondition(terms: readonly Term[]): boolean {
   return terms.some(({ meaning, key }, index) => {
     const nextMeaning = terms[index + 1]?.meaning;
     const precedesAlternative =
@@ -98,7 +91,7 @@ export function offersChoice(terms: readonly Term[]): boolean {
 }
 
 export function groupTerms(terms: readonly Term[]): Group[] {
-  const isConditional = offersChoice(terms);
+  const isConditional = hasCondition(terms);
   const groups = splitAtLinks(terms);
   markTraces(groups);
   markExclusions(groups, isConditional);

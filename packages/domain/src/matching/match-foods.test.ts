@@ -147,7 +147,7 @@ describe('unrecognized words', () => {
     ['Reis G', ['G']],
     ['Reis³', ['³']],
     ['Reis (1,7)', ['1,7']],
-    ['Reis mit Keule', ['Keule']],
+    ['Reis mit Tranche', ['Tranche']],
     ['Reis, Extrakt', ['Extrakt']],
     ['Reis mit Blauem', ['Blauem']],
     ['Erdnussblörg', ['Erdnussblörg']],
@@ -294,6 +294,8 @@ describe('qualifiers', () => {
     'Nudeln (klassisch/glutenfrei)',
     'Nudeln (glutenfrei: nein)',
     'regular or gluten-free pasta',
+    'Nudeln, nicht vegan und glutenfrei',
+    'Nudeln, glutenfrei - nein',
   ])('clears nothing in %s', (text) => {
     expect(getPresence(text, 'gluten')).not.toBe('absent');
   });

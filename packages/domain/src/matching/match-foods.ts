@@ -1,12 +1,12 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { attachGroups } from './attach-groups.ts';
 import { createMatch, type FoodMatch } from './food-match.ts';
-import { groupTerms, offersChoice } from './group-terms.ts';
+import { groupTerms, hasCondition } from './group-terms.ts';
 import { type Component, listComponents } from './list-components.ts';
 import { listUnrecognizedWords } from './list-unrecognized-words.ts';
 import { matchGroup } from './match-group.ts';
 import { toNameKey } from './normalize-text.ts';
-import { hasTermOfKind, readTerms } from './read-terms.ts';
+import { readTerms } from './read-terms.ts';
 import { reorderInvertedName } from './reorder-inverted-name.ts';
 import { tokenizeText } from './tokenize-text.ts';
 
@@ -31,7 +31,7 @@ export function matchFoods(text: string, catalog: FoodCatalog): TextMatch {
 
   const tokens = reorderInvertedName(tokenizeText(text), catalog);
   const terms = readTerms(tokens, catalog);
-  const trustsQualifiers = !hasTermOfKind(terms, 'negation') && !offersChoice(terms);
+  const trustsQualifiers = !hasCondition(terms);
   const groups = groupTerms(
     trustsQualifiers ? terms : readTerms(tokens, catalog, trustsQualifiers),
   );

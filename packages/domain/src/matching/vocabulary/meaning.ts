@@ -54,8 +54,8 @@ type PlainKind =
   | 'form'
   /** Needs meat or fish beside it: "Filet". */
   | 'cut'
-  | 'negation'
-  /** Makes the qualifiers of a text an option rather than a fact: "auf Wunsch". */
+
+  /** "Nicht" or "auf Wunsch". Its reach is unknown, so no qualifier of the text clears. */
   | 'condition'
   | 'traces'
   | 'unknown';

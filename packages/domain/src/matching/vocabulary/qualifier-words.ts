@@ -56,10 +56,12 @@ const OTHER_QUALIFIERS: QualifierEntry[] = [
     removedAnimalSources: [...SLAUGHTER_SOURCES, 'milk', 'egg', 'honey'],
   },
   {
-    words: 'vegetarisch veggie vegetarian',
+    words: 'vegetarisch vegetarian',
     clearedTriggers: SLAUGHTER_TRIGGERS,
     removedAnimalSources: SLAUGHTER_SOURCES,
   },
+  // "Veggie" also means vegetable: veggie shrimp bowl.
+  { words: 'veggie', clearedTriggers: [], reducedTriggers: SLAUGHTER_TRIGGERS },
   // Plant creams and "non-dairy" creamers often contain buttermilk or caseinate.
   {
     words: 'pflanzlich',

@@ -30,9 +30,9 @@ export const STRUCTURE_WORDS: VocabularyEntry[] = [
   { kind: 'link', link: 'of', words: 'aus von vom of from' },
   { kind: 'link', link: 'without', words: 'ohne kein frei_von without no free_from free_of' },
   {
-    kind: 'negation',
-    words: `nicht nie niemals fast nahezu kaum teilweise teils weitgehend ueberwiegend meist
-      not non never isnt almost nearly mostly partly partially`,
+    kind: 'condition',
+    words: `nicht nein weder nie niemals fast nahezu kaum teilweise teils weitgehend ueberwiegend meist
+      not neither non never isnt almost nearly mostly partly partially`,
   },
   {
     kind: 'condition',
