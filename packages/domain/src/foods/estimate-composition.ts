@@ -4,8 +4,6 @@ import type { FoodState } from '../matching/vocabulary/meaning.ts';
 import { mapNutrients } from '../nutrients/nutrients.ts';
 import type { Composition, Food } from './food.ts';
 
-export type { FoodState };
-
 const MAX_MINOR_GRAMS_PER_100G_OF_HEAD = 30;
 
 interface WeightedComposition {
