@@ -4,11 +4,24 @@ export type * from './checks/check-result.ts';
 export * from './checks/evaluate-checks.ts';
 export * from './checks/resolve-allergen.ts';
 export * from './dates/calendar-date.ts';
+export * from './foods/diets.ts';
 export type { FoodCatalog } from './foods/food-catalog.ts';
 export * from './foods/food.ts';
 export * from './foods/search-foods.ts';
 export * from './foods/triggers.ts';
+export { getIngredientGrams } from './ingredients/ingredient-grams.ts';
+export {
+  type Ingredient,
+  INGREDIENT_UNITS,
+  type IngredientSize,
+  type IngredientUnit,
+  scaleIngredient,
+} from './ingredients/ingredient.ts';
+export { matchIngredient } from './ingredients/match-ingredient.ts';
+export * from './ingredients/parse-ingredient-line.ts';
 export * from './meals/create-photo-item.ts';
+export * from './meals/create-recipe-meal.ts';
+export * from './meals/create-typed-meal.ts';
 export * from './meals/edit-meal.ts';
 export * from './meals/meal-slot.ts';
 export * from './meals/meal.ts';
