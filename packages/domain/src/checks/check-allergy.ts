@@ -36,20 +36,41 @@ function findCrossReactions(
     .map((finding) => ({ ...finding, level: 'noteworthy', evidence: 'crossReaction' }));
 }
 
-function findFoodSource(match: FoodMatch, allergenFood: Food): Source | undefined {
+function findFoodSource(
+  match: FoodMatch,
+  allergenFood: Food,
+  catalog: FoodCatalog,
+): Source | undefined {
   const ingredientSource = match.ingredientSources.get(allergenFood.id);
   if (ingredientSource) return ingredientSource;
 
   // A hazelnut allergy also concerns a food that is only known to contain nuts.
-  const groupSource = EU_ALLERGENS.filter((allergen) => allergenFood.triggers.includes(allergen))
+  const { triggerSources } = catalog.getContents(allergenFood.id);
+  const groupSource = EU_ALLERGENS.filter((allergen) => triggerSources.get(allergen)?.isCertain)
     .map((allergen) => match.triggerSources.get(allergen))
     .find((source) => source !== undefined);
-  return groupSource && { ...groupSource, isCertain: false };
+  const relatedSource = groupSource ?? findBaseFoodSource(match, allergenFood, catalog);
+  return relatedSource && { ...relatedSource, isCertain: false };
 }
 
-function findFreeTextAllergen(mention: Mention, allergen: ResolvedAllergen): Finding[] {
+/** An allergy to tomato paste also concerns the tomato, which is its only ingredient. */
+function findBaseFoodSource(
+  match: FoodMatch,
+  allergenFood: Food,
+  catalog: FoodCatalog,
+): Source | undefined {
+  const [baseFoodId, ...otherFoodIds] = allergenFood.ingredientIds;
+  if (baseFoodId === undefined || otherFoodIds.length > 0) return undefined;
+  return findFoodSource(match, catalog.getFood(baseFoodId), catalog);
+}
+
+function findFreeTextAllergen(
+  mention: Mention,
+  allergen: ResolvedAllergen,
+  catalog: FoodCatalog,
+): Finding[] {
   const sources = mention.textMatch.matches.flatMap((match) =>
-    allergen.foods.flatMap((food) => findFoodSource(match, food) ?? []),
+    allergen.foods.flatMap((food) => findFoodSource(match, food, catalog) ?? []),
   );
   const isNamed = allergen.unmatchedWords.some((word) =>
     normalizeText(mention.text).includes(normalizeText(word)),
@@ -80,7 +101,7 @@ export function createAllergyCheck(profile: HealthProfile, catalog: FoodCatalog)
     return [
       ...findAllergens(mentions, allergens),
       ...mentions.flatMap((mention) =>
-        freeTextAllergens.flatMap((allergen) => findFreeTextAllergen(mention, allergen)),
+        freeTextAllergens.flatMap((allergen) => findFreeTextAllergen(mention, allergen, catalog)),
       ),
       ...findCrossReactions(mentions, allergens),
     ];

@@ -49,12 +49,26 @@ const MEDICATION_LEVELS: Record<Medication, TriggerLevels> = {
   },
 };
 
+function isSeasoning({ item }: Mention): boolean {
+  return item !== null && item.grams < MIN_GOUT_ITEM_GRAMS;
+}
+
+/** Ignores seasoning amounts, unless together they reach the weight at which one item counts. */
+function findGoutTriggers(mentions: readonly Mention[]): Finding[] {
+  const rule = { triggerLevels: GOUT_LEVELS, requiresConfidence: false };
+  const seasoningGrams = mentions
+    .filter((mention) => mention.origin === 'item' && isSeasoning(mention))
+    .filter((mention) => findTriggers([mention], rule).length > 0)
+    .reduce((sum, { item }) => sum + (item?.grams ?? 0), 0);
+  const countsSeasonings = seasoningGrams >= MIN_GOUT_ITEM_GRAMS;
+  return findTriggers(
+    mentions.filter((mention) => countsSeasonings || !isSeasoning(mention)),
+    rule,
+  );
+}
+
 export const GOUT_CHECK: IngredientCheck = {
-  listFindings: (mentions) =>
-    findTriggers(
-      mentions.filter(({ item }) => item === null || item.grams >= MIN_GOUT_ITEM_GRAMS),
-      { triggerLevels: GOUT_LEVELS, requiresConfidence: false },
-    ),
+  listFindings: findGoutTriggers,
   listDoubts: findRecognitionDoubts,
 };
 

@@ -42,8 +42,12 @@ export function getAmountPer100g(
 
 function listItemAmounts({ meal, mentions }: MatchedMeal, nutrient: LimitedNutrient): ItemAmount[] {
   const foodState = meal.source === 'recipe' ? 'bought' : 'served';
-  return mentions.flatMap(({ origin, item, subject, textMatch }) => {
+  return mentions.flatMap(({ origin, item, subject, textMatch }): ItemAmount[] => {
     if (origin !== 'item' || !item) return [];
+
+    // An item without kcal is unknown or could not be weighed, so its grams are only a guess.
+    const isUnweighed = item.nutrientsPer100g.kcal === null;
+    if (nutrient === 'vitaminKUg' && isUnweighed) return [{ subject, amount: null }];
 
     // Items store no vitamin K, because no model or label supplies it.
     const amountPer100g =

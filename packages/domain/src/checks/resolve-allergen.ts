@@ -38,6 +38,9 @@ const ALLERGEN_WORDS: Record<Allergen, string[]> = {
 const ALLERGY_WORDING =
   /allergi(?:en?|sch|es|c)(?: gegen| auf| to)?|allergy|intoleran(?:z|ce|t)|unvertr(?:ä|ae)glichkeit/gi;
 
+// In an allergy entry, "keine Tomaten" names tomatoes; in a meal it would rule them out.
+const NEGATION_WORDING = /\b(?:kein(?:e[mnrs]?)?|nicht|ohne|no|not|without)\b/gi;
+
 /** What the app understood of one entry of `Profile.allergens`. */
 export interface ResolvedAllergen {
   text: string;
@@ -56,7 +59,7 @@ function findAllergensByWord(word: string): Allergen[] {
 export function resolveAllergen(text: string, catalog: FoodCatalog): ResolvedAllergen {
   if (isAllergen(text)) return { text, allergens: [text], foods: [], unmatchedWords: [] };
 
-  const foodText = text.replace(ALLERGY_WORDING, ' ');
+  const foodText = text.replace(ALLERGY_WORDING, ' ').replace(NEGATION_WORDING, ' ');
   const words = splitWords(foodText);
   const allergens = [...new Set(words.flatMap(findAllergensByWord))];
   if (words.length > 0 && words.every((word) => findAllergensByWord(word).length > 0)) {

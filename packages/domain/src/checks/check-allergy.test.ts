@@ -1,0 +1,128 @@
+import { describe, expect, it } from 'vitest';
+import { buildMeal, runCheck } from '../../test/builders.ts';
+
+function getAllergyLevel(item, allergens, mealOverrides = {}) {
+  return runCheck('allergy', buildMeal([item], mealOverrides), { allergens }).level;
+}
+
+describe('allergy check', () => {
+  it.each([
+    ['Erdnüsse', 0.8, 'critical'],
+    ['Erdnüsse', 0.79, 'noteworthy'],
+    ['Erdnüsse', null, 'noteworthy'],
+    ['Reis', 0.8, 'unremarkable'],
+    ['Reis', 0.79, 'notRated'],
+    ['Reis', null, 'notRated'],
+  ])('rates %s at confidence %s as %s', (name, confidence, expected) => {
+    expect(getAllergyLevel({ name, confidence }, ['peanuts'])).toBe(expected);
+  });
+
+  it('keeps a certain allergen critical beside an uncertain item', () => {
+    const meal = buildMeal([{ name: 'Petersilie', confidence: 0.3 }, { name: 'Erdnüsse' }]);
+
+    expect(runCheck('allergy', meal, { allergens: ['peanuts'] }).level).toBe('critical');
+  });
+
+  it('rates a possible allergen as noteworthy', () => {
+    expect(getAllergyLevel({ name: 'Haferflocken' }, ['gluten'])).toBe('noteworthy');
+  });
+
+  it("rates an allergen in a photo's dish name as noteworthy", () => {
+    const mealOverrides = { source: 'photo', name: 'Reis mit Erdnüssen' };
+
+    expect(getAllergyLevel({}, ['peanuts'], mealOverrides)).toBe('noteworthy');
+  });
+
+  it('rates an allergen among the likely ingredients as noteworthy', () => {
+    expect(getAllergyLevel({ likelyIngredients: ['Butter'] }, ['milk'])).toBe('noteworthy');
+  });
+
+  it('rates an allergen in a note as noteworthy', () => {
+    expect(getAllergyLevel({}, ['sesame'], { notes: ['mit Sesam'] })).toBe('noteworthy');
+  });
+
+  it.each([
+    ['an unknown food', { name: 'Xylqz' }],
+    ['an unknown word beside a known food', { name: 'Reis mit Xylqz' }],
+    ['an emoji beside a known food', { name: 'Reis 🥜' }],
+    ['a name without a food', { name: 'hausgemacht' }],
+    ['an unknown likely ingredient', { likelyIngredients: ['Xylqz'] }],
+    ['a food whose recipe varies', { name: 'Ketchup' }],
+  ])('gives no all-clear for %s', (_, item) => {
+    expect(getAllergyLevel(item, ['molluscs'])).toBe('notRated');
+  });
+
+  it.each([
+    ['Ketchup', 1, 'unremarkable'],
+    ['Xylqz', 1, 'unremarkable'],
+    ['Reis', 0.5, 'notRated'],
+  ])('without allergies, rates %s at confidence %d as %s', (name, confidence, expected) => {
+    expect(getAllergyLevel({ name, confidence }, [])).toBe(expected);
+  });
+
+  it.each([
+    ['Dinkel', 'wheat', 'critical'],
+    ['Emmer', 'wheat', 'critical'],
+    ['Einkorn', 'wheat', 'critical'],
+    ['Weizen', 'gluten', 'critical'],
+    ['Roggen', 'wheat', 'unremarkable'],
+  ])('rates the grain %s for %s as %s', (name, allergen, expected) => {
+    expect(getAllergyLevel({ name }, [allergen])).toBe(expected);
+  });
+
+  it('looks for gluten with celiac disease, also in a quick scan', () => {
+    const meal = buildMeal([{ name: 'Roggen' }], { checkScope: 'allergy' });
+
+    expect(runCheck('allergy', meal, { conditions: ['celiac'] }).level).toBe('critical');
+  });
+
+  it.each([
+    ['Lupinen', 'peanuts'],
+    ['Erdnüsse', 'lupin'],
+    ['Miesmuscheln', 'crustaceans'],
+    ['Garnelen', 'molluscs'],
+  ])('rates %s as a cross-reaction of %s', (name, allergen) => {
+    expect(getAllergyLevel({ name }, [allergen])).toBe('noteworthy');
+  });
+});
+
+describe('qualifiers', () => {
+  it.each([
+    ['glutenfreie Nudeln', 'gluten'],
+    ['laktosefreie Milch', 'lactose'],
+    ['Spätzle ohne Ei', 'eggs'],
+    ['Sojadrink', 'milk'],
+  ])('accepts %j for %s from the user, but not from the model', (name, allergen) => {
+    expect(getAllergyLevel({ name, nameSource: 'user' }, [allergen])).toBe('unremarkable');
+    expect(getAllergyLevel({ name, nameSource: 'model' }, [allergen])).toBe('noteworthy');
+  });
+
+  it('still finds milk in lactose-free milk', () => {
+    expect(getAllergyLevel({ name: 'laktosefreie Milch' }, ['milk'])).toBe('critical');
+  });
+
+  it.each([
+    [['gluten'], 'unremarkable'],
+    [['gluten', 'molluscs'], 'notRated'],
+  ])('settles a varying recipe for its own trigger only: %j is %s', (allergens, expected) => {
+    expect(getAllergyLevel({ name: 'Ketchup, glutenfrei' }, allergens)).toBe(expected);
+  });
+});
+
+describe('free-text allergens', () => {
+  it.each([
+    ['Kiwi', 'Kiwis', 'critical'],
+    ['Tomaten', 'Tomatenmark', 'critical'],
+    ['Nussallergie', 'Walnüsse', 'critical'],
+    ['Kiwi, keine Tomaten', 'Tomate', 'critical'],
+    ['Xylqz', 'Xylqzsalat', 'critical'],
+    ['Haselnuss', 'Nüsse', 'noteworthy'],
+    ['Erdnussbutter', 'Erdnüsse', 'noteworthy'],
+    ['Weizenmehl', 'Couscous', 'noteworthy'],
+    ['Tomatenmark', 'Tomate', 'noteworthy'],
+    ['Xylqz', 'Reis', 'notRated'],
+    ['Kiwi', 'Reis', 'unremarkable'],
+  ])('with the entry %j, rates %s as %s', (allergen, name, expected) => {
+    expect(getAllergyLevel({ name }, [allergen])).toBe(expected);
+  });
+});

@@ -1,0 +1,120 @@
+import { describe, expect, it } from 'vitest';
+import { buildMeal, runCheck } from '../../test/builders.ts';
+
+function getConditionLevel(checkKind, condition, item) {
+  return runCheck(checkKind, buildMeal([item]), { conditions: [condition] }).level;
+}
+
+function runMedicationCheck(medication, item) {
+  return runCheck('medication', buildMeal([item]), { medications: [medication] });
+}
+
+describe('gluten check', () => {
+  it.each([
+    [{ name: 'Gerste' }, 'critical'],
+    [{ name: 'Gerste', confidence: 0.5 }, 'noteworthy'],
+    [{ name: 'Haferflocken' }, 'noteworthy'],
+    [{ name: 'Reis', confidence: 0.5 }, 'notRated'],
+    [{ name: 'Ketchup' }, 'notRated'],
+    [{ name: 'Buchweizen' }, 'unremarkable'],
+  ])('rates %j as %s', (item, expected) => {
+    expect(getConditionLevel('gluten', 'celiac', item)).toBe(expected);
+  });
+});
+
+describe('gout check', () => {
+  it.each([
+    [{ name: 'Leber' }, 'critical'],
+    [{ name: 'Miesmuscheln' }, 'critical'],
+    [{ name: 'Bier', confidence: 0.5 }, 'critical'],
+    [{ name: 'Sardellen', grams: 10 }, 'critical'],
+    [{ name: 'Hähnchen' }, 'noteworthy'],
+    [{ name: 'Rotwein' }, 'noteworthy'],
+    [{ name: 'Xylqz' }, 'notRated'],
+    [{ name: 'Sardellen', grams: 9 }, 'unremarkable'],
+    [{ name: 'Spinat' }, 'unremarkable'],
+  ])('rates %j as %s', (item, expected) => {
+    expect(getConditionLevel('gout', 'gout', item)).toBe(expected);
+  });
+
+  it('adds up small amounts before it ignores them as seasoning', () => {
+    const meal = buildMeal([
+      { name: 'Sardellen', grams: 8 },
+      { name: 'Leber', grams: 8 },
+    ]);
+
+    expect(runCheck('gout', meal, { conditions: ['gout'] }).level).toBe('critical');
+  });
+});
+
+describe('IBS check', () => {
+  it.each([
+    [{ name: 'Zwiebel' }, 'noteworthy'],
+    [{ name: 'Knoblauch', grams: 1 }, 'noteworthy'],
+    [{ name: 'Xylqz' }, 'notRated'],
+    [{ name: 'Reis', confidence: 0.5 }, 'unremarkable'],
+  ])('rates %j as %s', (item, expected) => {
+    expect(getConditionLevel('ibs', 'ibs', item)).toBe(expected);
+  });
+});
+
+describe('pregnancy check', () => {
+  it.each([
+    [{ name: 'Mett' }, 'critical'],
+    [{ name: 'Räucherlachs' }, 'critical'],
+    [{ name: 'Rohmilch' }, 'critical'],
+    [{ name: 'Camembert, pasteurisiert' }, 'critical'],
+    [{ name: 'Schwertfisch' }, 'critical'],
+    [{ name: 'Leber' }, 'critical'],
+    [{ name: 'Rotwein' }, 'critical'],
+    [{ name: 'Rotwein', confidence: 0.5 }, 'noteworthy'],
+    [{ name: 'Kaffee' }, 'noteworthy'],
+    [{ name: 'Steak' }, 'noteworthy'],
+    [{ name: 'Steak, well-done', nameSource: 'model' }, 'noteworthy'],
+    [{ name: 'Reis', confidence: 0.5 }, 'notRated'],
+    [{ name: 'Xylqz' }, 'notRated'],
+    [{ name: 'Steak, well-done' }, 'unremarkable'],
+  ])('rates %j as %s', (item, expected) => {
+    expect(getConditionLevel('pregnancy', 'pregnancy', item)).toBe(expected);
+  });
+});
+
+describe('medication check', () => {
+  it.each([
+    ['statin', 'Grapefruit'],
+    ['anticoagulant', 'Natto'],
+    ['tetracycline', 'Milch'],
+    ['tetracycline', 'laktosefreie Milch'],
+    ['antihypertensive', 'Lakritz'],
+  ])('rates %s with %s as critical at any confidence', (medication, name) => {
+    expect(runMedicationCheck(medication, { name, confidence: 0.1 }).level).toBe('critical');
+  });
+
+  it.each([
+    ['statin', 'Orange'],
+    ['statin', 'Milch'],
+    ['tetracycline', 'Butter'],
+  ])('rates %s with %s as unremarkable', (medication, name) => {
+    expect(runMedicationCheck(medication, { name }).level).toBe('unremarkable');
+  });
+
+  it.each([
+    [100, 'critical'],
+    [20, 'noteworthy'],
+    [5, 'unremarkable'],
+  ])('rates the vitamin K of %d g of spinach as %s', (grams, expected) => {
+    expect(runMedicationCheck('anticoagulant', { name: 'Spinat', grams }).level).toBe(expected);
+  });
+
+  it('does not rate the vitamin K of an item that could not be weighed', () => {
+    const item = { name: 'Spinat', grams: 5, nutrientsPer100g: { kcal: null } };
+
+    expect(runMedicationCheck('anticoagulant', item).level).toBe('notRated');
+  });
+
+  it('names the medications that it checked', () => {
+    expect(runMedicationCheck('statin', {}).reasons).toEqual([
+      { code: 'checkedMedications', level: 'unremarkable', medications: ['statin'] },
+    ]);
+  });
+});

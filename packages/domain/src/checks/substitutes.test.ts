@@ -1,0 +1,29 @@
+import { describe, expect, it } from 'vitest';
+import { buildMeal, runCheck } from '../../test/builders.ts';
+
+function getSubstitute(checkKind, name, profile) {
+  const { reasons } = runCheck(checkKind, buildMeal([{ name, grams: 15 }]), profile);
+  return reasons.find((reason) => reason.code === 'finding').substitute;
+}
+
+describe('substitutes', () => {
+  it('offers tamari for soy sauce with a wheat allergy', () => {
+    expect(getSubstitute('allergy', 'Sojasauce', { allergens: ['wheat'] }).food.id).toBe('tamari');
+  });
+
+  it('offers coconut aminos instead of tamari with a soy allergy', () => {
+    const substitute = getSubstitute('allergy', 'Sojasauce', { allergens: ['wheat', 'soybeans'] });
+
+    expect(substitute.food.id).toBe('coconut-aminos');
+  });
+
+  it('advises leaving the food out if every substitute raises a check', () => {
+    const allergens = ['wheat', 'soybeans', 'Coconut Aminos', 'Salz'];
+
+    expect(getSubstitute('allergy', 'Sojasauce', { allergens })).toEqual({ kind: 'omit' });
+  });
+
+  it('offers none for vitamin K', () => {
+    expect(getSubstitute('medication', 'Natto', { medications: ['anticoagulant'] })).toBeNull();
+  });
+});
