@@ -54,7 +54,7 @@ function listFoods(segments: readonly Segment[], catalog: FoodCatalog): Food[] {
     .flatMap((segment) => [segment.separator, segment.text])
     .slice(1)
     .join('');
-  return matchFoods(text, catalog).matches.map(({ food }) => food);
+  return matchFoods(extractAmount(text).description, catalog).matches.map(({ food }) => food);
 }
 
 /** True if one food's name spans all of `segments`. */

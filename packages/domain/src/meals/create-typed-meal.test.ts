@@ -38,7 +38,7 @@ describe('createTypedMeal', () => {
     ['sugar, milk ingredients', ['sugar', 'milk ingredients']],
     ['spaghetti with garlic and oil', ['spaghetti with garlic and oil']],
     ['100 g oat milk, port wine', ['oat milk', 'port wine']],
-    ['Birnen, Bohnen und Speck', ['Birnen, Bohnen und Speck']],
+    ['1 Teller Birnen, Bohnen und Speck', ['Birnen, Bohnen und Speck']],
     ['Mr. Tom', ['Mr. Tom']],
     ['half an apple', ['apple']],
     ['Macaroni and cheese with peas', ['Macaroni and cheese', 'peas']],
