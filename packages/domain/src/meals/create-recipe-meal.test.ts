@@ -24,7 +24,7 @@ describe('createRecipeMeal', () => {
   it('counts the sodium of 2 g of salt in milligrams', () => {
     const { sodiumMg } = sumNutrients(createRecipe(['2 g Salz']).meal.items);
 
-    expect(sodiumMg.amount).toBe(763);
+    expect(sodiumMg.amount).toBe(775);
     expect(convertSodiumToSaltGrams(sodiumMg.amount)).toBe(1.9);
   });
 
