@@ -85,6 +85,16 @@ export async function createTestApi(pool) {
     createMember: (overrides = {}) =>
       createUser({ consents: { health: true }, profile: {}, ...overrides }),
 
+    /** Like `callRoute`, but in a new session of the user, as from another device. */
+    async callRouteAs({ account }, route, input) {
+      const userRow = await dependencies.database
+        .selectFrom('users')
+        .selectAll()
+        .where('id', '=', account.id)
+        .executeTakeFirstOrThrow();
+      return callRoute(await startSession(dependencies, userRow), route, input);
+    },
+
     async runFullScans(user, scanCount) {
       for (let index = 0; index < scanCount; index += 1) await scanPhoto(user);
     },
@@ -110,6 +120,8 @@ export async function createTestApi(pool) {
     listPhotoFiles: () => readdir(dependencies.settings.photoDirectory),
 
     async close() {
+      // The app under test may still hold a keep-alive connection, for which close() would wait.
+      app.server.closeAllConnections();
       await app.close();
       await rm(dependencies.settings.photoDirectory, { recursive: true });
     },

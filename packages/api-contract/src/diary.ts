@@ -20,6 +20,7 @@ const mealEntrySchema = entryBaseSchema.merge({
 export const diaryEntrySchema = mealEntrySchema;
 
 const diaryDaySchema = type({
+  date: calendarDateSchema,
   /** The target that applied on that date; null without a profile. */
   targetKcal: 'number | null',
   entries: diaryEntrySchema.array(),

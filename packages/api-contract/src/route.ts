@@ -25,9 +25,11 @@ export type RouteInput<R extends Route> = {
 };
 
 // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- Always used inside Promise<>.
-export type RouteOutput<R extends Route> = R extends { response: infer Schema }
-  ? Infer<Schema>
-  : void;
+type NoContent = void;
+
+export type RouteOutput<R extends Route> = 'response' extends keyof R
+  ? Infer<R['response']>
+  : NoContent;
 
 export const MAX_BODY_BYTES = 1_000_000;
 

@@ -19,6 +19,7 @@ export {
 } from './ingredients/ingredient.ts';
 export { matchIngredient } from './ingredients/match-ingredient.ts';
 export * from './ingredients/parse-ingredient-line.ts';
+export { matchFoods } from './matching/match-foods.ts';
 export * from './meals/create-photo-item.ts';
 export * from './meals/create-recipe-meal.ts';
 export * from './meals/create-typed-meal.ts';
@@ -27,8 +28,10 @@ export * from './meals/meal-slot.ts';
 export * from './meals/meal.ts';
 export * from './nutrients/nutrients.ts';
 export * from './profiles/profile.ts';
+export * from './profiles/split-allergen-text.ts';
 export * from './targets/calorie-target.ts';
 export * from './targets/macro-targets.ts';
 export * from './text/language.ts';
 export * from './text/number-range.ts';
 export * from './text/parse-decimal.ts';
+export * from './recipes/recipe.ts';

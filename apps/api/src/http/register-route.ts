@@ -33,13 +33,10 @@ export function registerRoute<R extends Route>(
       ...(route.body && { body: route.body }),
       ...(route.response && { response: { 200: route.response } }),
     },
-    handler: async (request, reply) => {
+    handler: (request, reply) => {
+      void reply.status(route.response ? 200 : 204).header('cache-control', 'no-store');
       // The validator compiler has replaced each request part with its parsed value.
-      const output = await handleRequest(request as unknown as RouteRequest<R>);
-      return reply
-        .status(route.response ? 200 : 204)
-        .header('cache-control', 'no-store')
-        .send(output);
+      return handleRequest(request as unknown as RouteRequest<R>);
     },
   });
 }

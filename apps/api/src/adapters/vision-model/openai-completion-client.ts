@@ -51,6 +51,7 @@ export function createOpenAiCompletionClient(
         model: config.VISION_MODEL_NAME,
         messages: createMessages(request),
         response_format: { type: 'json_schema', json_schema: request.replySchema },
+        // eslint-disable-next-line @typescript-eslint/no-deprecated -- All three servers read this one.
         max_tokens: request.maxTokens,
         temperature: 0,
       },

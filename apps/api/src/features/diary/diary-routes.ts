@@ -11,6 +11,7 @@ import { deleteEntry, listEntries, upsertEntry } from './diary-repository.ts';
 
 export function registerDiaryRoutes(app: FastifyInstance, { database }: Dependencies): void {
   registerRoute(app, getDiaryDayRoute, async ({ caller, params }) => ({
+    date: params.date,
     targetKcal: await findTargetKcal(database, caller.id, params.date),
     entries: await listEntries(database, caller.id, params.date),
   }));

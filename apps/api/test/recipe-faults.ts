@@ -1,0 +1,100 @@
+import {
+  convertSodiumToSaltGrams,
+  createRecipeMeal,
+  EU_ALLERGENS,
+  matchFoods,
+  parseIngredientLine,
+  sumNutrients,
+} from '@photo-calorie/domain';
+import { catalog } from '@photo-calorie/domain/test';
+
+const SERVING_LIMITS = {
+  breakfast: { minKcal: 220, maxKcal: 750, maxSaltGrams: 3.5 },
+  lunch: { minKcal: 300, maxKcal: 1000, maxSaltGrams: 5 },
+  dinner: { minKcal: 300, maxKcal: 1000, maxSaltGrams: 5 },
+  snack: { minKcal: 60, maxKcal: 400, maxSaltGrams: 2 },
+};
+
+// The matcher reads "Topf" as a form of "Topfen", which is quark.
+const COOKWARE = /topf/i;
+
+/** German capitalizes nouns. The stem drops umlauts and plural endings. */
+function listNouns(text) {
+  return (text.match(/\p{Lu}\p{Ll}+/gu) ?? []).map((noun) => {
+    const word = noun.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+    return { noun, word, stem: word.replace(/(?<=..)(?:en|er|e|n)$/, '') };
+  });
+}
+
+function isSameFood(first, second) {
+  const [shorter, longer] = [first.stem, second.stem].sort(
+    (left, right) => left.length - right.length,
+  );
+  return longer.endsWith(shorter) || (shorter.length >= 4 && longer.startsWith(shorter));
+}
+
+function listLineFaults(line, stepNouns) {
+  const { quantity, name } = parseIngredientLine(line);
+  const isUsed = listNouns(name).some((noun) =>
+    stepNouns.some((stepNoun) => isSameFood(noun, stepNoun)),
+  );
+  return [quantity === null && `"${line}" has no amount`, !isUsed && `no step uses "${line}"`];
+}
+
+function listItemFaults({ name }) {
+  return matchFoods(name, catalog).unrecognizedWords.map((word) => `"${word}" is not recognized`);
+}
+
+function listServingFaults(meal, slot) {
+  const { minKcal, maxKcal, maxSaltGrams } = SERVING_LIMITS[slot];
+  const { kcal, sodiumMg } = sumNutrients(meal.items);
+  const saltGrams = convertSodiumToSaltGrams(sodiumMg.amount);
+  return [
+    (kcal.amount < minKcal || kcal.amount > maxKcal) &&
+      `a serving must have ${minKcal} to ${maxKcal} kcal, received ${kcal.amount}`,
+    saltGrams > maxSaltGrams &&
+      `a serving must have at most ${maxSaltGrams} g of salt, received ${saltGrams}`,
+  ];
+}
+
+/** An allergen that only the steps name would escape the checks, which read the ingredients. */
+function listUnlistedAllergenFaults(meal, stepNouns, listedNouns) {
+  const itemMatches = meal.items.flatMap(({ name }) => matchFoods(name, catalog).matches);
+  const absentAllergens = EU_ALLERGENS.filter(
+    (allergen) => !itemMatches.some((match) => match.triggerSources.has(allergen)),
+  );
+  const addsAllergen = (match) =>
+    !match.hasVariableRecipe &&
+    absentAllergens.some((allergen) => match.triggerSources.get(allergen)?.isCertain);
+
+  return stepNouns
+    .filter(({ noun }) => !COOKWARE.test(noun))
+    .filter((stepNoun) => !listedNouns.some((noun) => isSameFood(noun, stepNoun)))
+    .filter(({ noun }) => {
+      const { matches, unrecognizedWords } = matchFoods(noun, catalog);
+      return unrecognizedWords.length === 0 && matches.some(addsAllergen);
+    })
+    .map(({ noun }) => `the steps name "${noun}", whose allergen is in no ingredient`);
+}
+
+/** Returns a message for each rule that a curated recipe breaks. */
+export function listRecipeFaults({ title, servings, mealSlots, ingredients, steps }) {
+  const { meal, unresolvedLines } = createRecipeMeal(
+    { title, servings, ingredientLines: ingredients },
+    catalog,
+  );
+  const stepText = steps.join(' ');
+  const stepNouns = listNouns(stepText);
+  const isHeated =
+    /\b(?:an|auf)?(?:braten|backen|kochen|köcheln|dünsten|garen|rösten|schmoren)\b/.test(stepText);
+
+  return [
+    ...unresolvedLines.map((line) => `"${line}" does not resolve`),
+    ...ingredients.flatMap((line) => listLineFaults(line, stepNouns)),
+    ...meal.items.flatMap(listItemFaults),
+    ...listServingFaults(meal, mealSlots[0]),
+    ...listUnlistedAllergenFaults(meal, stepNouns, listNouns(ingredients.join(' '))),
+    isHeated && !/\d (?:Sekunde|Minute|Stunde)/.test(stepText) && 'the steps give no time',
+    /ofen\b/i.test(stepText) && !/\d °C/.test(stepText) && 'the steps give no oven temperature',
+  ].filter(Boolean);
+}

@@ -1,0 +1,45 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACING, useColors } from '../theme/theme.ts';
+import { AppText } from './app-text.tsx';
+import { Icon } from './icon.tsx';
+import { Touchable } from './touchable.tsx';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** With it the chip is a checkbox, without it a button. */
+  isSelected?: boolean;
+}
+
+export function Chip({ label, onPress, isSelected }: ChipProps): ReactNode {
+  const colors = useColors();
+  const colorStyle = isSelected
+    ? { backgroundColor: colors.accent, borderColor: colors.accent }
+    : { backgroundColor: colors.surface, borderColor: colors.separator };
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, colorStyle]}
+    >
+      {isSelected && <Icon source={Check} color="onAccent" size={16} />}
+      <AppText color={isSelected ? 'onAccent' : 'text'}>{label}</AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.surface,
+    borderWidth: 1,
+  },
+});

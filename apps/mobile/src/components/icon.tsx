@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type ColorName, useColors } from '../theme/theme.ts';
+
+/** Import each from `lucide-react-native/icons/<name>`: the package's index bundles every icon. */
+export type IconSource = LucideIcon;
+
+interface IconProps {
+  source: IconSource;
+  color?: ColorName;
+  size?: number;
+}
+
+export function Icon({ source: Source, color = 'text', size = 22 }: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Source color={colors[color]} size={size} />
+    </View>
+  );
+}

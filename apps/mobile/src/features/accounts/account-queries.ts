@@ -1,0 +1,60 @@
+import {
+  type Account,
+  type AccountChanges,
+  getAccountRoute,
+  updateAccountRoute,
+} from '@photo-calorie/api-contract';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSession } from '../../services/session/session.ts';
+import { storeAccount } from '../../services/session/stored-account.ts';
+
+const ACCOUNT_QUERY_KEY = ['account'];
+
+export type AccountMutation<Input> = UseMutationResult<Account, Error, Input>;
+
+export function useAccountQuery(): UseQueryResult<Account> {
+  const { callApi, storage, storedAccount } = useSession();
+  return useQuery({
+    queryKey: ACCOUNT_QUERY_KEY,
+    queryFn: async ({ signal }) => {
+      const account = await callApi(getAccountRoute, {});
+      if (!signal.aborted) await storeAccount(storage, account);
+      return account;
+    },
+    initialData: storedAccount ?? undefined,
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** For screens below the root navigator, which renders them only once the account is known. */
+export function useAccount(): Account {
+  const { data: account } = useAccountQuery();
+  if (!account) throw new Error('useAccount must be called below RootNavigator');
+  return account;
+}
+
+/** Runs a request that returns the changed account, on which every other query may depend. */
+export function useAccountMutation<Input>(
+  mutationFn: (input: Input) => Promise<Account>,
+): AccountMutation<Input> {
+  const { queryClient, storage } = useSession();
+  return useMutation({
+    mutationFn,
+    onSuccess: async (account) => {
+      await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      await storeAccount(storage, account);
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+      void queryClient.invalidateQueries();
+    },
+  });
+}
+
+export function useUpdateAccountMutation(): AccountMutation<AccountChanges> {
+  const { callApi } = useSession();
+  return useAccountMutation((body) => callApi(updateAccountRoute, { body }));
+}

@@ -1,0 +1,14 @@
+import type { Role, SignInResult } from '@photo-calorie/api-contract';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthParamList = {
+  Welcome: undefined;
+  Code: { email: string; role: Role; challengeId: string };
+};
+
+export type SignInHandler = (result: SignInResult) => Promise<void>;
+
+export type AuthScreenProps<Name extends keyof AuthParamList> = NativeStackScreenProps<
+  AuthParamList,
+  Name
+>;

@@ -1,0 +1,56 @@
+import { signOutRoute } from '@photo-calorie/api-contract';
+import {
+  createMemberPhone,
+  launchApp,
+  launchAsMember,
+  launchSignedOut,
+} from '../../../test/launch-app.tsx';
+import { enterText, expectHeading, expectText, pressButton } from '../../../test/user-actions.ts';
+
+describe('signing in', () => {
+  it('explains an invalid address', async () => {
+    await launchSignedOut();
+
+    await enterText('E-mail address', 'example.com');
+    await pressButton('Send me a code');
+
+    await expectText('Enter an address such as name@example.com.');
+  });
+
+  it('accepts a code that is pasted with other text', async () => {
+    const { api } = await launchSignedOut();
+    await enterText('E-mail address', ' Pasted-Code@example.com ');
+    await pressButton('Send me a code');
+    await expectHeading('Check your inbox');
+
+    await enterText('Code', `Your code: ${await api.getLastSignInCode()}.`);
+
+    await expectHeading('You decide about your data');
+  });
+});
+
+describe('starting the app', () => {
+  it('renews an expired access token', async () => {
+    const { api, phone } = await createMemberPhone();
+    await api.setClock('2027-07-10T12:00:00Z');
+
+    await launchApp(phone);
+
+    await expectText('6 full scans left today');
+  });
+
+  it('shows the sign-in when the session has ended', async () => {
+    const { api, member, phone } = await createMemberPhone();
+    await api.callRoute(member, signOutRoute);
+
+    await launchApp(phone);
+
+    await expectText('Send me a code');
+  });
+
+  it('uses German on a German phone', async () => {
+    await launchAsMember({ language: 'de' });
+
+    await expectText('Heute noch 6 Vollscans');
+  });
+});

@@ -1,0 +1,81 @@
+import { emailSchema, type Role } from '@photo-calorie/api-contract';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
+import { Button } from '../../components/button.tsx';
+import { ErrorNotice } from '../../components/error-notice.tsx';
+import { Field } from '../../components/field.tsx';
+import { Column } from '../../components/layout.tsx';
+import { Logo } from '../../components/logo.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { SegmentedControl } from '../../components/segmented-control.tsx';
+import { TextField } from '../../components/text-field.tsx';
+import { useRequestCodeMutation } from './auth-mutations.ts';
+import type { AuthScreenProps } from './auth-params.ts';
+
+const ROLES: Role[] = ['member', 'coach'];
+
+export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation('auth');
+  const requestCodeMutation = useRequestCodeMutation();
+  const [role, setRole] = useState<Role>('member');
+  const [emailText, setEmailText] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const email = emailText.trim();
+  const isEmailValid = emailSchema.allows(email);
+
+  function requestCode(): void {
+    setWasSubmitted(true);
+    if (!isEmailValid) return;
+    requestCodeMutation.mutate(email, {
+      onSuccess: ({ challengeId }) => navigation.navigate('Code', { email, role, challengeId }),
+    });
+  }
+
+  return (
+    <Screen
+      isHeaderless
+      footer={
+        <>
+          <ErrorNotice error={requestCodeMutation.error} />
+          <Button
+            label={t('sendCode')}
+            onPress={requestCode}
+            isLoading={requestCodeMutation.isPending}
+          />
+        </>
+      }
+    >
+      <Column align="center" justify="center" gap="md" style={{ flexGrow: 1 }}>
+        <Logo size={128} />
+        <AppText variant="title" role="heading" isCentered>
+          {t('headline')}
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          {t('introduction')}
+        </AppText>
+      </Column>
+      <Field label={t('roleLabel')} hint={t(`roleHints.${role}`)}>
+        <SegmentedControl
+          label={t('roleLabel')}
+          values={ROLES}
+          selectedValue={role}
+          getLabel={(value) => t(`roles.${value}`)}
+          onSelect={setRole}
+        />
+      </Field>
+      <TextField
+        label={t('email')}
+        errorMessage={wasSubmitted && !isEmailValid ? t('invalidEmail') : undefined}
+        value={emailText}
+        onChangeText={setEmailText}
+        onSubmitEditing={requestCode}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { CheckLevel, CheckResult } from '@photo-calorie/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/app-text.tsx';
+import { Icon, type IconSource } from '../../components/icon.tsx';
+import { Row } from '../../components/layout.tsx';
+import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
+
+const LEVEL_ICONS: Record<CheckLevel, IconSource> = {
+  critical: OctagonAlert,
+  noteworthy: TriangleAlert,
+  notRated: CircleQuestionMark,
+  unremarkable: CircleCheck,
+};
+
+/** A level is always word, icon and colour. */
+export function LevelBadge({ level }: { level: CheckLevel }): ReactNode {
+  const { t } = useTranslation('checks');
+  const colors = useColors();
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[`${level}Soft`] }]}>
+      <Icon source={LEVEL_ICONS[level]} color={level} size={15} />
+      <AppText variant="captionStrong" color={level}>
+        {t(`levels.${level}`)}
+      </AppText>
+    </Row>
+  );
+}
+
+/** For a list row: the highest level of `results`, and the checks that have it. */
+export function LevelSummary({
+  results,
+}: {
+  results: readonly CheckResult[] | undefined;
+}): ReactNode {
+  const { t } = useTranslation('checks');
+  const level = results?.[0]?.level;
+  if (!level) return null;
+
+  const checkNames = results
+    .filter((result) => result.level === level)
+    .map(({ check }) => t(`names.${check}`));
+  return (
+    <Row wraps style={styles.summary}>
+      <LevelBadge level={level} />
+      <AppText variant="caption" color="textMuted">
+        {checkNames.join(', ')}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADIUS.pill },
+  summary: { marginTop: SPACING.xs, rowGap: SPACING.xs },
+});

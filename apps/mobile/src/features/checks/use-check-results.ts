@@ -1,0 +1,11 @@
+import { type CheckResult, evaluateChecks, type Meal } from '@photo-calorie/domain';
+import { useMemo } from 'react';
+import { useAccount } from '../accounts/account-queries.ts';
+import { useFoodCatalog } from '../foods/use-food-catalog.ts';
+
+/** Rates `meal` for the member's current profile, offline too. Undefined while the catalog loads. */
+export function useCheckResults(meal: Meal): CheckResult[] | undefined {
+  const { profile } = useAccount();
+  const catalog = useFoodCatalog();
+  return useMemo(() => catalog && evaluateChecks(meal, profile, catalog), [meal, profile, catalog]);
+}

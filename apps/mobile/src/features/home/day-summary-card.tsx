@@ -1,0 +1,57 @@
+import {
+  calculateMacroTargetGrams,
+  MACRO_KEYS,
+  type NutrientTotal,
+  type NutrientTotals,
+} from '@photo-calorie/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/app-text.tsx';
+import { Card } from '../../components/card.tsx';
+import { Column, Row } from '../../components/layout.tsx';
+import { ProgressBar } from '../../components/progress-bar.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { CalorieRing } from './calorie-ring.tsx';
+
+interface DaySummaryCardProps {
+  totals: NutrientTotals;
+  targetKcal: number;
+}
+
+export function DaySummaryCard({ totals, targetKcal }: DaySummaryCardProps): ReactNode {
+  const { t } = useTranslation('home');
+  const { formatNumber, formatAmount, formatTotal } = useFormatters();
+  const targetGrams = calculateMacroTargetGrams(targetKcal);
+
+  const formatProgress = ({ amount, isComplete }: NutrientTotal, target: number): string =>
+    `${isComplete ? '' : '≥'}${formatNumber(amount)}/${formatAmount(target, 'g')}`;
+
+  return (
+    <Card>
+      <Row gap="lg" justify="center" wraps>
+        <CalorieRing eatenKcal={totals.kcal.amount} targetKcal={targetKcal} />
+        <Column gap="md" style={styles.macros}>
+          {MACRO_KEYS.map((key) => (
+            <ProgressBar
+              key={key}
+              label={t(`macros.${key}`)}
+              valueText={formatProgress(totals[key], targetGrams[key])}
+              ratio={totals[key].amount / targetGrams[key]}
+            />
+          ))}
+        </Column>
+      </Row>
+      <AppText variant="caption" color="textMuted" isCentered>
+        {t('eatenOfTarget', {
+          eaten: formatTotal(totals.kcal, 'kcal'),
+          target: formatAmount(targetKcal, 'kcal'),
+        })}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  macros: { flexGrow: 1, flexBasis: 120 },
+});

@@ -1,0 +1,146 @@
+import { buildDoneReply } from '@photo-calorie/api/test/builders.ts';
+import { act, screen } from '@testing-library/react-native';
+import { launchAsMember } from '../../../test/launch-app.tsx';
+import {
+  enterText,
+  expectHeading,
+  expectText,
+  photographMeal,
+  pressButton,
+  pressControl,
+} from '../../../test/user-actions.ts';
+
+async function openScanResult(items, profile = {}) {
+  const context = await launchAsMember({ profile });
+  await photographMeal(context.api, buildDoneReply(items));
+  return context;
+}
+
+async function weighItem(name, gramsText) {
+  await pressButton(name);
+  await enterText('Weight (g)', gramsText);
+  await pressButton('Done');
+}
+
+async function typeMeal(text) {
+  await pressButton('Type a meal');
+  await enterText('What are you eating?', text);
+  await pressButton('Check the meal');
+}
+
+describe('editing a meal', () => {
+  it('shows a range until the portion is confirmed', async () => {
+    await openScanResult([{ kcal: 300 }]);
+    await expectText('Likely 210–420 kcal');
+
+    await pressControl('radio', '1×');
+
+    expect(screen.queryByText(/^Likely/)).toBeNull();
+  });
+
+  it('re-rates when the portion changes', async () => {
+    await openScanResult([{ sodiumMg: 600 }], { conditions: ['hypertension'] });
+
+    await pressControl('radio', '1½×');
+
+    await expectHeading('Blood pressure: Critical');
+  });
+
+  it('returns to the original calories after a saved weight is changed back', async () => {
+    await openScanResult([{ grams: 240, kcal: 312 }]);
+    await weighItem('rice', '360');
+    await pressButton('Save to diary');
+    await expectText(/^Eaten: 468 kcal of/);
+
+    await pressButton('Boiled rice');
+    await weighItem('rice', '240');
+    await pressButton('Save to diary');
+
+    await expectText(/^Eaten: 312 kcal of/);
+  });
+
+  it('accepts a decimal comma', async () => {
+    await openScanResult([{}]);
+
+    await weighItem('rice', '12,5');
+
+    await expectText('12.5 g');
+  });
+
+  it('names the range of a weight that is out of it', async () => {
+    await openScanResult([{}]);
+
+    await weighItem('rice', '20000');
+
+    await expectText('Enter a number from 0.01 to 10,000 g.');
+  });
+
+  it('re-rates when a food from the search is added', async () => {
+    await openScanResult([{}], { allergens: ['peanuts'] });
+
+    await pressButton('Add an item');
+    await enterText('Food', 'peanut but');
+    await pressButton('peanut butter');
+    await pressButton('Done');
+
+    await expectHeading('Allergies: Critical');
+  });
+
+  it('re-rates when an item is renamed', async () => {
+    await openScanResult([{}], { allergens: ['wheat'] });
+
+    await pressButton('rice');
+    await enterText('Food', 'couscous');
+    await pressButton('Done');
+
+    await expectHeading('Allergies: Critical');
+  });
+
+  it('re-rates when an item is removed', async () => {
+    await openScanResult([{}, { name: 'soy sauce' }], { allergens: ['wheat'] });
+
+    await pressButton('soy sauce');
+    await pressButton('Remove the item');
+
+    await expectHeading('Allergies: Unremarkable');
+  });
+
+  it("says that nothing was saved when the phone's storage is full", async () => {
+    const { phone } = await openScanResult([{}]);
+    phone.isStorageFull = true;
+
+    await pressButton('Save to diary');
+
+    await expectText(/^Not saved: your phone’s storage is full/);
+  });
+});
+
+describe('typing a meal', () => {
+  it('works offline', async () => {
+    const { phone } = await launchAsMember({ profile: { allergens: ['milk'] } });
+    await expectText('6 full scans left today');
+    await act(async () => phone.setOnline(false));
+
+    await typeMeal('2 Scheiben Vollkornbrot mit Butter, 1 Apfel');
+
+    await expectHeading('Allergies: Critical');
+  });
+
+  it('shows what it did not recognize', async () => {
+    await launchAsMember();
+
+    await typeMeal('1 Apfel, 50 g Xylqz');
+
+    await expectText('Not recognized: Xylqz');
+  });
+
+  it('refuses a text past the limit and keeps it', async () => {
+    await launchAsMember();
+    const text = 'Apfel, '.repeat(600);
+
+    await typeMeal(text);
+
+    await expectText('The text is too long. At most 4,000 characters fit.');
+    expect(screen.getByLabelText('What are you eating?').props.value).toBe(text);
+  });
+});

@@ -1,0 +1,30 @@
+import type { Profile } from '@photo-calorie/domain';
+import type { Control } from 'react-hook-form';
+
+export const PROFILE_TOPICS = [
+  'body',
+  'activity',
+  'goal',
+  'allergies',
+  'health',
+  'preferences',
+] as const;
+
+export type ProfileTopic = (typeof PROFILE_TOPICS)[number];
+
+export const FIELD_NAMES_BY_TOPIC: Record<ProfileTopic, (keyof Profile)[]> = {
+  body: ['sex', 'birthDate', 'heightCm', 'weightKg'],
+  activity: ['activityFactor'],
+  goal: ['goal', 'rateKgPerWeek'],
+  allergies: ['allergens'],
+  health: ['conditions', 'medications'],
+  preferences: ['diets', 'dislikes'],
+};
+
+export interface ProfileFieldsProps {
+  control: Control<Profile>;
+}
+
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

@@ -1,0 +1,98 @@
+import type { Profile } from '@photo-calorie/domain';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { type ReactNode, useEffect, useState } from 'react';
+import { type DefaultValues, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+import { Button, IconButton } from '../../components/button.tsx';
+import { ErrorNotice } from '../../components/error-notice.tsx';
+import { Column, Row } from '../../components/layout.tsx';
+import { ProgressBar } from '../../components/progress-bar.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { useConsentsMutation } from '../consents/consent-mutations.ts';
+import { LiveTarget } from './live-target.tsx';
+import { PROFILE_TOPICS, type ProfileTopic } from './profile-form.ts';
+import { useSaveProfileMutation } from './profile-mutations.ts';
+import { ProfileTopicFields } from './profile-topic-fields.tsx';
+
+const DEFAULT_VALUES: DefaultValues<Profile> = {
+  birthDate: '',
+  activityFactor: 1.375,
+  goal: 'maintain',
+  rateKgPerWeek: 0.5,
+  allergens: [],
+  conditions: [],
+  medications: [],
+  diets: [],
+  dislikes: [],
+};
+
+export function ProfileSetupScreen(): ReactNode {
+  const { t } = useTranslation(['profiles', 'common']);
+  const saveProfileMutation = useSaveProfileMutation();
+  const consentsMutation = useConsentsMutation();
+  const { control, handleSubmit } = useForm<Profile>({ defaultValues: DEFAULT_VALUES });
+  const [topic, setTopic] = useState<ProfileTopic>('body');
+  const stepNumber = PROFILE_TOPICS.indexOf(topic) + 1;
+  const stepCount = PROFILE_TOPICS.length;
+  const previousTopic = PROFILE_TOPICS[stepNumber - 2];
+  const nextTopic = PROFILE_TOPICS[stepNumber];
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (previousTopic) setTopic(previousTopic);
+      return previousTopic !== undefined;
+    });
+    return () => subscription.remove();
+  }, [previousTopic]);
+
+  const submitStep = handleSubmit((profile) => {
+    if (nextTopic) setTopic(nextTopic);
+    else saveProfileMutation.mutate(profile);
+  });
+
+  return (
+    // The key resets the scroll position for each step.
+    <Screen
+      key={topic}
+      isHeaderless
+      footer={
+        <>
+          <LiveTarget control={control} topic={topic} />
+          <ErrorNotice error={saveProfileMutation.error ?? consentsMutation.error} />
+          <Row>
+            {previousTopic && (
+              <IconButton
+                variant="secondary"
+                icon={ChevronLeft}
+                label={t('common:back')}
+                onPress={() => setTopic(previousTopic)}
+              />
+            )}
+            <Column fills>
+              <Button
+                label={nextTopic ? t('next') : t('finish')}
+                onPress={() => void submitStep()}
+                isLoading={saveProfileMutation.isPending}
+              />
+            </Column>
+          </Row>
+        </>
+      }
+    >
+      <ProgressBar
+        label={t('setupTitle')}
+        valueText={t('step', { stepNumber, stepCount })}
+        ratio={stepNumber / stepCount}
+      />
+      <ProfileTopicFields topic={topic} control={control} />
+      {!previousTopic && (
+        <Button
+          variant="text"
+          label={t('skipProfile')}
+          onPress={() => consentsMutation.mutate({ health: false })}
+        />
+      )}
+    </Screen>
+  );
+}

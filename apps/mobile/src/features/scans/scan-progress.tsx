@@ -1,0 +1,77 @@
+import type { ScanMode } from '@photo-calorie/api-contract';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button.tsx';
+import { ErrorNotice } from '../../components/error-notice.tsx';
+import { Notice } from '../../components/notice.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { LoadingView } from '../../components/state-view.tsx';
+import { getErrorCode } from '../../services/app-error.ts';
+import { PhotoPreview } from '../photos/photo-frame.tsx';
+import { ClarifySheet } from './clarify-sheet.tsx';
+import type { ScanState } from './use-scan.ts';
+
+/** Failures that the same photo would cause again. */
+const PHOTO_FAILURES: readonly string[] = [
+  'noFood',
+  'tooManyQuestions',
+  'invalidPhoto',
+  'payloadTooLarge',
+];
+
+function FailureNotice({ scanState: { scan, error } }: { scanState: ScanState }): ReactNode {
+  const { t } = useTranslation('scans');
+  if (scan?.status === 'failed') {
+    return <Notice isError title={t(`failures.${scan.failure}`)} message={t('notCounted')} />;
+  }
+  if (getErrorCode(error) === 'networkError') {
+    return (
+      <Notice isError icon={WifiOff} title={t('offline.title')} message={t('offline.afterPhoto')} />
+    );
+  }
+  return <ErrorNotice error={error} />;
+}
+
+interface ScanProgressProps {
+  scanState: ScanState;
+  photoBase64: string;
+  mode: ScanMode;
+  onRetry: (photoBase64: string) => void;
+}
+
+/** Shows the photo while it is analyzed, under a question, or with the reason that it failed. */
+export function ScanProgress({
+  scanState,
+  photoBase64,
+  mode,
+  onRetry,
+}: ScanProgressProps): ReactNode {
+  const { scan, error, answerQuestion, discardScan } = scanState;
+  const { t } = useTranslation('scans');
+  const hasFailed = error !== null || scan?.status === 'failed';
+  const canRetry = !PHOTO_FAILURES.includes(
+    scan?.status === 'failed' ? scan.failure : getErrorCode(error),
+  );
+
+  const failureFooter = (
+    <>
+      <FailureNotice scanState={scanState} />
+      {canRetry && <Button label={t(`modes.${mode}.retry`)} onPress={() => onRetry(photoBase64)} />}
+      <Button variant={canRetry ? 'text' : 'primary'} label={t('retake')} onPress={discardScan} />
+    </>
+  );
+
+  return (
+    <Screen footer={hasFailed ? failureFooter : <LoadingView message={t('analyzing')} />}>
+      <PhotoPreview photoBase64={photoBase64} />
+      {scan?.status === 'clarifying' && (
+        <ClarifySheet
+          question={scan.question}
+          onAnswer={(answer) => answerQuestion({ questionIndex: scan.questionIndex, answer })}
+          onClose={discardScan}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/card.tsx';
+import { ListRow } from '../../components/list-row.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { Section } from '../../components/section.tsx';
+import { TabHeader } from '../../components/tab-header.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useAccount } from '../accounts/account-queries.ts';
+import { DisplayNameSheet } from '../accounts/display-name-sheet.tsx';
+import { formatTimeZone, getCountryName } from '../accounts/regions.ts';
+import { ProfileSummary } from '../profiles/profile-summary.tsx';
+import { SignOutButton } from './sign-out-button.tsx';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation('settings');
+  const { language } = useFormatters();
+  const navigation = useNavigation();
+  const { role, email, displayName, country, timeZone, profile } = useAccount();
+  const [isEditingName, setIsEditingName] = useState(false);
+
+  return (
+    <Screen isHeaderless>
+      <TabHeader title={t('title')} subtitle={email ?? undefined} />
+      {profile && (
+        <Section title={t('profile')}>
+          <ProfileSummary
+            profile={profile}
+            onOpenTopic={(topic) => navigation.navigate('EditProfile', { topic })}
+          />
+        </Section>
+      )}
+      <Section title={t('account')}>
+        <ListCard>
+          <ListRow
+            title={t('displayName')}
+            value={displayName}
+            onPress={() => setIsEditingName(true)}
+          />
+          <ListRow
+            title={t('country')}
+            value={getCountryName(country, language)}
+            onPress={() => navigation.navigate('Country')}
+          />
+          <ListRow
+            title={t('timeZone')}
+            value={formatTimeZone(timeZone)}
+            onPress={() => navigation.navigate('TimeZone')}
+          />
+        </ListCard>
+      </Section>
+      <Section title={t('privacy')}>
+        <ListCard>
+          {role === 'member' && (
+            <ListRow
+              icon={ShieldCheck}
+              title={t('consents')}
+              onPress={() => navigation.navigate('Consents')}
+            />
+          )}
+          <ListRow
+            icon={BookOpen}
+            title={t('sources')}
+            onPress={() => navigation.navigate('Sources')}
+          />
+        </ListCard>
+      </Section>
+      <SignOutButton />
+      {isEditingName && <DisplayNameSheet onClose={() => setIsEditingName(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { buildDoneReply } from '@photo-calorie/api/test/builders.ts';
+import { act, screen } from '@testing-library/react-native';
+import { launchAsMember } from '../../../test/launch-app.tsx';
+import {
+  enterText,
+  expectText,
+  openTab,
+  photographMeal,
+  pressButton,
+  pressControl,
+} from '../../../test/user-actions.ts';
+
+describe('the profile', () => {
+  it('re-rates a logged meal when an allergy is added', async () => {
+    const { api } = await launchAsMember();
+    await photographMeal(api, buildDoneReply([{ name: 'soy sauce' }]));
+    await pressButton('Save to diary');
+
+    await openTab('Settings');
+    await pressButton('Allergies');
+    await pressControl('checkbox', 'Wheat');
+    await pressButton('Save');
+    await openTab('Home');
+
+    await expectText('Critical');
+  });
+
+  it.each([
+    ['Erdnüsse', 'Understood as: Peanuts'],
+    ['Xylqz', /^We do not know “Xylqz”/],
+  ])('shows what it understood of the allergy %s', async (text, expectedMessage) => {
+    await launchAsMember();
+    await openTab('Settings');
+    await pressButton('Allergies');
+
+    await enterText('Anything else?', text);
+
+    await expectText(expectedMessage);
+  });
+});
+
+describe('the account', () => {
+  it('changes its country', async () => {
+    await launchAsMember();
+    await openTab('Settings');
+
+    await pressButton('Country');
+    await enterText('Search', 'austri');
+    await pressControl('radio', 'Austria');
+
+    expect(await screen.findByRole('button', { name: 'Austria' })).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  it("deletes the account's data from the phone", async () => {
+    const { phone } = await launchAsMember();
+    await expectText('6 full scans left today');
+    await openTab('Settings');
+
+    await pressButton('Sign out');
+
+    await expectText('Send me a code');
+    expect({ secret: phone.secret, keys: [...phone.storedValues.keys()] }).toEqual({
+      secret: null,
+      keys: [],
+    });
+  });
+
+  it('warns of entries that are not synced', async () => {
+    const { api, phone } = await launchAsMember();
+    await photographMeal(api, buildDoneReply());
+    await expectText('Save to diary');
+    await act(async () => phone.setOnline(false));
+    await pressButton('Save to diary');
+    phone.confirmationAnswer = false;
+    await openTab('Settings');
+
+    await pressButton('Sign out');
+
+    expect(phone.confirmations).toMatchObject([
+      { message: '1 change has not been synced yet and will be lost.' },
+    ]);
+  });
+});

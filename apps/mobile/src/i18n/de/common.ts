@@ -1,0 +1,35 @@
+import type { common as english } from '../en/common.ts';
+
+export const common: typeof english = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  delete: 'Löschen',
+  done: 'Fertig',
+  loading: 'Wird geladen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  atLeast: 'mindestens {{amount}}',
+  unknownAmount: 'unbekannt',
+  numberOutOfRange: 'Gib eine Zahl von {{min}} bis {{max}} {{unit}} ein.',
+  textTooLong: 'Der Text ist zu lang. Möglich sind höchstens {{maxLength}} Zeichen.',
+  loadFailed: 'Das konnte nicht geladen werden',
+  offline: {
+    title: 'Du bist offline',
+    notLoaded: 'Sobald du wieder verbunden bist, geht es hier weiter.',
+  },
+  crash: {
+    title: 'Hier ist etwas schiefgegangen',
+    message: 'Deine gespeicherten Einträge sind nicht betroffen.',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  tabs: {
+    home: 'Start',
+    settings: 'Einstellungen',
+  },
+};

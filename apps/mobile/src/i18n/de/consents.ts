@@ -1,0 +1,26 @@
+import type { consents as english } from '../en/consents.ts';
+
+export const consents: typeof english = {
+  title: 'Du entscheidest über deine Daten',
+  introduction:
+    'Deine Daten liegen in der EU. Fotos werden nach dem Scan gelöscht. Jede Einwilligung kannst du jederzeit widerrufen.',
+  health: {
+    title: 'Meine Gesundheitsdaten verarbeiten',
+    text: 'Ich willige ein, dass meine Körperdaten, Allergien, Erkrankungen, Medikamente, mein Tagebuch und meine Laborwerte für persönliche Checks, Pläne und den Chat verarbeitet werden.',
+    withdrawal:
+      'Deine persönlichen Checks enden, auch der Allergie-Check. Es bleiben nur Schnellscans.',
+  },
+  coachSharing: {
+    title: 'Teilen mit einem Coach erlauben',
+    text: 'Freiwillig. Ich willige ein, dass Coaches, die ich einlade, die Bereiche lesen, die ich jeweils freigebe.',
+    withdrawal: 'Alle deine Coaches verlieren sofort ihren Zugriff.',
+  },
+  disclaimer: {
+    title: 'Eine Wellness-App, kein Medizinprodukt',
+    text: 'Alle Werte sind Schätzungen. Der Allergie-Check macht dich nur aufmerksam: Verbindlich sind das Etikett und die Auskunft des Personals. Die App stellt keine Diagnosen, empfiehlt keine Dosierungen und ersetzt keinen Rat aus Arztpraxis oder Apotheke.',
+  },
+  continue: 'Weiter',
+  quickScansOnly: 'Nur Schnellscans nutzen',
+  withdrawTitle: 'Einwilligung widerrufen?',
+  withdraw: 'Widerrufen',
+};

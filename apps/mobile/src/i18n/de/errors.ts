@@ -1,0 +1,27 @@
+import type { errors as english } from '../en/errors.ts';
+
+export const errors: typeof english = {
+  databaseUnavailable: 'Der Dienst ist gerade nicht verfügbar. Versuch es gleich noch einmal.',
+  expiredCode: 'Dieser Code gilt nicht mehr. Fordere einen neuen an.',
+  forbidden: 'Darauf hast du keinen Zugriff.',
+  healthConsentRequired: 'Dafür brauchen wir deine Einwilligung zu Gesundheitsdaten.',
+  internalError: 'Bei uns ist etwas schiefgegangen. Bitte versuch es noch einmal.',
+  invalidAge: 'Prüfe dein Geburtsdatum. Du musst mindestens 16 sein.',
+  invalidCode: 'Der Code stimmt nicht. Prüfe die Ziffern.',
+  invalidPhoto: 'Diese Datei ist kein lesbares Foto. Wähle ein anderes.',
+  invalidRequest:
+    'Der Server hat die Eingabe nicht angenommen. Prüfe sie auf ungewöhnliche Zeichen oder Werte.',
+  mailUnavailable:
+    'Die E-Mail konnte nicht gesendet werden. Prüfe die Adresse und versuch es noch einmal.',
+  networkError:
+    'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',
+  notFound: 'Das gibt es nicht mehr.',
+  payloadTooLarge:
+    'Das ist zu groß zum Senden. Versuch es mit einem kleineren Foto oder weniger Text.',
+  quotaExceeded: 'Deine Vollscans für heute sind aufgebraucht. Schnellscans gehen weiterhin.',
+  rateLimited: 'Zu viele Versuche. Bitte warte etwas und versuch es dann noch einmal.',
+  storageFull:
+    'Nicht gespeichert: Der Speicher deines Handys ist voll. Schaff etwas Platz und versuch es noch einmal.',
+  unauthenticated: 'Deine Sitzung ist abgelaufen. Bitte melde dich neu an.',
+  unexpectedError: 'Etwas ist schiefgegangen. Bitte versuch es noch einmal.',
+};

@@ -1,0 +1,58 @@
+import type { scans as english } from '../en/scans.ts';
+
+export const scans: typeof english = {
+  title: 'Mahlzeit scannen',
+  mode: 'Art des Scans',
+  modes: {
+    quick: {
+      title: 'Schnellscan',
+      hint: 'Nährwerte und Allergien, unbegrenzt',
+      retry: 'Erneut als Schnellscan senden',
+    },
+    full: {
+      title: 'Vollscan',
+      hint: 'Alle deine Checks',
+      retry: 'Erneut senden',
+    },
+  },
+  remaining_zero: 'Heute kein Vollscan mehr übrig',
+  remaining_one: 'Heute noch {{count}} Vollscan',
+  remaining_other: 'Heute noch {{count}} Vollscans',
+  note: 'Hinweis (optional)',
+  notePlaceholder: 'Zum Beispiel: in Butter gebraten',
+  noteLimit: 'Der Hinweis endet hier: Es passen {{maxLength}} Zeichen hinein.',
+  analyzing: 'Wir sehen uns dein Essen an …',
+  retake: 'Neues Foto aufnehmen',
+  notCounted: 'Dieser Scan wurde nicht gezählt.',
+  offline: {
+    title: 'Zum Scannen brauchst du Internet',
+    beforePhoto: 'Eintippen geht auch offline.',
+    afterPhoto: 'Das Foto bleibt hier, bis du diese Ansicht verlässt.',
+  },
+  failures: {
+    noFood: 'Auf dem Foto ist kein Essen zu erkennen',
+    tooManyQuestions: 'Bitte fotografiere noch einmal: Wir konnten das Essen nicht erkennen',
+    modelTimeout: 'Die Analyse hat zu lange gedauert',
+    modelBusy: 'Gerade ist viel los. Versuch es gleich noch einmal',
+    modelUnavailable: 'Die Analyse ist gerade nicht verfügbar',
+    invalidModelReply: 'Die Analyse war unvollständig, deshalb haben wir sie verworfen',
+    expired: 'Der Scan war zu lange unterbrochen',
+  },
+  clarify: {
+    title: 'Eine Rückfrage',
+    unknown: 'Weiß ich nicht',
+  },
+  skipped: {
+    title: 'Nicht geprüft: {{names}}',
+    message: 'Ein Schnellscan prüft nur deine Allergien.',
+    upgrade: 'Alles prüfen (1 Vollscan)',
+  },
+  history: {
+    title: 'Scan-Verlauf',
+    emptyTitle: 'Noch keine Scans',
+    emptyMessage: 'Hier erscheinen deine Ergebnisse. Die Fotos bewahren wir nicht auf.',
+    delete: 'Scan {{name}} löschen',
+    deleteTitle: 'Diesen Scan löschen?',
+    deleteMessage: 'Einträge im Tagebuch bleiben erhalten.',
+  },
+};

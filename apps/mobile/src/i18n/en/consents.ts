@@ -1,0 +1,23 @@
+export const consents = {
+  title: 'You decide about your data',
+  introduction:
+    'Your data is stored in the EU. Meal photos are deleted after the scan. You can withdraw each consent at any time.',
+  health: {
+    title: 'Process my health data',
+    text: 'I consent to the processing of my body data, allergies, conditions, medication, diary and lab values for my personal checks, plans and chat.',
+    withdrawal: 'Your personal checks stop, the allergy check included. Only quick scans remain.',
+  },
+  coachSharing: {
+    title: 'Allow sharing with a coach',
+    text: 'Optional. I consent to coaches whom I invite reading the categories that I choose for each.',
+    withdrawal: 'All your coaches lose their access at once.',
+  },
+  disclaimer: {
+    title: 'A wellness tool, not a medical device',
+    text: 'All values are estimates. The allergy check only raises awareness: labels and what staff tell you remain binding. The app gives no diagnoses or dosage advice and does not replace your doctor or pharmacist.',
+  },
+  continue: 'Continue',
+  quickScansOnly: 'Use quick scans only',
+  withdrawTitle: 'Withdraw your consent?',
+  withdraw: 'Withdraw',
+};

@@ -1,0 +1,21 @@
+export const errors = {
+  databaseUnavailable: 'The service is unavailable right now. Please try again in a moment.',
+  expiredCode: 'This code no longer works. Request a new one.',
+  forbidden: 'You have no access to this.',
+  healthConsentRequired: 'This needs your consent to process health data.',
+  internalError: 'Something went wrong on our side. Please try again.',
+  invalidAge: 'Check your date of birth. You must be at least 16.',
+  invalidCode: 'That is not the code we sent. Check the digits.',
+  invalidPhoto: 'This file is not a photo that we can read. Choose another one.',
+  invalidRequest:
+    'The server did not accept this input. Check it for unusual characters or values.',
+  mailUnavailable: 'The e-mail could not be sent. Check the address and try again.',
+  networkError: 'The server cannot be reached. Check your connection and try again.',
+  notFound: 'This no longer exists.',
+  payloadTooLarge: 'This is too large to send. Try a smaller photo or less text.',
+  quotaExceeded: 'You have used today’s full scans. Quick scans still work.',
+  rateLimited: 'Too many attempts. Please wait a while and try again.',
+  storageFull: 'Not saved: your phone’s storage is full. Free up some space and try again.',
+  unauthenticated: 'Your session has ended. Please sign in again.',
+  unexpectedError: 'Something went wrong. Please try again.',
+};

@@ -1,0 +1,13 @@
+export { auth } from './auth.ts';
+export { checks } from './checks.ts';
+export { common } from './common.ts';
+export { consents } from './consents.ts';
+export { errors } from './errors.ts';
+export { home } from './home.ts';
+export { meals } from './meals.ts';
+export { photos } from './photos.ts';
+export { profiles } from './profiles.ts';
+export { scans } from './scans.ts';
+export { settings } from './settings.ts';
+export { sources } from './sources.ts';
+export { subscriptions } from './subscriptions.ts';

@@ -1,0 +1,56 @@
+export const scans = {
+  title: 'Scan a meal',
+  mode: 'Kind of scan',
+  modes: {
+    quick: {
+      title: 'Quick',
+      hint: 'Nutrients and allergies, unlimited',
+      retry: 'Send again as a quick scan',
+    },
+    full: {
+      title: 'Full',
+      hint: 'All your checks',
+      retry: 'Send again',
+    },
+  },
+  remaining_zero: 'No full scans left today',
+  remaining_one: '{{count}} full scan left today',
+  remaining_other: '{{count}} full scans left today',
+  note: 'Note (optional)',
+  notePlaceholder: 'For example: fried in butter',
+  noteLimit: 'The note ends here: it holds {{maxLength}} characters.',
+  analyzing: 'Looking at your meal …',
+  retake: 'Take a new photo',
+  notCounted: 'This scan was not counted.',
+  offline: {
+    title: 'Scanning needs a connection',
+    beforePhoto: 'Typing a meal works offline.',
+    afterPhoto: 'The photo stays here until you leave this screen.',
+  },
+  failures: {
+    noFood: 'We found no food in this photo',
+    tooManyQuestions: 'Please retake the photo: we could not make out the meal',
+    modelTimeout: 'The analysis took too long',
+    modelBusy: 'We are very busy. Please try again in a moment',
+    modelUnavailable: 'The analysis is unavailable right now',
+    invalidModelReply: 'The analysis was incomplete, so we discarded it',
+    expired: 'The scan was interrupted for too long',
+  },
+  clarify: {
+    title: 'One question',
+    unknown: 'I don’t know',
+  },
+  skipped: {
+    title: 'Not checked: {{names}}',
+    message: 'A quick scan checks only your allergies.',
+    upgrade: 'Run all checks (1 full scan)',
+  },
+  history: {
+    title: 'Scan history',
+    emptyTitle: 'No scans yet',
+    emptyMessage: 'Your results appear here. The photos are never kept.',
+    delete: 'Delete the scan {{name}}',
+    deleteTitle: 'Delete this scan?',
+    deleteMessage: 'Meals in your diary stay.',
+  },
+};

@@ -1,0 +1,48 @@
+export const sources = {
+  nutrientsTitle: 'Nutrients',
+  nutrientsDescription:
+    'An AI model estimates photographed meals. Typed meals and missing figures come from these tables; a few are our own estimates.',
+  targetTitle: 'Calorie target',
+  targetDescription:
+    'Resting energy times your activity, with 7,700 kcal per kilogram. Never below 1,200 kcal for women and 1,500 kcal for men.',
+  checksTitle: 'Checks',
+  checksDescription:
+    'An AI model labelled which foods contain which allergens and triggers; no clinician has reviewed this. The limits per serving are the app’s own, not guideline values.',
+  bls: {
+    title: 'Bundeslebensmittelschlüssel (BLS) 4.0',
+    credit:
+      'Max Rubner-Institut (2025), DOI 10.25826/Data20251217-134202-0, CC BY 4.0. Figures rounded.',
+  },
+  swiss: {
+    title: 'Swiss Food Composition Database 7.1',
+    credit: 'Federal Food Safety and Veterinary Office (BLV), naehrwertdaten.ch',
+  },
+  usda: {
+    title: 'FoodData Central: SR Legacy and FNDDS',
+    credit: 'U.S. Department of Agriculture (USDA), public domain',
+  },
+  mifflin: {
+    title: 'Mifflin-St Jeor formula',
+    credit: 'American Journal of Clinical Nutrition, 1990',
+  },
+  allergens: {
+    title: 'The 14 main allergens',
+    credit: 'Regulation (EU) No 1169/2011, Annex II',
+  },
+  lactose: {
+    title: 'Lactose',
+    credit: 'European Food Safety Authority (EFSA)',
+  },
+  histamine: {
+    title: 'Histamine',
+    credit: 'German guideline on ingested histamine',
+  },
+  vitaminK: {
+    title: 'Vitamin K and blood thinners',
+    credit: 'Schurgers et al., Blood, 2004',
+  },
+  liquorice: {
+    title: 'Liquorice and blood pressure',
+    credit: 'PubMed Central, PMC6836258',
+  },
+};

@@ -1,0 +1,68 @@
+import type { Account } from '@photo-calorie/api-contract';
+import type { i18n as I18n } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryFallback } from '../components/query-fallback.tsx';
+import { ScreenErrorBoundary } from '../components/screen-error-boundary.tsx';
+import { Screen } from '../components/screen.tsx';
+import { useAccountQuery } from '../features/accounts/account-queries.ts';
+import { ConsentScreen } from '../features/consents/consent-screen.tsx';
+import { renderMealScreens } from '../features/meals/meal-screens.tsx';
+import { ProfileSetupScreen } from '../features/profiles/profile-setup-screen.tsx';
+import { renderScanScreens } from '../features/scans/scan-screens.tsx';
+import { renderSettingsScreens } from '../features/settings/settings-screens.tsx';
+import { useOutboxSync } from '../services/outbox/use-outbox.ts';
+import { useSession } from '../services/session/session.ts';
+import { RootStack } from './root-stack.ts';
+import { TabNavigator } from './tab-navigator.tsx';
+import { STACK_SCREEN_OPTIONS, ThemedNavigation } from './themed-navigation.tsx';
+
+const HEADERLESS = { headerShown: false };
+
+/** The account's state decides which screens exist, so no step can be skipped. */
+function renderScreens({ role, consents, profile }: Account, i18n: I18n): ReactNode {
+  if (role === 'member' && consents.health === null) {
+    return <RootStack.Screen name="Consent" component={ConsentScreen} options={HEADERLESS} />;
+  }
+  if (consents.health && !profile) {
+    return (
+      <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={HEADERLESS} />
+    );
+  }
+  return (
+    <>
+      <RootStack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        options={{ ...HEADERLESS, title: i18n.t('back') }}
+      />
+      {renderScanScreens(i18n.getFixedT(null, 'scans'))}
+      {renderMealScreens(i18n.getFixedT(null, 'meals'))}
+      {renderSettingsScreens(i18n.getFixedT(null, 'settings'))}
+    </>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const { i18n } = useTranslation();
+  const accountQuery = useAccountQuery();
+  useOutboxSync(useSession().outbox);
+
+  if (!accountQuery.data) {
+    return (
+      <Screen isHeaderless>
+        <QueryFallback query={accountQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <ThemedNavigation>
+      <RootStack.Navigator
+        screenOptions={STACK_SCREEN_OPTIONS}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
+        {renderScreens(accountQuery.data, i18n)}
+      </RootStack.Navigator>
+    </ThemedNavigation>
+  );
+}

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { MealParamList } from '../features/meals/meal-params.ts';
+import type { ScanParamList } from '../features/scans/scan-params.ts';
+import type { SettingsParamList } from '../features/settings/settings-params.ts';
+
+export type TabParamList = {
+  Home: undefined;
+  Settings: undefined;
+};
+
+type EntryParamList = {
+  Consent: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+type RootStackParamList = EntryParamList & ScanParamList & MealParamList & SettingsParamList;
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export const RootStack = createNativeStackNavigator<RootStackParamList>();
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- This is how useNavigation is typed.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

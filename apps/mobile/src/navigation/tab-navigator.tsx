@@ -1,0 +1,61 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconSource } from '../components/icon.tsx';
+import { ScreenErrorBoundary } from '../components/screen-error-boundary.tsx';
+import { useAccount } from '../features/accounts/account-queries.ts';
+import { HomeScreen } from '../features/home/home-screen.tsx';
+import { QuickScanHomeScreen } from '../features/home/quick-scan-home-screen.tsx';
+import { SettingsScreen } from '../features/settings/settings-screen.tsx';
+import { DISPLAY_FONT_FAMILY, useColors } from '../theme/theme.ts';
+import type { TabParamList } from './root-stack.ts';
+
+const TAB_BAR_HEIGHT = 56;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(title: string, icon: IconSource): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => <Icon source={icon} color={focused ? 'accent' : 'textMuted'} />,
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { role, consents } = useAccount();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelStyle: { fontFamily: DISPLAY_FONT_FAMILY, fontWeight: 'normal', fontSize: 11 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+    >
+      {role === 'member' && (
+        <Tab.Screen
+          name="Home"
+          component={consents.health ? HomeScreen : QuickScanHomeScreen}
+          options={createTabOptions(t('tabs.home'), House)}
+        />
+      )}
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions(t('tabs.settings'), Settings)}
+      />
+    </Tab.Navigator>
+  );
+}

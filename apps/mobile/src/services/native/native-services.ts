@@ -1,0 +1,15 @@
+import type { Services } from '../services.ts';
+import { expoServices } from './expo-services.ts';
+import { readPhoto } from './read-photo.ts';
+
+function getApiUrl(): string {
+  const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (typeof apiUrl !== 'string' || !apiUrl.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https:// URL at build time, received ${String(apiUrl)}`,
+    );
+  }
+  return apiUrl.replace(/\/$/, '');
+}
+
+export const nativeServices: Services = { ...expoServices, apiUrl: getApiUrl(), readPhoto };

@@ -1,0 +1,97 @@
+import { type ErrorCode, errorResponseSchema } from '@photo-calorie/api-contract';
+import { type } from 'arktype';
+import { Mutex } from 'async-mutex';
+import { parseJson } from '../parse-json.ts';
+import type { AccountStorage } from '../session/account-storage.ts';
+import type { RecordChange, SyncedRecord } from './synced-collection.ts';
+
+const KEY_PREFIX = 'outbox:';
+const FORMAT_VERSION = 1;
+
+export interface OutboxWrite<
+  Value extends SyncedRecord = SyncedRecord,
+> extends RecordChange<Value> {
+  collectionName: string;
+  /** Why the API refused the write. It stays until the user edits, retries or discards it. */
+  rejection: ErrorCode | null;
+}
+
+const storedWriteSchema = type({
+  version: type.unit(FORMAT_VERSION),
+  collectionName: 'string',
+  id: 'string',
+  record: type({ id: 'string', updatedAt: 'string' }).or('null'),
+  rejection: errorResponseSchema.get('code').or('null'),
+});
+
+/** The unsent writes, one storage value each. Memory changes only after storage has. */
+export interface OutboxStore {
+  getWrites: () => readonly OutboxWrite[];
+  subscribe: (listener: () => void) => () => void;
+  /** Replaces earlier writes to the same records. */
+  putWrites: (writes: readonly OutboxWrite[]) => Promise<void>;
+  /** These two skip a write that was replaced meanwhile, so that the newer one is still sent. */
+  removeWrites: (writes: readonly OutboxWrite[]) => Promise<void>;
+  setRejection: (write: OutboxWrite, rejection: ErrorCode) => Promise<void>;
+}
+
+export function isOutboxKey(key: string): boolean {
+  return key.startsWith(KEY_PREFIX);
+}
+
+function getWriteKey({ collectionName, id }: OutboxWrite): string {
+  return `${KEY_PREFIX}${collectionName}:${id}`;
+}
+
+async function readWrites(storage: AccountStorage): Promise<OutboxWrite[]> {
+  const keys = await storage.listKeys();
+  const values = await storage.getItems(keys.filter(isOutboxKey));
+  return values
+    .flatMap((value) => parseJson(value, storedWriteSchema) ?? [])
+    .sort((left, right) =>
+      (left.record?.updatedAt ?? '') < (right.record?.updatedAt ?? '') ? -1 : 1,
+    );
+}
+
+export async function openOutboxStore(storage: AccountStorage): Promise<OutboxStore> {
+  const listeners = new Set<() => void>();
+  const mutex = new Mutex();
+  let writes: readonly OutboxWrite[] = await readWrites(storage);
+
+  function publishWrites(newWrites: readonly OutboxWrite[]): void {
+    writes = newWrites;
+    for (const listener of listeners) listener();
+  }
+
+  async function storeWrites(newWrites: readonly OutboxWrite[]): Promise<void> {
+    await storage.setItems(
+      newWrites.map((write) => [
+        getWriteKey(write),
+        JSON.stringify({ ...write, version: FORMAT_VERSION }),
+      ]),
+    );
+    const writesByKey = new Map(
+      [...writes, ...newWrites].map((write) => [getWriteKey(write), write]),
+    );
+    publishWrites([...writesByKey.values()]);
+  }
+
+  return {
+    getWrites: () => writes,
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    putWrites: (newWrites) => mutex.runExclusive(() => storeWrites(newWrites)),
+    removeWrites: (removedWrites) =>
+      mutex.runExclusive(async () => {
+        const removedSet = new Set(removedWrites);
+        await storage.removeItems(writes.filter((write) => removedSet.has(write)).map(getWriteKey));
+        publishWrites(writes.filter((write) => !removedSet.has(write)));
+      }),
+    setRejection: (write, rejection) =>
+      mutex.runExclusive(async () => {
+        if (writes.includes(write)) await storeWrites([{ ...write, rejection }]);
+      }),
+  };
+}

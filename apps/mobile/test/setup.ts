@@ -1,0 +1,18 @@
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
+import { cameraPermission } from './fake-camera.tsx';
+import { closeTestApis } from './test-api.ts';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Responses of the real API arrive at any time, so no test can wrap their updates in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+  await act(async () => void toast.dismiss());
+  cleanup();
+  cameraPermission.granted = true;
+  await closeTestApis();
+});

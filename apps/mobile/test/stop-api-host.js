@@ -1,0 +1,6 @@
+const { once } = require('node:events');
+
+module.exports = async function stopApiHost() {
+  globalThis.apiHost.disconnect();
+  await once(globalThis.apiHost, 'exit');
+};
