@@ -97,6 +97,23 @@ describe('qualifiers', () => {
     expect(getAllergyLevel({ name, nameSource: 'model' }, [allergen])).toBe('noteworthy');
   });
 
+  it.each([
+    [{ notes: ['glutenfrei'] }],
+    [{ notes: ['glutenfreie Nudeln'] }],
+    [{ notes: ['ohne Nudeln'] }],
+    [{ name: 'Glutenfreie Nudeln' }],
+  ])("clears no item's trigger from a photo's %j", (mealOverrides) => {
+    const item = { name: 'Nudeln', nameSource: 'model' };
+
+    expect(getAllergyLevel(item, ['gluten'], { source: 'photo', ...mealOverrides })).toBe(
+      'critical',
+    );
+  });
+
+  it("settles no item's varying recipe from a note", () => {
+    expect(getAllergyLevel({ name: 'Ketchup' }, ['milk'], { notes: ['vegan'] })).toBe('notRated');
+  });
+
   it('still finds milk in lactose-free milk', () => {
     expect(getAllergyLevel({ name: 'laktosefreie Milch' }, ['milk'])).toBe('critical');
   });
@@ -122,7 +139,39 @@ describe('free-text allergens', () => {
     ['Tomatenmark', 'Tomate', 'noteworthy'],
     ['Xylqz', 'Reis', 'notRated'],
     ['Kiwi', 'Reis', 'unremarkable'],
+    ['Kiwi', 'Apfel', 'unremarkable'],
+    ['Steinobst', 'Orange', 'unremarkable'],
+    ['Nachtschatten', 'Süßkartoffel', 'unremarkable'],
   ])('with the entry %j, rates %s as %s', (allergen, name, expected) => {
     expect(getAllergyLevel({ name }, [allergen])).toBe(expected);
+  });
+
+  it.each([
+    ['Zitrusfrüchte', 'Orangensaft'],
+    ['Steinobst', 'Nektarine'],
+    ['Kernobst', 'Apfelmus'],
+    ['Beeren', 'Stachelbeeren'],
+    ['Obst', 'Limette'],
+    ['Hülsenfrüchte', 'Hummus'],
+    ['Pilze', 'Pfifferlinge'],
+    ['Nachtschatten', 'Paprikapulver'],
+    ['nightshades', 'eggplant'],
+    ['Geflügel', 'Putenbrust'],
+    ['rotes Fleisch', 'Speck'],
+    ['Meeresfrüchte', 'Garnelen'],
+  ])('rates the group %s as critical in %s', (allergen, name) => {
+    expect(getAllergyLevel({ name }, [allergen])).toBe('critical');
+  });
+
+  it.each([
+    ['Lachs', 'Fisch'],
+    ['Kiwi', 'Obstsalat'],
+    ['Mango', 'Obstsalat'],
+    ['Kiwi', 'Saft'],
+    ['Nektarine', 'Steinobst'],
+    ['Lamm', 'Fleisch'],
+    ['Pute', 'Geflügel'],
+  ])('warns of %s as uncertain in the generic food %s', (allergen, name) => {
+    expect(getAllergyLevel({ name }, [allergen])).toBe('noteworthy');
   });
 });

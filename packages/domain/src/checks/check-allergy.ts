@@ -1,13 +1,11 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
-import type { Source } from '../foods/food-contents.ts';
-import type { Food } from '../foods/food.ts';
 import { type Allergen, EU_ALLERGENS } from '../foods/triggers.ts';
-import type { FoodMatch } from '../matching/match-foods.ts';
 import { normalizeText } from '../matching/normalize-text.ts';
 import type { HealthProfile } from '../profiles/profile.ts';
 import type { Doubt, Finding } from './check-result.ts';
 import { findConfidenceDoubts, findRecipeDoubts, findRecognitionDoubts } from './doubts.ts';
-import { createFinding, findTriggers, getEvidence } from './findings.ts';
+import { findFoodSource } from './find-food-source.ts';
+import { createFinding, findTriggers, getEvidence, type TriggerRule } from './findings.ts';
 import type { IngredientCheck } from './ingredient-checks.ts';
 import type { MatchedMeal, Mention } from './mentions.ts';
 import { resolveAllergen, type ResolvedAllergen } from './resolve-allergen.ts';
@@ -19,49 +17,21 @@ const CROSS_REACTIONS: Partial<Record<Allergen, Allergen>> = {
   molluscs: 'crustaceans',
 };
 
-function findAllergens(mentions: readonly Mention[], allergens: readonly Allergen[]): Finding[] {
+function createAllergenRule(allergens: readonly Allergen[]): TriggerRule {
   const triggerLevels = Object.fromEntries(allergens.map((allergen) => [allergen, 'critical']));
-  return findTriggers(mentions, { triggerLevels, requiresConfidence: true });
+  return { triggerLevels, requiresConfidence: true };
 }
 
-function findCrossReactions(
-  mentions: readonly Mention[],
-  allergens: readonly Allergen[],
-): Finding[] {
-  const relatedAllergens = allergens
+function listCrossReactingAllergens(allergens: readonly Allergen[]): Allergen[] {
+  return allergens
     .flatMap((allergen) => CROSS_REACTIONS[allergen] ?? [])
     .filter((allergen) => !allergens.includes(allergen));
-  return findAllergens(mentions, relatedAllergens)
+}
+
+function findCrossReactions(mentions: readonly Mention[], rule: TriggerRule): Finding[] {
+  return findTriggers(mentions, rule)
     .filter(({ evidence }) => evidence === 'contains' || evidence === 'uncertainItem')
     .map((finding) => ({ ...finding, level: 'noteworthy', evidence: 'crossReaction' }));
-}
-
-function findFoodSource(
-  match: FoodMatch,
-  allergenFood: Food,
-  catalog: FoodCatalog,
-): Source | undefined {
-  const ingredientSource = match.ingredientSources.get(allergenFood.id);
-  if (ingredientSource) return ingredientSource;
-
-  // A hazelnut allergy also concerns a food that is only known to contain nuts.
-  const { triggerSources } = catalog.getContents(allergenFood.id);
-  const groupSource = EU_ALLERGENS.filter((allergen) => triggerSources.get(allergen)?.isCertain)
-    .map((allergen) => match.triggerSources.get(allergen))
-    .find((source) => source !== undefined);
-  const relatedSource = groupSource ?? findBaseFoodSource(match, allergenFood, catalog);
-  return relatedSource && { ...relatedSource, isCertain: false };
-}
-
-/** An allergy to tomato paste also concerns the tomato, which is its only ingredient. */
-function findBaseFoodSource(
-  match: FoodMatch,
-  allergenFood: Food,
-  catalog: FoodCatalog,
-): Source | undefined {
-  const [baseFoodId, ...otherFoodIds] = allergenFood.ingredientIds;
-  if (baseFoodId === undefined || otherFoodIds.length > 0) return undefined;
-  return findFoodSource(match, catalog.getFood(baseFoodId), catalog);
 }
 
 function findFreeTextAllergen(
@@ -93,17 +63,19 @@ export function createAllergyCheck(profile: HealthProfile, catalog: FoodCatalog)
   const allergens = resolvedAllergens.flatMap((resolved) => resolved.allergens);
   // Quick scans, chat and the shopping list run no gluten check, so the allergy check covers it.
   if (profile.conditions.includes('celiac')) allergens.push('gluten');
+  const allergenRule = createAllergenRule(allergens);
+  const crossReactionRule = createAllergenRule(listCrossReactingAllergens(allergens));
   const freeTextAllergens = resolvedAllergens.filter(
     ({ foods, unmatchedWords }) => foods.length > 0 || unmatchedWords.length > 0,
   );
 
   function listFindings(mentions: readonly Mention[]): Finding[] {
     return [
-      ...findAllergens(mentions, allergens),
+      ...findTriggers(mentions, allergenRule),
       ...mentions.flatMap((mention) =>
         freeTextAllergens.flatMap((allergen) => findFreeTextAllergen(mention, allergen, catalog)),
       ),
-      ...findCrossReactions(mentions, allergens),
+      ...findCrossReactions(mentions, crossReactionRule),
     ];
   }
 
@@ -127,7 +99,7 @@ export function createAllergyCheck(profile: HealthProfile, catalog: FoodCatalog)
 /** Without health consent there is no profile to check against; lists the allergens seen instead. */
 export function describeSeenAllergens({ mentions }: MatchedMeal): Doubt {
   const seenAllergens = EU_ALLERGENS.filter(
-    (allergen) => findAllergens(mentions, [allergen]).length > 0,
+    (allergen) => findTriggers(mentions, createAllergenRule([allergen])).length > 0,
   );
   return { code: 'noProfile', level: 'notRated', seenAllergens };
 }

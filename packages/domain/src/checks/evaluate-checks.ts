@@ -7,14 +7,19 @@ import { getHighestLevel, sortBySeverity } from './check-level.ts';
 import type { CheckReason, CheckResult } from './check-result.ts';
 import { removeRepeatedFindings } from './findings.ts';
 import type { IngredientCheck } from './ingredient-checks.ts';
-import { matchMeal } from './mentions.ts';
+import { type MatchedMeal, matchMeal } from './mentions.ts';
 import { rateNutrient } from './nutrient-limits.ts';
-import { type CheckContext, findSubstitute } from './substitutes.ts';
+import { createSubstituteFinder, type SubstituteFinder } from './substitutes.ts';
+
+interface CheckContext {
+  matchedMeal: MatchedMeal;
+  findSubstitute: SubstituteFinder;
+}
 
 function rateIngredients(check: IngredientCheck, context: CheckContext): CheckReason[] {
   const findings = removeRepeatedFindings(check.listFindings(context.matchedMeal.mentions));
   return [
-    ...findings.map((finding) => ({ ...finding, substitute: findSubstitute(finding, context) })),
+    ...findings.map((finding) => ({ ...finding, substitute: context.findSubstitute(finding) })),
     ...check.listDoubts(context.matchedMeal),
   ];
 }
@@ -48,10 +53,11 @@ export function evaluateChecks(
   }
 
   const activeChecks = listActiveChecks(profile, catalog);
+  const findSubstitute = createSubstituteFinder(matchedMeal, activeChecks, catalog);
   const results = activeChecks
     .filter(({ kind }) => meal.checkScope === 'all' || kind === 'allergy')
     .map((check): CheckResult => {
-      const reasons = listReasons(check, { matchedMeal, activeChecks, catalog });
+      const reasons = listReasons(check, { matchedMeal, findSubstitute });
       if (check.kind === 'medication') {
         reasons.push({
           code: 'checkedMedications',

@@ -72,7 +72,10 @@ function findInMention(mention: Mention, rule: TriggerRule): Finding[] {
 }
 
 export function findTriggers(mentions: readonly Mention[], rule: TriggerRule): Finding[] {
-  return mentions.flatMap((mention) => findInMention(mention, rule));
+  const findings: Finding[] = [];
+  // This is the hot path of all checks, and flatMap is several times slower.
+  for (const mention of mentions) findings.push(...findInMention(mention, rule));
+  return findings;
 }
 
 /** Keeps one finding for each concern and item, and the dish name's only if no item has it. */

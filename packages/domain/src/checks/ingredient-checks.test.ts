@@ -112,6 +112,32 @@ describe('medication check', () => {
     expect(runMedicationCheck('anticoagulant', item).level).toBe('notRated');
   });
 
+  it.each([
+    ['a likely ingredient', { likelyIngredients: ['Grünkohl'] }, {}],
+    ['a bracket', { name: 'Reis (Spinat)' }, {}],
+    ['a note', {}, { notes: ['mit Mangold'] }],
+    ['the dish name', {}, { source: 'photo', name: 'Reis mit Spinat' }],
+  ])('does not rate a source of vitamin K that is only in %s', (_, item, mealOverrides) => {
+    const meal = buildMeal([item], mealOverrides);
+
+    expect(runCheck('medication', meal, { medications: ['anticoagulant'] }).level).toBe('notRated');
+  });
+
+  it('rates a source of vitamin K in the dish name by its item', () => {
+    const meal = buildMeal([{ name: 'Spinat', grams: 5 }], { source: 'photo', name: 'Spinat' });
+
+    expect(runCheck('medication', meal, { medications: ['anticoagulant'] }).level).toBe(
+      'unremarkable',
+    );
+  });
+
+  it.each([
+    [1.9, 'unremarkable'],
+    [2, 'notRated'],
+  ])('rates %d g of a food with unknown vitamin K as %s', (grams, expected) => {
+    expect(runMedicationCheck('anticoagulant', { name: 'Safran', grams }).level).toBe(expected);
+  });
+
   it('names the medications that it checked', () => {
     expect(runMedicationCheck('statin', {}).reasons).toEqual([
       { code: 'checkedMedications', level: 'unremarkable', medications: ['statin'] },

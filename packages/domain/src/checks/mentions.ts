@@ -30,7 +30,9 @@ function addLookalikeTriggers(match: FoodMatch, catalog: FoodCatalog): FoodMatch
   if (match.food.lookalikeId === undefined) return match;
 
   const lookalikeSources = [...catalog.getContents(match.food.lookalikeId).triggerSources].filter(
-    ([trigger, source]) => source.isCertain && !match.triggerSources.has(trigger),
+    ([trigger, source]) =>
+      !match.triggerSources.has(trigger) &&
+      (source.isCertain || match.food.absentTriggers?.includes(trigger)),
   );
   return {
     ...match,

@@ -1,4 +1,3 @@
-import { estimateComposition } from '../foods/estimate-composition.ts';
 import type { Composition } from '../foods/food.ts';
 import { PORTION_ERROR_FACTORS } from '../meals/meal.ts';
 import {
@@ -10,6 +9,7 @@ import {
 import type { CheckLevel } from './check-level.ts';
 import type { CheckReason, Doubt, LimitedNutrient, Thresholds } from './check-result.ts';
 import type { MatchedMeal } from './mentions.ts';
+import { type ItemAmount, listVitaminKAmounts } from './vitamin-k.ts';
 
 /** Per serving. These are the product's own limits, not guideline values. */
 const THRESHOLDS: Record<LimitedNutrient, Thresholds> = {
@@ -19,11 +19,6 @@ const THRESHOLDS: Record<LimitedNutrient, Thresholds> = {
   satFat: { noteworthy: 5, critical: 8 },
   vitaminKUg: { noteworthy: 60, critical: 150 },
 };
-
-interface ItemAmount {
-  subject: string;
-  amount: number | null;
-}
 
 export function getThresholdLevel(nutrient: LimitedNutrient, amount: number): CheckLevel {
   if (amount >= THRESHOLDS[nutrient].critical) return 'critical';
@@ -40,22 +35,12 @@ export function getAmountPer100g(
     : composition.nutrientsPer100g[nutrient];
 }
 
-function listItemAmounts({ meal, mentions }: MatchedMeal, nutrient: LimitedNutrient): ItemAmount[] {
-  const foodState = meal.source === 'recipe' ? 'bought' : 'served';
-  return mentions.flatMap(({ origin, item, subject, textMatch }): ItemAmount[] => {
-    if (origin !== 'item' || !item) return [];
-
-    // An item without kcal is unknown or could not be weighed, so its grams are only a guess.
-    const isUnweighed = item.nutrientsPer100g.kcal === null;
-    if (nutrient === 'vitaminKUg' && isUnweighed) return [{ subject, amount: null }];
-
-    // Items store no vitamin K, because no model or label supplies it.
-    const amountPer100g =
-      nutrient === 'vitaminKUg'
-        ? estimateComposition(textMatch, foodState).vitaminKUg
-        : item.nutrientsPer100g[nutrient];
-    return [{ subject, amount: scaleAmount(amountPer100g, item.grams) }];
-  });
+function listItemAmounts(matchedMeal: MatchedMeal, nutrient: LimitedNutrient): ItemAmount[] {
+  if (nutrient === 'vitaminKUg') return listVitaminKAmounts(matchedMeal);
+  return matchedMeal.meal.items.map(({ name, nutrientsPer100g, grams }) => ({
+    subject: name,
+    amount: scaleAmount(nutrientsPer100g[nutrient], grams),
+  }));
 }
 
 function sumItemAmounts(
@@ -80,16 +65,17 @@ export function rateNutrient(matchedMeal: MatchedMeal, nutrient: LimitedNutrient
     !matchedMeal.meal.isPortionConfirmed &&
     getThresholdLevel(nutrient, amount * PORTION_ERROR_FACTORS.high) !== level;
   const thresholds = THRESHOLDS[nutrient];
+  const unknownSubjects = itemAmounts
+    .filter((itemAmount) => itemAmount.amount === null)
+    .map(({ subject }) => subject);
 
   return [
     { code: 'amount', level, nutrient, amount, isComplete, thresholds, shouldCheckPortion },
-    ...itemAmounts
-      .filter((itemAmount) => itemAmount.amount === null)
-      .map(({ subject }): Doubt => ({
-        code: 'unknownAmount',
-        level: 'notRated',
-        nutrient,
-        subject,
-      })),
+    ...[...new Set(unknownSubjects)].map((subject): Doubt => ({
+      code: 'unknownAmount',
+      level: 'notRated',
+      nutrient,
+      subject,
+    })),
   ];
 }

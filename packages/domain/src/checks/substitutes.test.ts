@@ -23,6 +23,18 @@ describe('substitutes', () => {
     expect(getSubstitute('allergy', 'Sojasauce', { allergens })).toEqual({ kind: 'omit' });
   });
 
+  it('offers no substitute whose varying recipe could hide the allergen', () => {
+    const { food } = getSubstitute('allergy', 'Nudeln', { allergens: ['eggs'] });
+
+    expect(food.id).toBe('rice-noodles');
+  });
+
+  it('replaces a varying recipe with one that lacks the allergen by definition', () => {
+    const { food } = getSubstitute('allergy', 'Brot', { allergens: ['gluten', 'fish'] });
+
+    expect(food.id).toBe('gluten-free-bread');
+  });
+
   it('offers none for vitamin K', () => {
     expect(getSubstitute('medication', 'Natto', { medications: ['anticoagulant'] })).toBeNull();
   });

@@ -1,17 +1,15 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { type Food, toFoodReference } from '../foods/food.ts';
+import { isAllergen } from '../foods/triggers.ts';
+import { createMatch } from '../matching/food-match.ts';
+import { memoize } from '../memoize.ts';
 import type { ActiveCheck } from './active-checks.ts';
 import { isMoreSevere } from './check-level.ts';
-import type { Finding, LimitedNutrient, Substitute } from './check-result.ts';
+import type { Concern, Finding, LimitedNutrient, Substitute } from './check-result.ts';
 import type { MatchedMeal, Mention } from './mentions.ts';
 import { getAmountPer100g, getMealAmount, getThresholdLevel } from './nutrient-limits.ts';
 
-export interface CheckContext {
-  matchedMeal: MatchedMeal;
-  /** All of the profile's checks, also those that a quick scan does not show. */
-  activeChecks: readonly ActiveCheck[];
-  catalog: FoodCatalog;
-}
+export type SubstituteFinder = (finding: Finding) => Substitute | null;
 
 interface Replacement {
   replacedFood: Food;
@@ -19,72 +17,94 @@ interface Replacement {
   grams: number;
 }
 
-function hasFinding(food: Food, { activeChecks, catalog }: CheckContext): boolean {
-  const match = { ...catalog.getContents(food.id), food, clearedTriggers: [] };
-  const mention: Mention = {
+function createFoodMention(food: Food, catalog: FoodCatalog): Mention {
+  return {
     origin: 'item',
     subject: food.id,
     text: [...food.names.de, ...food.names.en].join(', '),
-    textMatch: { matches: [match], unrecognizedWords: [] },
+    textMatch: { matches: [createMatch(food, catalog)], unrecognizedWords: [] },
     isFromModel: false,
     item: null,
   };
-  return activeChecks.some((check) => !!check.ingredientCheck?.listFindings([mention]).length);
 }
 
 function raisesNutrientLevel(
   { replacedFood, food, grams }: Replacement,
   nutrient: LimitedNutrient,
-  matchedMeal: MatchedMeal,
+  mealAmount: number,
 ): boolean {
   const addedPer100g = getAmountPer100g(food, nutrient);
   if (addedPer100g === null) return true;
 
   const increasePer100g = addedPer100g - (getAmountPer100g(replacedFood, nutrient) ?? 0);
-  if (increasePer100g <= 0) return false;
-
-  const amount = getMealAmount(matchedMeal, nutrient);
   return isMoreSevere(
-    getThresholdLevel(nutrient, amount + (increasePer100g * grams) / 100),
-    getThresholdLevel(nutrient, amount),
+    getThresholdLevel(nutrient, mealAmount + (increasePer100g * grams) / 100),
+    getThresholdLevel(nutrient, mealAmount),
   );
 }
 
-function raisesAnyCheck(replacement: Replacement, context: CheckContext): boolean {
-  return (
-    hasFinding(replacement.food, context) ||
-    context.activeChecks.some(({ nutrients }) =>
-      nutrients.some((nutrient) => raisesNutrientLevel(replacement, nutrient, context.matchedMeal)),
-    )
-  );
+/**
+ * A varying recipe can hide an allergen. It may only replace another varying recipe, and only if it
+ * lacks the allergen of the finding by definition, as gluten-free bread does.
+ */
+function allowsVariableRecipe(
+  { replacedFood, food }: Replacement,
+  concern: Concern,
+  catalog: FoodCatalog,
+): boolean {
+  if (concern.kind !== 'trigger' || !catalog.getContents(replacedFood.id).hasVariableRecipe)
+    return false;
+  return !isAllergen(concern.trigger) || !!food.absentTriggers?.includes(concern.trigger);
 }
 
-function listReplacements(finding: Finding, { matchedMeal, catalog }: CheckContext): Replacement[] {
-  const item = matchedMeal.meal.items.find(({ name }) => name === finding.subject);
-  return finding.foodPath.flatMap(({ id }, pathIndex) => {
-    const replacedFood = catalog.getFood(id);
-    const isWholeItem = pathIndex === 0 && finding.evidence !== 'likelyIngredient';
-    const grams = item && isWholeItem ? item.grams : replacedFood.defaultPortionGrams;
-    return replacedFood.substituteIds.map((substituteId) => ({
-      replacedFood,
-      food: catalog.getFood(substituteId),
-      grams,
-    }));
+/**
+ * The finder returns the first substitute along a finding's food path that raises no check.
+ * `activeChecks` are all of the profile's checks, also those that a quick scan does not show.
+ */
+export function createSubstituteFinder(
+  matchedMeal: MatchedMeal,
+  activeChecks: readonly ActiveCheck[],
+  catalog: FoodCatalog,
+): SubstituteFinder {
+  const ingredientChecks = activeChecks.flatMap((check) => check.ingredientCheck ?? []);
+  const nutrients = activeChecks.flatMap((check) => check.nutrients);
+
+  const getAmount = memoize((nutrient: LimitedNutrient) => getMealAmount(matchedMeal, nutrient));
+  const hasFinding = memoize((food: Food) => {
+    const mentions = [createFoodMention(food, catalog)];
+    return ingredientChecks.some((check) => check.listFindings(mentions).length > 0);
   });
-}
+  const hasRecipeDoubt = memoize((food: Food) => {
+    const substituteMeal = { ...matchedMeal, mentions: [createFoodMention(food, catalog)] };
+    return ingredientChecks.some((check) =>
+      check.listDoubts(substituteMeal).some(({ code }) => code === 'variableRecipe'),
+    );
+  });
 
-/** Returns the first substitute along the finding's food path that raises none of the checks. */
-export function findSubstitute(finding: Finding, context: CheckContext): Substitute | null {
-  // The advice on vitamin K is a steady intake, not avoidance.
-  if (finding.concern.kind === 'trigger' && finding.concern.trigger === 'highVitaminK') return null;
+  function raisesAnyCheck(replacement: Replacement, concern: Concern): boolean {
+    return (
+      hasFinding(replacement.food) ||
+      (hasRecipeDoubt(replacement.food) && !allowsVariableRecipe(replacement, concern, catalog)) ||
+      nutrients.some((nutrient) => raisesNutrientLevel(replacement, nutrient, getAmount(nutrient)))
+    );
+  }
 
-  const replacement = listReplacements(finding, context).find(
-    (candidate) => !raisesAnyCheck(candidate, context),
-  );
-  if (!replacement) return { kind: 'omit' };
-  return {
-    kind: 'replace',
-    replacedFood: toFoodReference(replacement.replacedFood),
-    food: toFoodReference(replacement.food),
+  return ({ concern, evidence, subject, foodPath }) => {
+    // The advice on vitamin K is a steady intake, not avoidance.
+    if (concern.kind === 'trigger' && concern.trigger === 'highVitaminK') return null;
+
+    const item = matchedMeal.meal.items.find(({ name }) => name === subject);
+    for (const [pathIndex, reference] of foodPath.entries()) {
+      const replacedFood = catalog.getFood(reference.id);
+      const isWholeItem = pathIndex === 0 && evidence !== 'likelyIngredient';
+      const grams = item && isWholeItem ? item.grams : replacedFood.defaultPortionGrams;
+      const substitute = replacedFood.substituteIds
+        .map(catalog.getFood)
+        .find((food) => !raisesAnyCheck({ replacedFood, food, grams }, concern));
+      if (substitute) {
+        return { kind: 'replace', replacedFood: reference, food: toFoodReference(substitute) };
+      }
+    }
+    return { kind: 'omit' };
   };
 }

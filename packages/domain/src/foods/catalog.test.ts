@@ -54,12 +54,19 @@ describe('structure', () => {
       [
         food.ingredientIds,
         food.possibleIngredientIds ?? [],
+        food.groupIds ?? [],
         food.substituteIds,
         food.lookalikeId ?? [],
       ].flat(),
     );
 
     expect(referencedIds.filter((foodId) => !catalog.findFood(foodId))).toEqual([]);
+  });
+
+  it('has no group cycle', () => {
+    const listGroups = ({ groupIds = [] }) => groupIds.map(catalog.getFood).map(listGroups);
+
+    expect(() => foods.map(listGroups)).not.toThrow();
   });
 
   it('has no ingredient cycle', () => {
@@ -115,6 +122,23 @@ describe('nutrients', () => {
     const citedFoods = foods.filter(({ nutrientSource }) => nutrientSource !== 'estimate');
 
     expect(citedFoods.length / foods.length).toBeGreaterThanOrEqual(0.9);
+  });
+
+  // A US label, which includes fibre, gives more than these grams of carbohydrates.
+  it.each([
+    ['lentil', 55],
+    ['chia-seed', 15],
+    ['cinnamon', 60],
+  ])('excludes fibre from the carbohydrates of %s', (foodId, maxGrams) => {
+    expect(catalog.getFood(foodId).nutrientsPer100g.carbs).toBeLessThan(maxGrams);
+  });
+
+  it('counts no fibre twice, so that the parts of 100 g fit into it', () => {
+    const overweightFoods = foods.filter(
+      ({ nutrientsPer100g: { protein, carbs, fat, fibre } }) => protein + carbs + fat + fibre > 102,
+    );
+
+    expect(listIds(overweightFoods)).toEqual([]);
   });
 
   it('has kcal that agree with the macronutrients', () => {

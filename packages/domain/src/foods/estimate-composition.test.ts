@@ -34,8 +34,8 @@ it('weights a side by its default portion', () => {
   expect(estimateNutrients('Reis mit Butter').kcal).toBeCloseTo(160);
 });
 
-it('weights a compound mostly by its head', () => {
-  expect(estimateNutrients('Butterreis').kcal).toBeCloseTo(200);
+it.each(['Butterreis', 'Reis, butter'])('weights %s mostly by its head', (text) => {
+  expect(estimateNutrients(text).kcal).toBeCloseTo(200);
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import { toNameKey } from '../matching/normalize-text.ts';
+import { memoize } from '../memoize.ts';
 import { type FoodContents, resolveFoodContents } from './food-contents.ts';
 import type { Food } from './food.ts';
 
@@ -13,7 +14,6 @@ export interface FoodCatalog {
 
 export function createFoodCatalog(foods: readonly Food[]): FoodCatalog {
   const foodsById = new Map(foods.map((food) => [food.id, food]));
-  const contentsById = new Map<string, FoodContents>();
   const foodsByName = new Map<string, Food>();
   for (const food of foods) {
     for (const name of [...food.names.de, ...food.names.en]) foodsByName.set(toNameKey(name), food);
@@ -25,11 +25,9 @@ export function createFoodCatalog(foods: readonly Food[]): FoodCatalog {
     return food;
   }
 
-  function getContents(foodId: string): FoodContents {
-    const contents = contentsById.get(foodId) ?? resolveFoodContents(getFood(foodId), getContents);
-    contentsById.set(foodId, contents);
-    return contents;
-  }
+  const getContents = memoize((foodId: string): FoodContents =>
+    resolveFoodContents(getFood(foodId), getContents),
+  );
 
   return { foods, foodsByName, findFood: (foodId) => foodsById.get(foodId), getFood, getContents };
 }
@@ -38,10 +36,5 @@ export function createFoodCatalog(foods: readonly Food[]): FoodCatalog {
 export function createLazyIndex<Index>(
   buildIndex: (catalog: FoodCatalog) => Index,
 ): (catalog: FoodCatalog) => Index {
-  const indexes = new WeakMap<FoodCatalog, Index>();
-  return (catalog) => {
-    const index = indexes.get(catalog) ?? buildIndex(catalog);
-    indexes.set(catalog, index);
-    return index;
-  };
+  return memoize(buildIndex);
 }

@@ -85,6 +85,8 @@ export interface Food extends SourcedComposition {
   ingredientIds: string[];
   /** What the food often contains. Their triggers are inherited as possible. */
   possibleIngredientIds?: string[];
+  /** The generic foods that can mean this one: `citrus-fruit` for `orange`. Nothing is inherited. */
+  groupIds?: string[];
   hasVariableRecipe: boolean;
   /** The ordinary food that a photo cannot distinguish from this one: `milk` for `oat-drink`. */
   lookalikeId?: string;

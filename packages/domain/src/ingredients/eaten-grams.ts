@@ -12,10 +12,22 @@ const BONY_CUT =
 const WITHOUT_BONES =
   /ohne (?:haut und )?knochen|ausgelöst|entbeint|boneless|fill?et|brust|breast/i;
 const WITH_SHELL = /(?:mit|in der) (?:kopf und )?schale|shell[ -]on|in (?:the |their )?shell/i;
+const BIVALVE = /muscheln\b|\b(?:mussels|clams|vongole)\b/i;
+const WITHOUT_SHELL = /ohne schale|ausgelöst|jakobs|shelled|shucked|meat/i;
+const ZEST = /zest|abrieb|abgeriebene schale|^schale /i;
+const JUICE = /juice|saft/i;
 const CAN = /\b(?:dosen?|cans?|tins?)\b/i;
 const DRAINED = /\bdrained\b(?! weight)|abgetropft|abgegossen/i;
 
 const MAX_PAN_FRYING_FAT_GRAMS = 60;
+// No recipe serves this much pure fat, so it is a frying bath.
+const MIN_FRYING_BATH_GRAMS = { total: 450, perServing: 100 };
+const MIN_PURE_FAT_GRAMS_PER_100G = 95;
+// Mussels in this quantity are sold in the shell.
+const MIN_UNSHELLED_BIVALVE_GRAMS = 750;
+// Without a named cut, this much poultry is a whole bird.
+const MIN_WHOLE_BIRD_GRAMS = 1000;
+const ZEST_SHARE = 0.05;
 const ABSORBED_FAT_SHARE = 0.1;
 const MEAT_SHARE = 0.7;
 const DRAINED_SHARE = 0.6;
@@ -30,30 +42,49 @@ interface WeighedLine {
   line: string;
   unit: IngredientUnit | null;
   grams: number;
+  servings: number;
   food: Food;
 }
 
-function hasBones(line: string, food: Food): boolean {
+function hasBones({ line, grams, food }: WeighedLine): boolean {
   if (WITH_BONES.test(line)) return true;
+  if (WITHOUT_BONES.test(line)) return false;
+  if (food.groupIds?.includes('poultry') && grams >= MIN_WHOLE_BIRD_GRAMS) return true;
+
   const isAnimal = food.aisle === 'meat' || food.aisle === 'fish';
-  return isAnimal && BONY_CUT.test(line) && !WITHOUT_BONES.test(line);
+  return isAnimal && BONY_CUT.test(line);
 }
 
-/** Subtracts what the line says is not eaten: frying fat, bones, shells and the liquid of a can. */
-export function getEatenGrams(
-  { line, unit, grams, food }: WeighedLine,
-  catalog: FoodCatalog,
-): number {
+function isFryingFat({ line, grams, servings, food }: WeighedLine): boolean {
+  if (DEEP_FRYING.test(line)) return isCookingFat(food);
+  return (
+    (food.nutrientsPer100g.fat ?? 0) >= MIN_PURE_FAT_GRAMS_PER_100G &&
+    grams >= MIN_FRYING_BATH_GRAMS.total &&
+    grams / servings >= MIN_FRYING_BATH_GRAMS.perServing
+  );
+}
+
+function hasShells({ line, grams }: WeighedLine): boolean {
+  if (WITH_SHELL.test(line)) return true;
+  return grams >= MIN_UNSHELLED_BIVALVE_GRAMS && BIVALVE.test(line) && !WITHOUT_SHELL.test(line);
+}
+
+/** Subtracts what is not eaten: frying fat, zested fruit, bones, shells and the liquid of a can. */
+export function getEatenGrams(weighedLine: WeighedLine, catalog: FoodCatalog): number {
+  const { line, unit, grams, food } = weighedLine;
   const reduceGrams = (share: number, minGrams: number): number =>
     Math.max(grams * share, Math.min(grams, minGrams));
 
-  if (isCookingFat(food) && DEEP_FRYING.test(line)) {
+  if (isFryingFat(weighedLine)) {
     return reduceGrams(ABSORBED_FAT_SHARE, MAX_PAN_FRYING_FAT_GRAMS);
   }
+  const isCitrusFruit = unit === 'piece' && food.groupIds?.includes('citrus-fruit');
+  if (isCitrusFruit && ZEST.test(line) && !JUICE.test(line)) return grams * ZEST_SHARE;
+
   // The catalog's unit weights are already those of the edible part.
   if (unit !== 'gram') return grams;
 
-  if (WITH_SHELL.test(line)) {
+  if (hasShells(weighedLine)) {
     const { triggerSources } = catalog.getContents(food.id);
     const [, share = 1] = SHELLED_SHARES.find(([trigger]) => triggerSources.has(trigger)) ?? [];
     return grams * share;
@@ -61,5 +92,5 @@ export function getEatenGrams(
   if (CAN.test(line) && DRAINED.test(line)) {
     return reduceGrams(DRAINED_SHARE, food.gramsPerUnit.can ?? 0);
   }
-  return hasBones(line, food) ? grams * MEAT_SHARE : grams;
+  return hasBones(weighedLine) ? grams * MEAT_SHARE : grams;
 }

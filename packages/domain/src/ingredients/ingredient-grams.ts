@@ -1,5 +1,6 @@
 import type { Food, FoodUnit } from '../foods/food.ts';
 import type { Ingredient, IngredientSize, IngredientUnit } from './ingredient.ts';
+import { readSizeNote } from './read-amount.ts';
 import { listVagueAmounts } from './vague-amounts.ts';
 
 type UnitTable = Partial<Record<IngredientUnit, number>>;
@@ -89,7 +90,8 @@ function estimateUnitGrams(unit: IngredientUnit, food: Food): number | undefined
   if (unit === 'stick')
     return isCookingFat(food) ? BUTTER_STICK_GRAMS : getUnitGrams('stalk', food);
   if (unit === 'bunch') return Math.max(defaultPortionGrams * PORTIONS_PER_BUNCH, MIN_BUNCH_GRAMS);
-  if (unit === 'package') return gramsPerUnit.tub ?? gramsPerUnit.can ?? gramsPerUnit.jar;
+  if (unit === 'package')
+    return gramsPerUnit.tub ?? gramsPerUnit.can ?? gramsPerUnit.jar ?? gramsPerUnit.bunch;
   if (unit === 'tub' && gramsPerUnit.package) return gramsPerUnit.package;
   if (unit === 'scoop' && aisle === 'dairy' && gramsPerUnit.piece) return gramsPerUnit.piece;
   if (unit === 'stalk' && gramsPerUnit.piece) return gramsPerUnit.piece;
@@ -133,7 +135,7 @@ function getUnmeasuredGrams({ note }: Ingredient, food: Food): number | null {
  * amount gets the small amount that is typical for one serving.
  */
 export function getIngredientGrams(ingredient: Ingredient, food: Food | undefined): number | null {
-  const { quantity, unit, size, name } = ingredient;
+  const { quantity, unit, size, name, note } = ingredient;
   if (unit === 'gram') return quantity;
   if (!food) return null;
   if (quantity === null || unit === null) return getUnmeasuredGrams(ingredient, food);
@@ -141,5 +143,6 @@ export function getIngredientGrams(ingredient: Ingredient, food: Food | undefine
   const unitGrams =
     unit === 'piece' ? getPieceGrams(name, quantity, food) : getUnitGrams(unit, food);
   const sizeFactors = food.id === 'egg' ? EGG_SIZE_FACTORS : SIZE_FACTORS;
-  return unitGrams === undefined ? null : quantity * unitGrams * sizeFactors[size ?? 'medium'];
+  const sizeFactor = sizeFactors[size ?? readSizeNote(note) ?? 'medium'];
+  return unitGrams === undefined ? null : quantity * unitGrams * sizeFactor;
 }

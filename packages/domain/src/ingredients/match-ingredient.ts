@@ -18,6 +18,7 @@ const UNIT_DEPENDENT_NAMES: { units: IngredientUnit[]; pattern: RegExp; foodName
   { units: ['tablespoon'], pattern: /brühe, instant/i, foodName: 'Brühpulver' },
   { units: ['teaspoon', 'tablespoon', 'pinch'], pattern: /^paprika,/i, foodName: 'Paprikapulver' },
   { units: ['piece'], pattern: /^peppers?,/i, foodName: 'bell pepper' },
+  { units: ['stalk'], pattern: /^sellerie,/i, foodName: 'Staudensellerie' },
   { units: ['head', 'leaf'], pattern: /^salat,/i, foodName: 'Kopfsalat' },
 ];
 

@@ -15,7 +15,7 @@ interface ParsedItem {
 function losesTrigger(text: string, description: string, catalog: FoodCatalog): boolean {
   const [firstWord = ''] = description.split(' ', 1);
   const amountText = text.slice(0, text.indexOf(` ${firstWord}`) + 1);
-  // A number or a single letter starts no name: "100 g oat milk" is not goat milk.
+  // A number or a single letter starts no name.
   if (!/\p{L}{2}\.? $/u.test(amountText)) return false;
 
   const amountMatches = matchFoods(amountText, catalog).matches;

@@ -5,6 +5,7 @@ import { isMetricUnit, readUnit } from './read-unit.ts';
 
 const CONVERTED_FRACTION_DIGITS = 6;
 const KILO_FACTOR = 1000;
+const UNIT_SEPARATOR = /^ ?[-–]? ?/;
 
 const SIZE_PATTERNS: [IngredientSize, RegExp][] = [
   ['medium', /^(?:(?:mittel|m\.-?)gro(?:ß|ss)(?:e[mnrs]?)?|mittlere[mnrs]?|mittelgr\.),? /i],
@@ -12,7 +13,7 @@ const SIZE_PATTERNS: [IngredientSize, RegExp][] = [
   ['small', /^(?:(?:klein|dünn)(?:e[mnrs]?)?|kl\.?|small|thin(?= slice)),? /i],
   [
     'large',
-    /^(?:gro(?:ß|ss)(?:e[mnrs]?)?|dicke(?= scheibe)|(?:extra[ -])?large|big(?! mac| king)),? /i,
+    /^(?:gro(?:ß|ss)(?:e[mnrs]?)?|dicke(?= scheibe)|(?:extra[ -])?large|lr?g\.?|big(?! mac| king)),? /i,
   ],
   ['level', /^(?:, )?(?:gestr\.?|gestrichen(?:e[mnrs]?)?|level|scant) /i],
   ['heaped', /^(?:, )?(?:gehäuft(?:e[mnrs]?)?|geh\.?(?= [ET]L\b)|heaped|heaping|rounded) /i],
@@ -30,6 +31,12 @@ function readSize(text: string): Prefix<IngredientSize | null> {
     if (pattern.test(text)) return { value: size, rest: text.replace(pattern, '') };
   }
   return { value: null, rest: text };
+}
+
+/** Reads a note that is nothing but a size, as in "2 Bananen (klein)". */
+export function readSizeNote(note: string | null): IngredientSize | null {
+  const { value, rest } = readSize(`${note ?? ''} `);
+  return rest === '' ? value : null;
 }
 
 /** Skips "can" in "400 g can tomatoes". */
@@ -73,7 +80,7 @@ function readWeightPerPiece({ value: count, rest }: Prefix<number>): Prefix<Amou
   const textAfterOpening = rest.slice(opening.length);
   const quantity = readQuantity(bracketText ?? textAfterOpening);
   const weight =
-    quantity && readMeasure(count * quantity.value, quantity.rest.replace(/^[ -]/, ''));
+    quantity && readMeasure(count * quantity.value, quantity.rest.replace(UNIT_SEPARATOR, ''));
   if (!weight || !isMetricUnit(weight.value.unit)) return null;
 
   if (bracketText === undefined) return weight;
@@ -109,7 +116,7 @@ export function readAmount(text: string): Prefix<Amount> | null {
   const rest = quantity.rest.replace(/^ ?(?:[x×]|mal)(?= )/i, '');
   return (
     readWeightPerPiece(quantity) ??
-    readMeasure(quantity.value, rest.replace(/^[ -]/, '')) ??
+    readMeasure(quantity.value, rest.replace(UNIT_SEPARATOR, '')) ??
     readPieces({ value: quantity.value, rest })
   );
 }

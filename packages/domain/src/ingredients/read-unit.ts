@@ -9,7 +9,7 @@ interface UnitConversion {
 /** Each row holds a unit, the factor that converts to it, and normalized spellings. */
 const UNIT_SPELLINGS: [IngredientUnit, number, string][] = [
   ['gram', 0.001, 'mg milligramm milligram milligrams'],
-  ['gram', 1, 'g gr gramm gram grams gramme grammes'],
+  ['gram', 1, 'g gr gm gms gramm gram grams gramme grammes'],
   ['gram', 10, 'dag dkg deka'],
   ['gram', 1000, 'kg kilo kilos kilogramm kilogram kilograms'],
   ['gram', 500, 'pfund pfd'],
@@ -27,7 +27,7 @@ const UNIT_SPELLINGS: [IngredientUnit, number, string][] = [
   [
     'tablespoon',
     1,
-    'el essl essloeffel loeffel tbsp tbsps tbs tbl tablespoon tablespoons spoonful',
+    'el essl essloeffel loeffel tbsp tbsps tb tbs tbl tbls tblsp tablespoon tablespoons spoonful',
   ],
   ['cup', 1, 'tasse tassen c cup cups mug mugs'],
   ['piece', 1, 'stueck stuecke stueckchen st stk stck piece pieces pc pcs'],

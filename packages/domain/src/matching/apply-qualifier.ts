@@ -1,4 +1,5 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
+import type { Source } from '../foods/food-contents.ts';
 import type { AnimalSource } from '../foods/food.ts';
 import { EU_ALLERGENS, type Trigger } from '../foods/triggers.ts';
 import { applyAddition } from './apply-addition.ts';
@@ -43,12 +44,21 @@ export function isChangedByQualifier(match: FoodMatch, qualifier: Qualifier): bo
   );
 }
 
+/** Wheat-free rye bread keeps the gluten of its rye, and lactose-free soup the FODMAPs of its onions. */
+function isReduced(trigger: Trigger, { foodPath }: Source, qualifier: Qualifier): boolean {
+  const { clearedTriggers, reducedTriggers = [], relatedTriggers = [] } = qualifier;
+  if (!relatedTriggers.includes(trigger)) return reducedTriggers.includes(trigger);
+
+  const { triggers = [], possibleTriggers = [] } = foodPath.at(-1) ?? {};
+  return [...triggers, ...possibleTriggers].some((carried) => clearedTriggers.includes(carried));
+}
+
 export function applyQualifier(
   match: FoodMatch,
   qualifier: Qualifier,
   catalog: FoodCatalog,
 ): FoodMatch {
-  const { reducedTriggers = [], removedAnimalSources = [] } = qualifier;
+  const { removedAnimalSources = [] } = qualifier;
   const isRemovedFood = (foodId: string): boolean =>
     removedAnimalSources.some(
       (animal) => catalog.getContents(foodId).animalSources.get(animal)?.isCertain,
@@ -64,8 +74,8 @@ export function applyQualifier(
   const qualifiedMatch: FoodMatch = {
     ...match,
     clearedTriggers,
-    triggerSources: reduceSources(match.triggerSources, (trigger) =>
-      reducedTriggers.includes(trigger),
+    triggerSources: reduceSources(match.triggerSources, (trigger, source) =>
+      isReduced(trigger, source, qualifier),
     ),
     ingredientSources: reduceSources(match.ingredientSources, isRemovedFood),
     animalSources: new Map(

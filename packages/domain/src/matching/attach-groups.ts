@@ -39,7 +39,8 @@ function refersBack(group: Group, previousGroup: Group | undefined): boolean {
 function createNounGroup(group: Group, leadingGroups: readonly Group[]): NounGroup {
   const leadingTerms = leadingGroups.flatMap(({ terms }) => terms);
   // "vegane, glutenfreie Burger" are both; of "vegane und normale Burger", only some are vegan.
-  const sharesQualifiers = hasTermOfKind(group.terms, 'qualifier') && group.link !== 'with';
+  const sharesQualifiers =
+    hasTermOfKind(group.terms, 'qualifier') && !['with', 'in'].includes(group.link);
   return {
     ...group,
     // The "of" in "a glass of milk" does not make the milk an ingredient of the food before it.

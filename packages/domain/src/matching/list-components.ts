@@ -45,6 +45,20 @@ function createComponent(group: Group, catalog: FoodCatalog): Component | undefi
   return { headFood: head.food, minorFoods, state };
 }
 
+/** In a food table's name, the second part is a variety, "Fish, salmon", or an ingredient, "Chips, kale". */
+function addAttribute(noun: Component, attribute: Component, catalog: FoodCatalog): Component {
+  const { id, groupIds = [] } = attribute.headFood;
+  const isVariety =
+    groupIds.includes(noun.headFood.id) ||
+    catalog.getContents(id).ingredientSources.get(noun.headFood.id)?.isCertain;
+  if (isVariety) return attribute;
+  return {
+    headFood: noun.headFood,
+    minorFoods: [...noun.minorFoods, attribute.headFood, ...attribute.minorFoods],
+    state: noun.state ?? attribute.state,
+  };
+}
+
 /** Lists what has weight: no bracketed ingredient, alternative, origin ("vom Kalb") or trace. */
 export function listComponents(groups: readonly Group[], catalog: FoodCatalog): Component[] {
   const components: Component[] = [];
@@ -55,7 +69,14 @@ export function listComponents(groups: readonly Group[], catalog: FoodCatalog): 
     if (group.presence !== 'present' || describesPrevious) continue;
 
     const component = createComponent(group, catalog);
-    if (component) components.push(component);
+    if (!component) continue;
+
+    const isAttribute =
+      components.length === 1 &&
+      group.link === 'comma' &&
+      /^[a-z]/.test(group.terms[0]?.text ?? '');
+    const noun = isAttribute ? components.pop() : undefined;
+    components.push(noun ? addAttribute(noun, component, catalog) : component);
   }
   return components;
 }

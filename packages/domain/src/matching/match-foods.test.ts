@@ -24,6 +24,7 @@ function getPresence(text, trigger) {
 describe('names', () => {
   it.each([
     ['Sojasoße', 'soy-sauce'],
+    ['H Milch', 'milk'],
     ['SOJA-SAUCE', 'soy-sauce'],
     ['Kaese', 'cheese'],
     ['creme fraiche', 'creme-fraiche'],
@@ -33,6 +34,7 @@ describe('names', () => {
     ['tomatoes', 'tomato'],
     ['roten Zwiebeln', 'red-onion'],
     ['Erd\u00adnüsse', 'peanut'],
+    ['Thun\ufb01sch', 'tuna'],
   ])('reads the variant %s as %s', (text, foodId) => {
     expect(listFoodIds(text)).toEqual([foodId]);
   });
@@ -64,6 +66,7 @@ describe('names', () => {
     ['Cheese, cheddar', 'cheddar'],
     ['Rice, brown, cooked', 'brown-rice'],
     ['Oil, olive', 'olive-oil'],
+    ['Toast, French', 'french-toast'],
   ])('resolves the inverted name %s', (text, foodId) => {
     expect(listFoodIds(text)).toEqual([foodId]);
   });
@@ -74,6 +77,33 @@ describe('names', () => {
       expect(getPresence(text, 'milk')).toBe('certain');
     },
   );
+
+  it.each(['Bread, banana', 'Rice, fried with peas'])(
+    'warns of the egg in the dish that %s may name',
+    (text) => {
+      expect(getPresence(text, 'eggs')).toBe('possible');
+    },
+  );
+
+  it.each([
+    ['100 g oat milk', 'oat-drink'],
+    ['1 milk', 'milk'],
+    ['1% milk', 'low-fat-milk'],
+  ])('joins no unit or count to the name in %s', (text, foodId) => {
+    expect(listFoodIds(text)).toEqual([foodId]);
+  });
+
+  it.each([
+    ['Reis Milch Zucker', 'possible'],
+    ['Kakao Butter', 'possible'],
+    ['Butter Bohnen Speck', 'possible'],
+    ['Eis kalt', 'possible'],
+    ['Reismilch', 'absent'],
+    ['Reis-Milch', 'absent'],
+    ['butter beans', 'absent'],
+  ])('reads a name with an unusual space as a list too: in %s, milk is %s', (text, presence) => {
+    expect(getPresence(text, 'milk')).toBe(presence);
+  });
 
   it.each([
     ['Gluten', 'gluten'],
@@ -121,12 +151,17 @@ describe('compounds', () => {
     expect(getAllergyLevel(text, allergen)).toBe('critical');
   });
 
-  it.each(['Hausdressing', 'Kiwireis', 'Kürbissterne', 'Kiwibecher', 'Mohnstück'])(
-    'gives no all-clear for %s, whose recipe is unknown',
-    (text) => {
-      expect(getAllergyLevel(text, 'peanuts')).toBe('notRated');
-    },
-  );
+  it.each([
+    'Hausdressing',
+    'Kiwireis',
+    'Kürbissterne',
+    'Kiwibecher',
+    'Mohnstück',
+    'Blaukiwi',
+    'Kohlrabi in Sahne',
+  ])('gives no all-clear for %s, whose recipe is unknown', (text) => {
+    expect(getAllergyLevel(text, 'peanuts')).toBe('notRated');
+  });
 
   it.each([
     ['Buchweizen', 'unremarkable'],
@@ -160,6 +195,9 @@ describe('unrecognized words', () => {
     '2 große, reife Bio-Tomaten (ca. 250 g), fein gewürfelt',
     '½ cup of finely chopped fresh parsley',
     'Zutaten: Äpfel 99,5 %, Zimt*',
+    'Kürbiskernöl g.g.A.',
+    'Gouda, 45 % Fett i. Tr.',
+    'konzentrierter Kiwisaft, gefiltert',
   ])('has none in %s', (text) => {
     expect(matchFoods(text, catalog).unrecognizedWords).toEqual([]);
   });
@@ -188,6 +226,9 @@ describe('preparations', () => {
     ['gebutterter Reis', 'milk', 'certain'],
     ['flambierte Kiwi', 'alcohol', 'possible'],
     ['frittierter Kohlrabi', 'gluten', 'possible'],
+    ['frittierte Garnelen', 'eggs', 'possible'],
+    ['Kohlrabi süß-sauer', 'soybeans', 'possible'],
+    ['Tee mit Schuss', 'alcohol', 'possible'],
     ['rohes Lamm', 'rawMeat', 'certain'],
     ['Steak medium', 'rawMeat', 'certain'],
     ['Steak mit Reis, blutig', 'rawMeat', 'certain'],
@@ -215,6 +256,8 @@ describe('preparations', () => {
   it.each([
     'marinierter Kohlrabi',
     'seasoned kohlrabi',
+    'kiwi squares',
+    'almonds or similar',
     'Kohlrabi nach Art des Hauses',
     'Reis mit Beilage',
   ])('gives no all-clear for the unnamed ingredients of %s', (text) => {
@@ -254,6 +297,8 @@ describe('qualifiers', () => {
     ['Milch, laktosefrei', 'milk', 'certain'],
     ['Milch, laktosefrei', 'highCalcium', 'certain'],
     ['glutenfreie Spätzle', 'wheat', 'possible'],
+    ['Pumpernickel, weizenfrei', 'gluten', 'certain'],
+    ['weizenfreie Spätzle', 'gluten', 'possible'],
     ['Camembert, pasteurisiert', 'softCheese', 'certain'],
     ['Rum, alkoholfrei', 'alcohol', 'possible'],
     ['veganes Bier', 'highPurine', 'certain'],
@@ -350,6 +395,8 @@ describe('getMainFood', () => {
     ['kiwi soup', 'soup'],
     ['Vollkornbrot mit Butter', 'wholegrain-bread'],
     ['Yogurt, plain', 'yogurt'],
+    ['Milk, almond', 'almond-drink'],
+    ['Fish, cod', 'cod'],
     ['Pizza Kiwi', 'pizza'],
     ['Kohlrabi Müllerin Art', 'kohlrabi'],
     ['Kohlrabi, überbacken', 'kohlrabi'],

@@ -1,6 +1,6 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { attachGroups } from './attach-groups.ts';
-import { createMatch, type FoodMatch } from './food-match.ts';
+import { createMatch, type FoodMatch, toUncertainMatch } from './food-match.ts';
 import { groupTerms, hasCondition } from './group-terms.ts';
 import { type Component, listComponents } from './list-components.ts';
 import { listUnrecognizedWords } from './list-unrecognized-words.ts';
@@ -8,7 +8,7 @@ import { matchGroup } from './match-group.ts';
 import { toNameKey } from './normalize-text.ts';
 import { readTerms } from './read-terms.ts';
 import { reorderInvertedName } from './reorder-inverted-name.ts';
-import { tokenizeText } from './tokenize-text.ts';
+import { type Token, tokenizeText } from './tokenize-text.ts';
 
 export type { FoodMatch };
 
@@ -20,16 +20,7 @@ export interface TextMatch {
   components?: Component[];
 }
 
-/** Finds the catalog's foods in German or English `text`: tokens, then terms, groups and matches. */
-export function matchFoods(text: string, catalog: FoodCatalog): TextMatch {
-  // A name picked from the search means its food even if it has punctuation: "Gelierzucker 2:1".
-  const food = catalog.foodsByName.get(toNameKey(text));
-  if (food && (food.names.de.includes(text) || food.names.en.includes(text))) {
-    const components = [{ headFood: food, minorFoods: [], state: undefined }];
-    return { matches: [createMatch(food, catalog)], unrecognizedWords: [], components };
-  }
-
-  const tokens = reorderInvertedName(tokenizeText(text), catalog);
+function matchTokens(tokens: readonly Token[], catalog: FoodCatalog): TextMatch {
   const terms = readTerms(tokens, catalog);
   const trustsQualifiers = !hasCondition(terms);
   const groups = groupTerms(
@@ -41,4 +32,26 @@ export function matchFoods(text: string, catalog: FoodCatalog): TextMatch {
     unrecognizedWords: listUnrecognizedWords(groups, catalog),
     components: listComponents(nounGroups, catalog),
   };
+}
+
+/** Finds the catalog's foods in German or English `text`: tokens, then terms, groups and matches. */
+export function matchFoods(text: string, catalog: FoodCatalog): TextMatch {
+  // A name picked from the search means its food even if it has punctuation: "Gelierzucker 2:1".
+  const food = catalog.foodsByName.get(toNameKey(text));
+  if (food && (food.names.de.includes(text) || food.names.en.includes(text))) {
+    const components = [{ headFood: food, minorFoods: [], state: undefined }];
+    return { matches: [createMatch(food, catalog)], unrecognizedWords: [], components };
+  }
+
+  const tokens = tokenizeText(text);
+  const invertedName = reorderInvertedName(tokens, catalog);
+  const textMatch = matchTokens(invertedName?.tokens ?? tokens, catalog);
+  if (!invertedName?.hidesWarning) return textMatch;
+
+  // The name supplies the nutrients, and both readings supply warnings.
+  const listMatches = matchTokens(tokens, catalog).matches;
+  const nameMatches = textMatch.matches
+    .filter(({ food }) => !listMatches.some((match) => match.food === food))
+    .map(toUncertainMatch);
+  return { ...textMatch, matches: [...listMatches, ...nameMatches] };
 }

@@ -72,11 +72,14 @@ function matchPreparations(terms: readonly Term[], catalog: FoodCatalog): FoodMa
     .flatMap(({ ingredientIds = [] }) => ingredientIds.map(createIngredientMatch));
 }
 
-/** A container or shape after a food can name a dish, "Kiwibecher", or a pastry, "Mohnstück". */
+/** A compound with a container, shape or adjective can name another food: "Kiwibecher", "Mohnstück", "sweetmeat". */
 function hasDishCompound(terms: readonly Term[]): boolean {
-  return terms.some(({ meaning, wordIndex }, index) => {
+  return terms.some(({ meaning, text, wordIndex }, index) => {
     const nextTerm = terms[index + 1];
-    if (meaning.kind !== 'food' || nextTerm?.wordIndex !== wordIndex) return false;
+    if (nextTerm?.wordIndex !== wordIndex) return false;
+    // A hyphen keeps the adjective literal: "Alaska-Lachs".
+    if (meaning.kind === 'descriptor') return nextTerm.text === text;
+    if (meaning.kind !== 'food') return false;
 
     const { kind } = nextTerm.meaning;
     return kind === 'shape'
@@ -92,8 +95,8 @@ export function matchGroup(group: NounGroup, catalog: FoodCatalog): FoodMatch[] 
   const modifiers =
     group.terms.length > namedFoods.length ? listModifiers(group.terms, namedFoods, catalog) : [];
   const exclusions = [...new Map(group.exclusions.map((term) => [term.key, term])).values()];
-  // A combination that the catalog lacks, such as "Zitronenreis", is a dish of unknown recipe.
-  const isDish = namedFoods.length > 1 || hasDishCompound(group.terms);
+  // A combination that the catalog lacks, "Zitronenreis" or "Pilze in Sahne", has an unknown recipe.
+  const isDish = namedFoods.length > 1 || group.link === 'in' || hasDishCompound(group.terms);
   return namedFoods.map(({ food, isCertain, wordIndex }) => {
     let match = createMatchWithout(food, exclusions, catalog);
     for (const modifier of modifiers) {

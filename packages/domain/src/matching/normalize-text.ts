@@ -8,6 +8,9 @@ const LETTER_SPELLINGS: Record<string, string> = {
   ø: 'oe',
   ı: 'i',
   ł: 'l',
+  ﬀ: 'ff',
+  ﬁ: 'fi',
+  ﬂ: 'fl',
 };
 
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
@@ -16,12 +19,13 @@ const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 export function normalizeText(text: string): string {
   if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
 
-  return text
+  const spelledText = text
     .normalize('NFC')
     .toLowerCase()
-    .replace(/[äöüßæœøıł]/g, (letter) => LETTER_SPELLINGS[letter] ?? letter)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\u00ad]/g, '');
+    .replace(/[äöüßæœøıłﬀﬁﬂ]/g, (letter) => LETTER_SPELLINGS[letter] ?? letter);
+  if (!NON_ASCII_CHARACTER.test(spelledText)) return spelledText;
+
+  return spelledText.normalize('NFD').replace(/[\u0300-\u036f\u00ad]/g, '');
 }
 
 export function splitWords(text: string): string[] {

@@ -1,7 +1,7 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { findMeaning } from './find-meaning.ts';
+import { findLongestPhrase, joinKeys, type Phrase } from './find-phrase.ts';
 import { guessFoods } from './guess-foods.ts';
-import { ADJECTIVE_ENDING } from './inflection.ts';
 import { isFormOfFood, splitCompound } from './split-compound.ts';
 import type { Token } from './tokenize-text.ts';
 import { ADDITIVE_CLASS_WORDS } from './vocabulary/dependent-words.ts';
@@ -9,10 +9,7 @@ import type { Meaning, Preparation } from './vocabulary/meaning.ts';
 import { PUNCTUATION_LINKS } from './vocabulary/structure-words.ts';
 
 const MAX_PHRASE_TOKEN_COUNT = 7;
-const QUALIFIER_IN_NAME =
-  /frei|free|vegan|veggie|vegetari|pflanzlich|ohne|without|koffeiniert|decaf/;
 const SUPERSCRIPT_DIGIT = /[¹²³⁴-⁹]/;
-const WORDS_AFTER_FREE = ['range', 'from', 'of', 'von'];
 const MENU_CODE = /^(?:[a-z]|\d\d?(?:,\d\d?)*)$/i;
 
 /** A phrase, a word or a part of a compound, with its meaning. */
@@ -23,52 +20,6 @@ export interface Term {
   key: string;
   /** The same for all parts of a compound. */
   wordIndex: number;
-}
-
-interface Phrase {
-  tokens: readonly Token[];
-  meanings: Meaning[];
-}
-
-function joinKeys(tokens: readonly Token[]): string {
-  return tokens.reduce((key, token) => key + token.key, '');
-}
-
-/** The catalog lists "saure Sahne", and a text says "mit saurer Sahne". */
-function listAdjectiveForms(key: string): string[] {
-  if (!ADJECTIVE_ENDING.test(key) || key.length < 'rote'.length) return [key];
-
-  const stem = key.replace(ADJECTIVE_ENDING, '');
-  return [...new Set([key, `${stem}e`, `${stem}er`, `${stem}es`])];
-}
-
-function findPhraseMeaning(tokens: readonly Token[], catalog: FoodCatalog): Meaning | undefined {
-  const middleKey = joinKeys(tokens.slice(1, -1));
-  for (const firstKey of listAdjectiveForms(tokens[0]?.key ?? '')) {
-    const meaning = findMeaning(tokens.at(-1)?.key ?? '', catalog, firstKey + middleKey);
-    if (meaning) return meaning;
-  }
-  return undefined;
-}
-
-function findLongestPhrase(
-  nextTokens: readonly Token[],
-  catalog: FoodCatalog,
-  trustsQualifiers: boolean,
-): Phrase | undefined {
-  const endIndex = nextTokens.findIndex(({ kind, key }) => kind === 'punctuation' || key === '');
-  for (let length = endIndex < 0 ? nextTokens.length : endIndex; length > 1; length -= 1) {
-    const tokens = nextTokens.slice(0, length);
-    const meaning = findPhraseMeaning(tokens, catalog);
-    if (!meaning) continue;
-    // "Egg free range" and "Fisch frei von Gräten" still contain their noun.
-    if (meaning.kind === 'qualifier' && WORDS_AFTER_FREE.includes(nextTokens[length]?.key ?? ''))
-      continue;
-
-    const isQualifiedFood = meaning.kind === 'food' && QUALIFIER_IN_NAME.test(joinKeys(tokens));
-    if (trustsQualifiers || !isQualifiedFood) return { tokens, meanings: [meaning] };
-  }
-  return undefined;
 }
 
 /** Menus mark allergens with letters or numbers, "G" or "(1, 7)", whose legend is unknown. */

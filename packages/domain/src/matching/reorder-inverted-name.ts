@@ -1,6 +1,7 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import type { Food } from '../foods/food.ts';
 import { EU_ALLERGENS, type Trigger } from '../foods/triggers.ts';
+import { findExactMeaning } from './find-meaning.ts';
 import { isVarietyOf } from './food-kinds.ts';
 import { readTerms } from './read-terms.ts';
 import type { Token } from './tokenize-text.ts';
@@ -27,33 +28,47 @@ function coversWarnings(specificFood: Food, food: Food, catalog: FoodCatalog): b
   });
 }
 
-/**
- * Turns a food table's "Rice, brown" into "brown Rice". The text can also be a plain list, so the
- * order stays if the specific food would hide an allergen, as it would in "Milk, almond".
- */
+export interface InvertedName {
+  tokens: Token[];
+  /** Whether this reading lacks a warning that the text has as a plain list: "Milk, almond". */
+  hidesWarning: boolean;
+}
+
+function endsPhrase({ kind, key }: Token, catalog: FoodCatalog): boolean {
+  return kind === 'punctuation' || findExactMeaning(key, catalog)?.kind === 'link';
+}
+
+/** Turns a food table's "Rice, brown" into "brown Rice", if that is the name of another food. */
 export function reorderInvertedName(
   tokens: readonly Token[],
   catalog: FoodCatalog,
-): readonly Token[] {
-  const [noun, comma, attribute] = tokens;
-  if (!noun || comma?.key !== ',' || !attribute) return tokens;
-  if (!/^[A-Z]/.test(noun.text) || !/^[a-z]/.test(attribute.text)) return tokens;
+): InvertedName | undefined {
+  const commaIndex = tokens.findIndex((token) => endsPhrase(token, catalog));
+  if (tokens[commaIndex]?.key !== ',' || !/^[A-Z]/.test(tokens[0]?.text ?? '')) return undefined;
 
-  const punctuationIndex = tokens.findIndex(
-    (token) => token !== comma && token.kind === 'punctuation',
-  );
-  const endIndex = punctuationIndex < 0 ? tokens.length : punctuationIndex;
-  const attributeTokens = tokens.slice(2, endIndex);
-  const [specificFood, ...otherFoods] = listFoods([...attributeTokens, noun], catalog);
-  if (!specificFood || otherFoods.some((food) => !isVarietyOf(specificFood, food))) return tokens;
+  const nounTokens = tokens.slice(0, commaIndex);
+  const laterTokens = tokens.slice(commaIndex + 1);
+  const endIndex = laterTokens.findIndex((token) => endsPhrase(token, catalog));
+  const attributeTokens = endIndex < 0 ? laterTokens : laterTokens.slice(0, endIndex);
+  const nameTokens = [...attributeTokens, ...nounTokens];
+  const [specificFood, ...otherFoods] = listFoods(nameTokens, catalog);
+  if (!specificFood || otherFoods.some((food) => !isVarietyOf(specificFood, food)))
+    return undefined;
+
+  const nounFoods = listFoods(nounTokens, catalog);
+  if (nounFoods.includes(specificFood)) return undefined;
+
+  const attributeFoods = listFoods(attributeTokens, catalog);
+  const isNounList = attributeFoods.length > 0 && !/^[a-z]/.test(attributeTokens[0]?.text ?? '');
+  const isOneName = otherFoods.length + 1 === readTerms(nameTokens, catalog).length;
+  if (isNounList || !isOneName) return undefined;
 
   const { ingredientSources } = catalog.getContents(specificFood.id);
-  const nounFoods = listFoods([noun], catalog);
-  const attributeFoods = listFoods(attributeTokens, catalog);
-  const isSafe =
-    !nounFoods.includes(specificFood) &&
+  const keepsWarnings =
     attributeFoods.every(({ id }) => ingredientSources.has(id)) &&
     [...nounFoods, ...attributeFoods].every((food) => coversWarnings(specificFood, food, catalog));
-  const isOneName = otherFoods.length + 1 === readTerms([...attributeTokens, noun], catalog).length;
-  return isSafe && isOneName ? [...attributeTokens, noun, ...tokens.slice(endIndex)] : tokens;
+  return {
+    tokens: [...nameTokens, ...laterTokens.slice(attributeTokens.length)],
+    hidesWarning: !keepsWarnings,
+  };
 }

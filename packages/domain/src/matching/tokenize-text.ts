@@ -9,7 +9,7 @@ export interface Token {
   wordIndex: number;
 }
 
-const ABBREVIATION = /(?:[zZ]\. ?[bB]|u\. ?a)\./u;
+const ABBREVIATION = /(?:[zZ]\. ?[bB]|u\. ?a)\.|(?:g\. ?g\. ?A|g\. ?U|i\. ?Tr)\b\.?/u;
 const WORD = /\p{L}[\p{L}\p{M}\d\u00ad]*(?:['’`´]\p{L}+)*/u;
 // A footnote's asterisk counts as a number, since it names no food either.
 const NUMBER = /\p{N}+(?:[.,/]\p{N}+)*(?: ?%)?|\*+/u;

@@ -56,6 +56,7 @@ describe('createRecipeMeal', () => {
     ['1 EL Butter oder Olivenöl', 'butter'],
     ['Olivenöl zum Braten', 'olive-oil'],
     ['1 tsp paprika', 'paprika-powder'],
+    ['3 Stangen Sellerie', 'celery'],
     ['1 pepper, diced', 'bell-pepper'],
     ['1 l Gemüse- oder Hühnerbrühe', 'vegetable-broth'],
     ['1 cup chicken or vegetable broth', 'chicken-broth'],
@@ -88,6 +89,15 @@ describe('createRecipeMeal', () => {
     ['100 g Mandeln, ungeschält', 100],
     ['1 kg Rapsöl zum Frittieren', 100],
     ['20 g oil for frying', 20],
+    ['800 g Erdnussöl', 80],
+    ['250 g Rapsöl', 250],
+    ['1 kg Venusmuscheln', 300],
+    ['1 kg Muschelfleisch', 1000],
+    ['2 kg Ente', 1400],
+    ['Abrieb von 2 Zitronen', 6.5],
+    ['2 Äpfel (klein)', 210],
+    ['300 gm rice', 300],
+    ['2 10- ounce cans tomatoes', 567],
   ])('counts %j as %d g eaten', (line, expected) => {
     expect(createItem(line).grams).toBeCloseTo(expected);
   });

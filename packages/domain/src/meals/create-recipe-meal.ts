@@ -79,7 +79,7 @@ function resolveIngredient(
   const recipeGrams =
     quantity === null
       ? grams * Math.min(servings, MAX_SEASONED_SERVINGS)
-      : getEatenGrams({ line: text, unit, grams, food }, catalog);
+      : getEatenGrams({ line: text, unit, grams, servings, food }, catalog);
   const foodState = unit === 'portion' ? 'served' : 'bought';
   const { nutrientsPer100g } = estimateComposition(textMatch, foodState);
   const items = createParsedItems(name, { grams: recipeGrams / servings, nutrientsPer100g });

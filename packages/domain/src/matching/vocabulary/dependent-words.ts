@@ -8,13 +8,14 @@ const COLOUR_AND_TASTE_WORDS = `rot gruen gelb weiss schwarz braun blau lila vio
 const ORIGIN_WORDS = `deutsch sueddeutsch norddeutsch belgisch
   oesterreichisch schweizer hollaendisch daenisch irisch schottisch norwegisch argentinisch
   neuseelaendisch kalifornisch europaeisch atlantisch pazifisch allgaeuer spreewaelder beelitzer
+  schrobenhausener berchtesgadener muenchner muenchener nordisch mittelmeer madagaskar oesterreich
   bodensee nordsee ostsee atlantik pazifik alaska alpen berg meer eu deutschland italien spanien frankreich
-  german austrian dutch irish scottish norwegian californian european atlantic pacific alaskan alpine sea`;
+  british belgian australian usa german austrian dutch irish scottish norwegian californian european atlantic pacific alaskan alpine sea`;
 
-const DERIVATIVE_WORDS = `pulver granulat extrakt konzentrat isolat hydrolysat protein faser flocke schrot kleie keim
+const DERIVATIVE_WORDS = `pulver granulat extrakt konzentrat isolat hydrolysat extrudat protein faser flocke schrot kleie keim
   kern samen saat korn koerner mark wurzel bluete fruchtfleisch erzeugnis erzeugnisse produkt bestandteil basis
   powder granule extract concentrate isolate fibre fiber flake germ kernel seed root blossom pulp flesh
-  product solids derivative based`;
+  extractive oleoresin product solids derivative based`;
 
 /** A label names the additive after its class, "Emulgator: Lecithin", so the class adds nothing. */
 export const ADDITIVE_CLASS_WORDS: ReadonlySet<string> = new Set(

@@ -3,7 +3,8 @@ import type { VocabularyEntry } from './meaning.ts';
 const GRAMMAR_WORDS = `der die das den dem des ein eine einer unser mein dein ihr je pro als wie so nur noch sehr
   etwas etwa ca circa ungefaehr mehr viel wenig einige paar bis bei nach vor ist sind wird werden es
   davon jeweils insgesamt weitere andere zb ua mind mindestens max maximal knapp reichlich gut
-  bereits moeglichst noetig wahl ordentlich grosszuegig additional all
+  bereits moeglichst noetig wahl ordentlich grosszuegig additional all taeglich
+  see_note see_notes of_choice your_choice favorite favourite estimated slightly bit minimum following
   a the our my your some few several any each per about approx approximately around as at to by
   very more less much plenty only just then than is are it its other such total least up off out well`;
 
@@ -13,7 +14,7 @@ const AMOUNT_WORDS = `zwei drei vier fuenf sechs sieben acht neun zehn zwoelf ha
   messerspitze prise schuss spritzer tropfen klecks tasse portion stk st handvoll bund pfund cm mm x
   prozent grad vol kcal min minute stunde menge groesse belieben bedarf nach_geschmack gehaeuft gestrichen
   gestr geh pk pr hauch
-  gram kilogram litre oz ounce lb pound fl tbsp tsp tablespoon teaspoon spoon spoonful cup pint quart
+  gram gm tb kilogram litre oz ounce lb pound fl tbsp tsp tablespoon teaspoon spoon spoonful cup pint quart
   pinch dash splash drop dollop drizzle knob serving handful bunch scoop inch percent hour amount size sized
   groesse_s groesse_m groesse_l size_s size_m size_l
   heaped heaping level packed to_taste needed desired divided`;
@@ -38,7 +39,8 @@ const CONDITION_WORDS = `frisch warm lauwarm kalt eiskalt heiss kochend gekuehlt
   unraffiniert gehaertet ungehaertet jodiert naturtrueb naturbelassen loeslich geschmolzen zerlassen neutral
   handwarm siedend erwaermt glatt griffig glattblaettrig durchwachsen geschmacksneutral saeuerlich poliert
   unpoliert ungefuellt magerstufe halbfettstufe leafy chunky unroasted reconstituted part_skim low_calorie
-  fresh freshly lukewarm cold ice_cold iced hot boiling chilled cooled frozen thawed room_temperature ripe unripe
+  kraus sprudelnd vakuumiert vakuumverpackt unjodiert saeurearm essbar edible cloudy unfiltered soluble uncured
+  fresh freshly lukewarm cold ice_cold iced hot boiling chilled cooled frozen thawed room_temperature room_temp overripe ripe unripe
   young mature aged stale softened hard firm liquid tender juicy crisp lean light lightly strong
   unsalted salted unsweetened unseasoned unbreaded unflavored skim skimmed semi low_fat nonfat fat_free full_fat
   reduced_fat low_sodium reduced_sodium salt_free low reduced cold_pressed virgin refined unrefined
@@ -54,12 +56,23 @@ const HANDLING_WORDS = `gehackt geschnitten gewuerfelt gerieben geraspelt gehobe
   chopped cut sliced diced cubed minced grated shredded shaved ground milled crushed cracked pressed squeezed
   peeled unpeeled pitted cored deseeded seedless halved quartered washed rinsed trimmed drained soaked sifted torn
   crumbled flaked slivered julienned beaten whisked whipped separated shelled hulled deveined boneless skinless
-  rolled served sprinkled drizzled greasing dusting for_frying for_garnish serve`;
+  rolled served sprinkled drizzled greasing dusting for_frying for_garnish serve
+  juiced pureed lengthwise crosswise spooned leveled reserved shaped tri_color tricolore`;
+
+const PROCESSING_WORDS = `konzentriert faerbend hydrolysiert aufgeschlossen extrahiert isoliert texturiert
+  extrudiert gepufft gequetscht entfettet teilentfettet desodoriert rehydriert rehydratisiert waermebehandelt
+  gefiltert mikrobiell inaktiv angereichert mono zweifach dreifach
+  concentrated hydrolyzed hydrolysed extracted isolated extruded puffed popped defatted rehydrated
+  homogenised homogenized filtered purified microbial modified powdered granulated parboiled
+  alkalized processed_with_alkali expeller_pressed high_oleic interesterified`;
+
+// "Frei von" is a retailer's product line here, and excludes nothing.
+const RETAILER_WORDS = `rewe rewe_frei_von rewe_to_go edeka aldi lidl kaufland alnatura migros tesco`;
 
 const SHAPE_WORDS = `scheibe wuerfel streifen stueck stueckchen spalte haelfte stifte raspel splitter blaettchen roeschen blatt
-  blaetter zehe zweig zweiglein stiel staengel kopf knolle schote spitze schale haut knochen graete stein rinde abrieb zeste julienne
+  blaetter zehe zweig zweiglein stiel staengel kopf kolben knolle schote spitze schale haut knochen graete stein rinde abrieb zeste julienne
   slice cube strip piece chunk segment wedge sliver shaving floret leaf leaves sprig stalk stem spear head bulb pod
-  peel zest rind skin bone`;
+  fragment peel zest rind skin bone`;
 
 const MARKETING_WORDS = `bio oeko haus hausgemacht selbstgemacht handgemacht hausmacher original klassisch traditionell
   regional saisonal heimisch lecker koestlich edel edle feinst beste premium extra echt rein pur natur natuerlich einfach
@@ -72,6 +85,7 @@ const MARKETING_WORDS = `bio oeko haus hausgemacht selbstgemacht handgemacht hau
 const LABEL_WORDS = `zutat allergene hergestellt herkunft anbau landwirtschaft kontrolliert biologisch oekologisch
   zertifiziert veraenderlich gewichtsanteil anteil gehalt haltig type typ sorte klasse einschliesslich daraus
   fett_i_tr fettgehalt fettstufe ohne_gentechnik zugesetzt zusatz
+  gga gu dop igp rspo i_tr erzeugung ursprung gentechnikfrei freilandhaltung verpackt abtropfgewicht
   ingredient allergen made produced origin certified varying proportions content grade added`;
 
 /** None of these words can stand for an ingredient. */
@@ -84,6 +98,8 @@ export const FILLER_WORDS: VocabularyEntry[] = [
     SIZE_WORDS,
     CONDITION_WORDS,
     HANDLING_WORDS,
+    PROCESSING_WORDS,
+    RETAILER_WORDS,
     MARKETING_WORDS,
     LABEL_WORDS,
   ].map((words): VocabularyEntry => ({ kind: 'filler', words })),

@@ -27,12 +27,15 @@ export interface Qualifier {
   clearedTriggers: Trigger[];
   /** Triggers that stay possible. */
   reducedTriggers?: Trigger[];
+  /** Triggers that become possible where their carrier is also that of a cleared trigger. */
+  relatedTriggers?: Trigger[];
   removedAnimalSources?: AnimalSource[];
 }
 
 /** How a group of words relates to the one before it. */
 export type Link =
   | 'with'
+  | 'in'
   | 'and'
   | 'or'
   | 'of'

@@ -12,13 +12,13 @@ type PreparationEntry = Omit<Preparation, 'kind'> & { words: string };
 const COOKING_METHODS: PreparationEntry[] = [
   {
     words: `gekocht vorgekocht hartgekocht gegart vorgegart gedaempft dampfgegart blanchiert erhitzt aufgewaermt getoastet
-      aufgebrueht al_dente koch cooked precooked boiled hard_boiled steamed blanched heated reheated microwaved toasted brewed`,
+      aufgebrueht al_dente koch cooked precooked boiled hard_boiled steamed blanched heated reheated warmed microwaved toasted brewed`,
     additions: [],
     state: 'served',
   },
   {
     words: `gegrillt geroestet gebacken geduenstet geschmort grill roest ofen back schmor
-      grilled chargrilled broiled roasted baked oven stewed braised simmered charred wilted`,
+      grilled chargrilled broiled roasted baked oven stewed braised simmered charred browned wilted`,
     additions: [UNNAMED_INGREDIENTS],
     state: 'served',
   },
@@ -35,11 +35,16 @@ const COOKING_METHODS: PreparationEntry[] = [
   },
   {
     words: 'frittiert fritiert fried deep_fried knusprig kross knusper crispy crunchy',
-    additions: [{ possibleTriggers: ['wheat', 'gluten'] }, UNNAMED_INGREDIENTS],
+    additions: [
+      { foodKind: 'poultry', possibleIngredientIds: ['breading'] },
+      { foodKind: 'fish', possibleIngredientIds: ['breading'] },
+      { possibleTriggers: ['wheat', 'gluten'] },
+      UNNAMED_INGREDIENTS,
+    ],
     state: 'served',
   },
   {
-    words: 'flambiert beschwipst flambe flambeed drunken',
+    words: 'flambiert beschwipst mit_schuss flambe flambeed drunken',
     additions: [{ possibleTriggers: ['alcohol'] }, UNNAMED_INGREDIENTS],
   },
 ];
@@ -191,6 +196,7 @@ const RECIPE_HINTS: PreparationEntry[] = [
   {
     words: `fertigprodukt rezept grundrezept exotisch salzig getraenkt betraeufelt gestreckt geschichtet eingemacht
       rohkost fruehstueck mittagessen abendessen breakfast lunch dinner imitation blended
+      allem aehnlich eingedickt kuenstlich everything similar artificial
       recipe salty frosted scrambled rotisserie barbecued deli bakery cafeteria substitute gewuerzt wuerzig pikant scharf feurig herzhaft deftig fruchtig garniert belegt bestreut getoppt
       ueberzogen aromatisiert gesuesst zubereitet zubereitung fertig instant mischung mix allerlei variation auswahl
       beilage einlage garnitur topping geschmack spezial art hausfrauen bauern gaertnerin foerster mus masse
@@ -203,19 +209,27 @@ const RECIPE_HINTS: PreparationEntry[] = [
     words: `italienisch griechisch franzoesisch spanisch tuerkisch ungarisch polnisch russisch schwedisch mediterran provenzalisch
       toskanisch orientalisch arabisch libanesisch marokkanisch afrikanisch indisch mexikanisch amerikanisch karibisch
       bayerisch bayrisch schwaebisch fraenkisch badisch rheinisch westfaelisch saechsisch hessisch steirisch
-      tiroler suedtiroler elsaesser pfaelzer schwarzwaelder
+      tiroler suedtiroler elsaesser pfaelzer schwarzwaelder berner prager alplaendisch alpenlaendisch sizilianisch andalusisch baskisch portugiesisch
+      kroatisch serbisch balkan skandinavisch finnisch levantinisch persisch syrisch aegyptisch tunesisch aethiopisch
+      westafrikanisch suedafrikanisch brasilianisch peruanisch kubanisch kreolisch tex_mex toskana toscana provence
+      herbstlich winterlich sommerlich al_forno
+      sicilian portuguese persian ethiopian brazilian peruvian cuban creole hawaiian southern
       italian greek french spanish turkish hungarian polish russian swedish swiss english mediterranean tuscan oriental
       lebanese moroccan african indian mexican american caribbean bavarian`,
     additions: [UNNAMED_INGREDIENTS],
   },
   {
     words:
-      'asiatisch asia chinesisch japanisch koreanisch thailaendisch vietnamesisch indonesisch asian chinese japanese korean thai vietnamese indonesian',
+      'asiatisch asia chinesisch japanisch koreanisch thailaendisch vietnamesisch indonesisch balinesisch malaysisch philippinisch asian chinese japanese korean thai vietnamese indonesian',
     additions: [{ possibleIngredientIds: ['soy-sauce', 'sesame'] }, UNNAMED_INGREDIENTS],
+  },
+  {
+    words: 'suess_sauer suess_saure sweet_sour sweet_und_sour',
+    additions: [{ possibleIngredientIds: ['sweet-and-sour-sauce'] }, UNNAMED_INGREDIENTS],
   },
   // Shapes that are usually formed with a binder or baked from dough.
   {
-    words: `schnitte stern happen nocke ball bites finger`,
+    words: `schnitte stern happen nocke ball bites finger square`,
     additions: [{ possibleTriggers: ['wheat', 'gluten', 'eggs', 'milk'] }, UNNAMED_INGREDIENTS],
   },
   {

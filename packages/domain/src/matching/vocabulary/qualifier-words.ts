@@ -21,8 +21,8 @@ const EGG_TRIGGERS: Trigger[] = ['eggs', 'rawEgg'];
 const ABSENCES: QualifierEntry[] = [
   // Gluten-free products may be made with wheat starch.
   { words: 'gluten', clearedTriggers: ['gluten'], reducedTriggers: ['wheat'] },
-  { words: 'weizen wheat', clearedTriggers: ['wheat'], reducedTriggers: ['gluten'] },
-  { words: 'laktose lactose', clearedTriggers: ['lactose'], reducedTriggers: ['highFodmap'] },
+  { words: 'weizen wheat', clearedTriggers: ['wheat'], relatedTriggers: ['gluten'] },
+  { words: 'laktose lactose', clearedTriggers: ['lactose'], relatedTriggers: ['highFodmap'] },
   {
     words: 'milch milcheiweiss milchprodukte milk dairy',
     clearedTriggers: MILK_TRIGGERS,

@@ -20,11 +20,12 @@ export const STRUCTURE_WORDS: VocabularyEntry[] = [
   {
     kind: 'link',
     link: 'with',
-    words: `mit an am auf dazu in im zu zum zur ueber unter neben nebst samt plus inkl inklusive
+    words: `mit an am auf dazu zu zum zur ueber unter neben nebst samt plus inkl inklusive
       darauf darin dabei aber sondern fuer enthaelt enthalten mit_oder_ohne mit_und_ohne
       with w on over under into alongside beside atop including includes contains contain containing
       but for with_or_without con avec`,
   },
+  { kind: 'link', link: 'in', words: 'in im' },
   { kind: 'link', link: 'and', words: 'und sowie' },
   { kind: 'link', link: 'or', words: 'oder bzw beziehungsweise ersatzweise or nor' },
   { kind: 'link', link: 'of', words: 'aus von vom of from' },
@@ -37,10 +38,10 @@ export const STRUCTURE_WORDS: VocabularyEntry[] = [
   {
     kind: 'condition',
     words: `auch optional wahlweise alternativ wunsch anfrage nachfrage erhaeltlich moeglich verfuegbar
-      bestellbar aufpreis evtl eventuell ggf gegebenenfalls vielleicht vermutlich wahrscheinlich
+      bestellbar aufpreis evtl eventuell ggf gegebenenfalls vielleicht ggfs vermutlich wahrscheinlich
       moeglicherweise angeblich bevorzugt vorzugsweise idealerweise am_besten gern wenn falls
       also option optionally alternatively available request possible possibly maybe perhaps probably
-      likely preferably ideally if can_be could_be`,
+      likely preferably preferred recommended ideally if can_be could_be`,
   },
   { kind: 'traces', words: 'spuren kann koennen koennte traces trace may might can_contain' },
 ];
