@@ -35,6 +35,11 @@ export default defineConfig(
     rules: { 'no-restricted-globals': ['error', 'window', 'document', 'localStorage'] },
   },
   {
+    // React Navigation's parameter lists must be type aliases; an interface has no index signature.
+    files: ['apps/mobile/src/**/{*-params,root-stack}.ts'],
+    rules: { '@typescript-eslint/consistent-type-definitions': 'off' },
+  },
+  {
     files: UNTYPED_FILES,
     extends: [tseslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },

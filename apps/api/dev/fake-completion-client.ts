@@ -3,12 +3,19 @@ import type {
   CompletionClient,
   CompletionRequest,
 } from '../src/adapters/vision-model/completion-client.ts';
+import { createFakeLabReply } from './fake-lab-extraction.ts';
 import { createFakePhotoAnalysis } from './fake-photo-analysis.ts';
+import { createFakeRecipeReply } from './fake-recipe-parsing.ts';
 
 /** Replaces only the model server, so its replies pass the same validation as a real model's. */
 export function createFakeCompletionClient(catalog: FoodCatalog): CompletionClient {
-  const fakesBySchemaName: Record<string, (request: CompletionRequest) => Promise<object>> = {
+  const fakesBySchemaName: Record<
+    string,
+    (request: CompletionRequest) => object | Promise<object>
+  > = {
     meal_analysis: createFakePhotoAnalysis(catalog),
+    lab_report: createFakeLabReply,
+    recipe: createFakeRecipeReply,
   };
 
   return {

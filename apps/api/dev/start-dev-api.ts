@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import cors from '@fastify/cors';
 import { loadFoodCatalog } from '@photo-calorie/domain/catalog';
 import type { MailSender } from '../src/adapters/mail-sender/mail-sender.ts';
+import { createPublicPageFetcher } from '../src/adapters/page-fetcher/public-page-fetcher.ts';
 import { createOpenAiCompletionClient } from '../src/adapters/vision-model/openai-completion-client.ts';
 import { createVisionModel } from '../src/adapters/vision-model/vision-model.ts';
 import { createApp } from '../src/app.ts';
@@ -10,9 +11,11 @@ import { createDatabase, createPool } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate-database.ts';
 import { type Dependencies, systemClock } from '../src/dependencies.ts';
 import { createSigningKeys } from '../src/features/auth/signing-keys.ts';
+import { loadRecipeLibrary } from '../src/features/recipes/recipe-library.ts';
 import { createLogger } from '../src/logger.ts';
 import { startServer } from '../src/server.ts';
 import { DEMO_ACCOUNTS, seedDemoAccounts } from './demo-accounts.ts';
+import { DEV_APP_CONFIG } from './dev-app-config.ts';
 import { DEV_MODEL_TIMEOUT_MS, type DevConfig } from './dev-config.ts';
 import { createFakeCompletionClient } from './fake-completion-client.ts';
 import { ensureDatabase } from './postgres-server.ts';
@@ -40,15 +43,19 @@ async function createDevDependencies({ serverUrl, model }: DevConfig): Promise<D
     logger,
     clock: systemClock,
     catalog,
+    recipeLibrary: loadRecipeLibrary(catalog),
     signingKeys: await createSigningKeys('development only'),
     mailSender: consoleMailSender,
     visionModel: createVisionModel(completionClient),
+    pageFetcher: createPublicPageFetcher(),
     settings: {
       photoDirectory: join(tmpdir(), 'photo-calorie-dev-photos'),
       modelTimeoutMs: DEV_MODEL_TIMEOUT_MS,
       trustedProxies: [],
       signInCodesPerIpPerHour: 10_000,
       modelCallsPerUserPerHour: 1000,
+      appConfig: DEV_APP_CONFIG,
+      reportMailTo: 'reports@example.com',
     },
   };
 }

@@ -12,6 +12,9 @@ function createUrlSchema(pattern: RegExp, description: string): Type<string> {
   );
 }
 
+const webUrlSchema = createUrlSchema(/^https:\/\//, 'an https:// URL');
+const flagSchema = type("'true' | 'false'").pipe((flag) => flag === 'true');
+
 /** .env.example describes each setting. */
 export const configSchema = type({
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
@@ -26,6 +29,18 @@ export const configSchema = type({
   VISION_MODEL_CONCURRENCY: positiveIntegerSchema.default('32'),
   PHOTO_DIRECTORY: type('string').default(join(tmpdir(), 'photo-calorie-photos')),
   TRUSTED_PROXIES: listSchema.default(''),
+  REPORT_MAIL_TO: type(/@/).describe('an e-mail address'),
+  PRIVACY_URL: webUrlSchema,
+  TERMS_URL: webUrlSchema,
+  IMPRINT_URL: webUrlSchema,
+  DELIVERY_ENABLED: flagSchema.default('false'),
+  RECIPE_IMPORT_ENABLED: flagSchema.default('false'),
+  GROCERY_SEARCH_URL: createUrlSchema(
+    /^https:\/\/.*\{query\}/,
+    'an https:// URL with {query}',
+  ).default('https://www.mytime.de/search?query={query}'),
+  GROCERY_CART_URL: webUrlSchema.default('https://www.mytime.de/cart'),
+  'YOUTUBE_API_KEY?': 'string',
 });
 
 export type Config = typeof configSchema.infer;

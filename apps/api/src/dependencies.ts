@@ -1,10 +1,13 @@
+import type { AppConfig } from '@photo-calorie/api-contract';
 import type { FoodCatalog } from '@photo-calorie/domain';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { MailSender } from './adapters/mail-sender/mail-sender.ts';
+import type { PageFetcher } from './adapters/page-fetcher/page-fetcher.ts';
 import type { VisionModel } from './adapters/vision-model/vision-model.ts';
 import type { Database } from './database/database.ts';
 import type { SigningKeys } from './features/auth/signing-keys.ts';
+import type { RecipeLibrary } from './features/recipes/recipe-library.ts';
 
 export interface Clock {
   getTime: () => Date;
@@ -20,6 +23,10 @@ interface Settings {
   trustedProxies: string[];
   signInCodesPerIpPerHour: number;
   modelCallsPerUserPerHour: number;
+  appConfig: AppConfig;
+  /** Receives the chat answers that members report. */
+  reportMailTo: string;
+  youtubeApiKey?: string;
 }
 
 /** What an entry point hands to `createApp`. */
@@ -29,8 +36,10 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   catalog: FoodCatalog;
+  recipeLibrary: RecipeLibrary;
   signingKeys: SigningKeys;
   mailSender: MailSender;
   visionModel: VisionModel;
+  pageFetcher: PageFetcher;
   settings: Settings;
 }

@@ -1,5 +1,6 @@
 import { loadFoodCatalog } from '@photo-calorie/domain/catalog';
 import { createSmtpMailSender } from './adapters/mail-sender/smtp-mail-sender.ts';
+import { createPublicPageFetcher } from './adapters/page-fetcher/public-page-fetcher.ts';
 import { createOpenAiCompletionClient } from './adapters/vision-model/openai-completion-client.ts';
 import { createVisionModel } from './adapters/vision-model/vision-model.ts';
 import { createApp } from './app.ts';
@@ -8,6 +9,7 @@ import { createDatabase, createPool } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { type Dependencies, systemClock } from './dependencies.ts';
 import { createSigningKeys } from './features/auth/signing-keys.ts';
+import { loadRecipeLibrary } from './features/recipes/recipe-library.ts';
 import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
 
@@ -20,21 +22,38 @@ async function startProductionApi(): Promise<void> {
   const database = createDatabase(pool);
   await migrateDatabase(database);
 
+  const catalog = loadFoodCatalog();
   const dependencies: Dependencies = {
     pool,
     database,
     logger,
     clock: systemClock,
-    catalog: loadFoodCatalog(),
+    catalog,
+    recipeLibrary: loadRecipeLibrary(catalog),
     signingKeys: await createSigningKeys(config.TOKEN_SECRET),
     mailSender: createSmtpMailSender({ url: config.SMTP_URL, from: config.MAIL_FROM }),
     visionModel: createVisionModel(createOpenAiCompletionClient(config, MODEL_TIMEOUT_MS)),
+    pageFetcher: createPublicPageFetcher(),
     settings: {
       photoDirectory: config.PHOTO_DIRECTORY,
       modelTimeoutMs: MODEL_TIMEOUT_MS,
       trustedProxies: config.TRUSTED_PROXIES,
       signInCodesPerIpPerHour: 100,
       modelCallsPerUserPerHour: 120,
+      appConfig: {
+        flags: {
+          delivery_enabled: config.DELIVERY_ENABLED,
+          recipe_import_enabled: config.RECIPE_IMPORT_ENABLED,
+        },
+        grocery: { searchUrl: config.GROCERY_SEARCH_URL, cartUrl: config.GROCERY_CART_URL },
+        legalUrls: {
+          privacy: config.PRIVACY_URL,
+          terms: config.TERMS_URL,
+          imprint: config.IMPRINT_URL,
+        },
+      },
+      reportMailTo: config.REPORT_MAIL_TO,
+      youtubeApiKey: config.YOUTUBE_API_KEY,
     },
   };
   await startServer(await createApp(dependencies), dependencies, config.PORT);

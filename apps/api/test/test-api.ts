@@ -116,6 +116,9 @@ export async function createTestApi(pool) {
     },
 
     queueModelReplies: (...replies) => void fakes.model.replies.push(...replies),
+    setPages: (pages) => fakes.pageFetcher.setPages(pages),
+    setFlags: (flags) => void Object.assign(dependencies.settings.appConfig.flags, flags),
+    listMails: () => fakes.mails,
     getLastSignInCode: () => /\d{6}/.exec(fakes.mails.at(-1).subject)[0],
     listPhotoFiles: () => readdir(dependencies.settings.photoDirectory),
 

@@ -3,12 +3,22 @@ import type { Database } from './database.ts';
 import * as accounts from './migrations/001-accounts.ts';
 import * as scans from './migrations/002-scans.ts';
 import * as diary from './migrations/003-diary.ts';
+import * as recipes from './migrations/004-recipes.ts';
+import * as mealPlans from './migrations/005-meal-plans.ts';
+import * as shopping from './migrations/006-shopping.ts';
+import * as labs from './migrations/007-labs.ts';
+import * as subscriptions from './migrations/008-subscriptions.ts';
 
 /** Applied in the order of their keys. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-scans': scans,
   '003-diary': diary,
+  '004-recipes': recipes,
+  '005-meal-plans': mealPlans,
+  '006-shopping': shopping,
+  '007-labs': labs,
+  '008-subscriptions': subscriptions,
 };
 
 /** Safe to call from several processes at once: the migrator holds an advisory lock. */

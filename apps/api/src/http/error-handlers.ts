@@ -1,9 +1,11 @@
 import { ERROR_STATUSES, type ErrorResponse } from '@photo-calorie/api-contract';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { ModelError } from '../adapters/vision-model/completion-client.ts';
 import { ApiError } from './api-error.ts';
 
 function toErrorResponse(error: FastifyError, request: FastifyRequest): ErrorResponse {
-  if (error instanceof ApiError) return { code: error.code, message: error.message };
+  if (error instanceof ApiError || error instanceof ModelError)
+    return { code: error.code, message: error.message };
 
   const statusCode = error.statusCode ?? 500;
   if (statusCode === 413) {

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { type ReactNode, use } from 'react';
 import {
@@ -25,7 +25,7 @@ export function ScreenFrame({ children, footer, isHeaderless }: ScreenProps): Re
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext);
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = use(TabBarLayoutContext) !== undefined;
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: isHeaderless ? insets.top : 0,

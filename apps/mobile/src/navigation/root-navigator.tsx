@@ -7,10 +7,16 @@ import { ScreenErrorBoundary } from '../components/screen-error-boundary.tsx';
 import { Screen } from '../components/screen.tsx';
 import { useAccountQuery } from '../features/accounts/account-queries.ts';
 import { ConsentScreen } from '../features/consents/consent-screen.tsx';
+import { renderDiaryScreens } from '../features/diary/diary-screens.tsx';
+import { renderLabScreens } from '../features/labs/lab-screens.tsx';
 import { renderMealScreens } from '../features/meals/meal-screens.tsx';
 import { ProfileSetupScreen } from '../features/profiles/profile-setup-screen.tsx';
+import { renderRecipeImportScreens } from '../features/recipe-imports/recipe-import-screens.tsx';
+import { renderRecipeScreens } from '../features/recipes/recipe-screens.tsx';
 import { renderScanScreens } from '../features/scans/scan-screens.tsx';
 import { renderSettingsScreens } from '../features/settings/settings-screens.tsx';
+import { renderShoppingScreens } from '../features/shopping/shopping-screens.tsx';
+import { renderSubscriptionScreens } from '../features/subscriptions/subscription-screens.tsx';
 import { useOutboxSync } from '../services/outbox/use-outbox.ts';
 import { useSession } from '../services/session/session.ts';
 import { RootStack } from './root-stack.ts';
@@ -38,6 +44,12 @@ function renderScreens({ role, consents, profile }: Account, i18n: I18n): ReactN
       />
       {renderScanScreens(i18n.getFixedT(null, 'scans'))}
       {renderMealScreens(i18n.getFixedT(null, 'meals'))}
+      {renderDiaryScreens(i18n.getFixedT(null, 'diary'))}
+      {renderRecipeScreens(i18n.getFixedT(null, 'recipes'))}
+      {renderShoppingScreens(i18n.getFixedT(null, 'shopping'))}
+      {renderRecipeImportScreens(i18n.getFixedT(null, 'recipeImports'))}
+      {renderLabScreens(i18n.getFixedT(null, 'labs'))}
+      {renderSubscriptionScreens(i18n.getFixedT(null, 'subscriptions'))}
       {renderSettingsScreens(i18n.getFixedT(null, 'settings'))}
     </>
   );

@@ -3,12 +3,21 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { DiaryParamList } from '../features/diary/diary-params.ts';
+import type { LabParamList } from '../features/labs/lab-params.ts';
 import type { MealParamList } from '../features/meals/meal-params.ts';
+import type { RecipeImportParamList } from '../features/recipe-imports/recipe-import-params.ts';
+import type { RecipeParamList } from '../features/recipes/recipe-params.ts';
 import type { ScanParamList } from '../features/scans/scan-params.ts';
 import type { SettingsParamList } from '../features/settings/settings-params.ts';
+import type { ShoppingParamList } from '../features/shopping/shopping-params.ts';
+import type { SubscriptionParamList } from '../features/subscriptions/subscription-params.ts';
 
 export type TabParamList = {
   Home: undefined;
+  Diary: undefined;
+  Plan: undefined;
+  Ask: undefined;
   Settings: undefined;
 };
 
@@ -18,7 +27,16 @@ type EntryParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 
-type RootStackParamList = EntryParamList & ScanParamList & MealParamList & SettingsParamList;
+type RootStackParamList = EntryParamList &
+  ScanParamList &
+  MealParamList &
+  DiaryParamList &
+  RecipeParamList &
+  ShoppingParamList &
+  RecipeImportParamList &
+  LabParamList &
+  SubscriptionParamList &
+  SettingsParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

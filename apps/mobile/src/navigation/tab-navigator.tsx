@@ -2,7 +2,10 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +13,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconSource } from '../components/icon.tsx';
 import { ScreenErrorBoundary } from '../components/screen-error-boundary.tsx';
 import { useAccount } from '../features/accounts/account-queries.ts';
+import { ChatScreen } from '../features/chat/chat-screen.tsx';
+import { DiaryScreen } from '../features/diary/diary-screen.tsx';
 import { HomeScreen } from '../features/home/home-screen.tsx';
 import { QuickScanHomeScreen } from '../features/home/quick-scan-home-screen.tsx';
+import { MealPlanScreen } from '../features/meal-plans/meal-plan-screen.tsx';
 import { SettingsScreen } from '../features/settings/settings-screen.tsx';
 import { DISPLAY_FONT_FAMILY, useColors } from '../theme/theme.ts';
 import type { TabParamList } from './root-stack.ts';
@@ -50,6 +56,25 @@ export function TabNavigator(): ReactNode {
           component={consents.health ? HomeScreen : QuickScanHomeScreen}
           options={createTabOptions(t('tabs.home'), House)}
         />
+      )}
+      {consents.health && (
+        <>
+          <Tab.Screen
+            name="Diary"
+            component={DiaryScreen}
+            options={createTabOptions(t('tabs.diary'), NotebookText)}
+          />
+          <Tab.Screen
+            name="Plan"
+            component={MealPlanScreen}
+            options={createTabOptions(t('tabs.plan'), ChefHat)}
+          />
+          <Tab.Screen
+            name="Ask"
+            component={ChatScreen}
+            options={createTabOptions(t('tabs.ask'), MessageCircle)}
+          />
+        </>
       )}
       <Tab.Screen
         name="Settings"

@@ -4,5 +4,4 @@ import type { DiaryPosition } from '../meals/meal-params.ts';
 export type ScanParamList = {
   Camera: { mode?: ScanMode; position?: DiaryPosition } | undefined;
   ScanHistory: undefined;
-  Paywall: undefined;
 };

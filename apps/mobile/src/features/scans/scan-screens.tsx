@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { RootStack } from '../../navigation/root-stack.ts';
-import { PaywallScreen } from '../subscriptions/paywall-screen.tsx';
 import { CameraScreen } from './camera-screen.tsx';
 import { ScanHistoryScreen } from './scan-history-screen.tsx';
 
@@ -14,7 +13,6 @@ export function renderScanScreens(t: TFunction<'scans'>): ReactNode {
         component={ScanHistoryScreen}
         options={{ title: t('history.title') }}
       />
-      <RootStack.Screen name="Paywall" component={PaywallScreen} options={{ title: '' }} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,13 @@ export function SettingsScreen(): ReactNode {
             profile={profile}
             onOpenTopic={(topic) => navigation.navigate('EditProfile', { topic })}
           />
+          <ListCard>
+            <ListRow
+              icon={FlaskConical}
+              title={t('labs')}
+              onPress={() => navigation.navigate('Labs')}
+            />
+          </ListCard>
         </Section>
       )}
       <Section title={t('account')}>

@@ -30,6 +30,9 @@ export const common: typeof english = {
   },
   tabs: {
     home: 'Start',
-    settings: 'Einstellungen',
+    diary: 'Tagebuch',
+    plan: 'Plan',
+    ask: 'Fragen',
+    settings: 'Profil',
   },
 };

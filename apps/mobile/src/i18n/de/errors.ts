@@ -24,4 +24,13 @@ export const errors: typeof english = {
     'Nicht gespeichert: Der Speicher deines Handys ist voll. Schaff etwas Platz und versuch es noch einmal.',
   unauthenticated: 'Deine Sitzung ist abgelaufen. Bitte melde dich neu an.',
   unexpectedError: 'Etwas ist schiefgegangen. Bitte versuch es noch einmal.',
+  featureDisabled: 'Diese Funktion ist zurzeit abgeschaltet.',
+  limitReached: 'Hier ist kein Platz mehr. Lösche etwas, das du nicht mehr brauchst.',
+  unreadableLink: 'Dieser Link kann nicht gelesen werden',
+  noRecipeFound: 'Wir haben darin keine Zutatenliste gefunden.',
+  invalidModelReply:
+    'Die Antwort war unvollständig, deshalb haben wir sie verworfen. Bitte versuch es noch einmal.',
+  modelBusy: 'Gerade ist viel los. Versuch es gleich noch einmal.',
+  modelUnavailable: 'Die KI ist gerade nicht verfügbar. Bitte versuch es später noch einmal.',
+  modelTimeout: 'Die KI hat zu lange gebraucht. Bitte versuch es noch einmal.',
 };

@@ -1,13 +1,45 @@
-export { auth } from './auth.ts';
-export { checks } from './checks.ts';
-export { common } from './common.ts';
-export { consents } from './consents.ts';
-export { errors } from './errors.ts';
-export { home } from './home.ts';
-export { meals } from './meals.ts';
-export { photos } from './photos.ts';
-export { profiles } from './profiles.ts';
-export { scans } from './scans.ts';
-export { settings } from './settings.ts';
-export { sources } from './sources.ts';
-export { subscriptions } from './subscriptions.ts';
+import type { en } from '../en/index.ts';
+import { auth } from './auth.ts';
+import { chat } from './chat.ts';
+import { checks } from './checks.ts';
+import { common } from './common.ts';
+import { consents } from './consents.ts';
+import { diary } from './diary.ts';
+import { errors } from './errors.ts';
+import { home } from './home.ts';
+import { labs } from './labs.ts';
+import { mealPlans } from './meal-plans.ts';
+import { meals } from './meals.ts';
+import { photos } from './photos.ts';
+import { profiles } from './profiles.ts';
+import { recipeImports } from './recipe-imports.ts';
+import { recipes } from './recipes.ts';
+import { scans } from './scans.ts';
+import { settings } from './settings.ts';
+import { shopping } from './shopping.ts';
+import { sources } from './sources.ts';
+import { subscriptions } from './subscriptions.ts';
+
+/** Has the English type, so that the keys of both languages are equal. */
+export const de: typeof en = {
+  auth,
+  chat,
+  checks,
+  common,
+  consents,
+  diary,
+  errors,
+  home,
+  labs,
+  mealPlans,
+  meals,
+  photos,
+  profiles,
+  recipeImports,
+  recipes,
+  scans,
+  settings,
+  shopping,
+  sources,
+  subscriptions,
+};

@@ -3,6 +3,7 @@ import type { settings as english } from '../en/settings.ts';
 export const settings: typeof english = {
   title: 'Einstellungen',
   profile: 'Profil',
+  labs: 'Laborwerte',
   account: 'Konto',
   privacy: 'Datenschutz und Infos',
   displayName: 'Name',

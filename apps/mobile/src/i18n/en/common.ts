@@ -28,6 +28,9 @@ export const common = {
   },
   tabs: {
     home: 'Home',
+    diary: 'Diary',
+    plan: 'Plan',
+    ask: 'Ask',
     settings: 'Settings',
   },
 };

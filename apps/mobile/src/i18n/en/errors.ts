@@ -18,4 +18,12 @@ export const errors = {
   storageFull: 'Not saved: your phone’s storage is full. Free up some space and try again.',
   unauthenticated: 'Your session has ended. Please sign in again.',
   unexpectedError: 'Something went wrong. Please try again.',
+  featureDisabled: 'This feature is switched off at the moment.',
+  limitReached: 'There is no room for more. Delete something that you no longer need.',
+  unreadableLink: 'This link can’t be read',
+  noRecipeFound: 'We found no ingredient list in this.',
+  invalidModelReply: 'The answer was incomplete, so we discarded it. Please try again.',
+  modelBusy: 'We are very busy. Please try again in a moment.',
+  modelUnavailable: 'The AI is unavailable right now. Please try again later.',
+  modelTimeout: 'The AI took too long. Please try again.',
 };

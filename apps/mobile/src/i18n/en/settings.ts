@@ -1,6 +1,7 @@
 export const settings = {
   title: 'Settings',
   profile: 'Profile',
+  labs: 'Lab values',
   account: 'Account',
   privacy: 'Privacy and information',
   displayName: 'Name',

@@ -11,6 +11,7 @@ const REJECTION_CODES: readonly ErrorCode[] = [
   'forbidden',
   'healthConsentRequired',
   'notFound',
+  'limitReached',
   'payloadTooLarge',
 ];
 

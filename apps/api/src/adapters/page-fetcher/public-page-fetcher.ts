@@ -1,0 +1,5 @@
+import type { PageFetcher } from './page-fetcher.ts';
+
+export function createPublicPageFetcher(): PageFetcher {
+  return {};
+}

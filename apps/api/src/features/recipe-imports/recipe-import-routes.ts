@@ -1,0 +1,7 @@
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../../dependencies.ts';
+
+export function registerRecipeImportRoutes(
+  app: FastifyInstance,
+  dependencies: Dependencies,
+): void {}

@@ -1,0 +1,3 @@
+export function createFakePageFetcher() {
+  return { setPages: (pages) => undefined };
+}

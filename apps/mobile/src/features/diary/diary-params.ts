@@ -1,0 +1,3 @@
+export type DiaryParamList = {
+  Trends: undefined;
+};

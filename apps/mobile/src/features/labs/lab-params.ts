@@ -1,0 +1,3 @@
+export type LabParamList = {
+  Labs: undefined;
+};

@@ -1,0 +1,3 @@
+export type RecipeImportParamList = {
+  RecipeImport: undefined;
+};

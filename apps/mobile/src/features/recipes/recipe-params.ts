@@ -1,0 +1,3 @@
+export type RecipeParamList = {
+  RecipeSearch: undefined;
+};

@@ -1,0 +1,3 @@
+export type ShoppingParamList = {
+  ShoppingList: undefined;
+};

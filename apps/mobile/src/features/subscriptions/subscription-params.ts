@@ -1,0 +1,3 @@
+export type SubscriptionParamList = {
+  Paywall: undefined;
+};

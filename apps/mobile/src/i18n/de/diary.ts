@@ -1,0 +1,3 @@
+import type { diary as english } from '../en/diary.ts';
+
+export const diary: typeof english = {};

@@ -1,0 +1,3 @@
+import type { labs as english } from '../en/labs.ts';
+
+export const labs: typeof english = {};

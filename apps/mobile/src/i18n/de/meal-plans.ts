@@ -1,0 +1,3 @@
+import type { mealPlans as english } from '../en/meal-plans.ts';
+
+export const mealPlans: typeof english = {};

@@ -1,0 +1,3 @@
+import type { recipeImports as english } from '../en/recipe-imports.ts';
+
+export const recipeImports: typeof english = {};
