@@ -12,6 +12,7 @@ const DATE_FORMATS = {
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   withYear: { day: 'numeric', month: 'long', year: 'numeric' },
   short: { day: 'numeric', month: 'short' },
+  shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'short' },
   month: { month: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

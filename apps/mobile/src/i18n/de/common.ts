@@ -9,6 +9,7 @@ export const common: typeof english = {
   loading: 'Wird geladen',
   retry: 'Erneut versuchen',
   save: 'Speichern',
+  undo: 'Rückgängig',
   atLeast: 'mindestens {{amount}}',
   unknownAmount: 'unbekannt',
   numberOutOfRange: 'Gib eine Zahl von {{min}} bis {{max}} {{unit}} ein.',
@@ -17,6 +18,13 @@ export const common: typeof english = {
   offline: {
     title: 'Du bist offline',
     notLoaded: 'Sobald du wieder verbunden bist, geht es hier weiter.',
+  },
+  sync: {
+    pending: 'Noch nicht übertragen',
+    rejected: 'Nur auf diesem Handy',
+    discard: 'Verwerfen',
+    discardTitle: 'Änderung verwerfen?',
+    discardMessage: 'Sie ist nur auf diesem Handy gespeichert und lässt sich nicht zurückholen.',
   },
   crash: {
     title: 'Hier ist etwas schiefgegangen',

@@ -7,6 +7,7 @@ export const common = {
   loading: 'Loading',
   retry: 'Try again',
   save: 'Save',
+  undo: 'Undo',
   atLeast: 'at least {{amount}}',
   unknownAmount: 'unknown',
   numberOutOfRange: 'Enter a number from {{min}} to {{max}} {{unit}}.',
@@ -15,6 +16,13 @@ export const common = {
   offline: {
     title: 'You are offline',
     notLoaded: 'This will load as soon as you are connected again.',
+  },
+  sync: {
+    pending: 'Not synced yet',
+    rejected: 'Only on this phone',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardMessage: 'It exists only on this phone and cannot be restored.',
   },
   crash: {
     title: 'This screen ran into a problem',

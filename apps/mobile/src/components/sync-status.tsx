@@ -1,0 +1,61 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorToast } from '../i18n/use-error-message.ts';
+import type { OutboxWrite } from '../services/outbox/outbox-store.ts';
+import { useServices } from '../services/services.ts';
+import { useSession } from '../services/session/session.ts';
+import { AppText } from './app-text.tsx';
+import { Button } from './button.tsx';
+import { Icon } from './icon.tsx';
+import { Row } from './layout.tsx';
+import { Notice } from './notice.tsx';
+
+/**
+ * Shows that a record is not synced yet, or why the API rejected it; nothing without `write`.
+ * It can contain buttons, so put it beside a pressable row, not inside it.
+ */
+export function SyncStatus({ write }: { write: OutboxWrite | undefined }): ReactNode {
+  const { t } = useTranslation(['common', 'errors']);
+  const { outbox } = useSession();
+  const { showConfirmation } = useServices();
+  const showError = useErrorToast();
+  if (!write) return null;
+
+  async function confirmDiscard(rejectedWrite: OutboxWrite): Promise<void> {
+    const isConfirmed = await showConfirmation({
+      title: t('sync.discardTitle'),
+      message: t('sync.discardMessage'),
+      confirmLabel: t('sync.discard'),
+      cancelLabel: t('cancel'),
+    });
+    if (isConfirmed) await outbox.discardWrite(rejectedWrite);
+  }
+
+  if (!write.rejection) {
+    return (
+      <Row gap="xs">
+        <Icon source={CloudOff} color="textMuted" size={14} />
+        <AppText variant="caption" color="textMuted">
+          {t('sync.pending')}
+        </AppText>
+      </Row>
+    );
+  }
+  return (
+    <Notice isError title={t('sync.rejected')} message={t(`errors:${write.rejection}`)}>
+      <Row justify="flex-end" wraps>
+        <Button
+          variant="destructive"
+          label={t('sync.discard')}
+          onPress={() => void confirmDiscard(write).catch(showError)}
+        />
+        <Button
+          variant="text"
+          label={t('retry')}
+          onPress={() => void outbox.retryWrite(write).catch(showError)}
+        />
+      </Row>
+    </Notice>
+  );
+}
