@@ -15,8 +15,8 @@ const SERVING_LIMITS = {
   snack: { minKcal: 60, maxKcal: 400, maxSaltGrams: 2 },
 };
 
-// The matcher reads "Topf" as a form of "Topfen", which is quark.
-const COOKWARE = /topf/i;
+// The matcher reads "Topf" as "Topfen" (quark), and the "Ober" of an oven mode as "Obers" (cream).
+const COOKWARE = /topf|^ober$/i;
 
 /** German capitalizes nouns. The stem drops umlauts and plural endings. */
 function listNouns(text) {
