@@ -1,1 +1,2 @@
+export * from './portion-meal.ts';
 export * from './recipe.ts';

@@ -1,3 +1,4 @@
 export type RecipeParamList = {
   RecipeSearch: undefined;
+  Recipe: { recipeId: string };
 };

@@ -1,0 +1,21 @@
+import type { FoodCatalog } from '../foods/food-catalog.ts';
+import { splitByLength } from '../ingredients/text-length.ts';
+import { createRecipeMeal } from '../meals/create-recipe-meal.ts';
+import { scaleMeal } from '../meals/edit-meal.ts';
+import { MAX_MEAL_NOTE_LENGTH, type Meal } from '../meals/meal.ts';
+import { isImportedRecipe, type Recipe } from './recipe.ts';
+
+/** The checks read an import's title and caption, in case the model dropped an ingredient. */
+function listSourceNotes(recipe: Recipe): string[] {
+  if (!isImportedRecipe(recipe)) return [];
+  return [recipe.title, recipe.sourceText]
+    .flatMap((text) => splitByLength(text, MAX_MEAL_NOTE_LENGTH))
+    .filter((note) => note.trim() !== '');
+}
+
+/** Returns `portion` servings of `recipe`. Throws the RangeErrors of `createRecipeMeal`. */
+export function createPortionMeal(recipe: Recipe, portion: number, catalog: FoodCatalog): Meal {
+  const { title, servings, ingredients } = recipe;
+  const { meal } = createRecipeMeal({ title, servings, ingredientLines: ingredients }, catalog);
+  return scaleMeal({ ...meal, notes: [...meal.notes, ...listSourceNotes(recipe)] }, portion);
+}
