@@ -1,1 +1,9 @@
-export {};
+export * from './create-shopping-lines.ts';
+export * from './merge-shopping-lines.ts';
+export {
+  parseShoppingAmounts,
+  replaceShoppingAmounts,
+  type ShoppingAmount,
+} from './shopping-amounts.ts';
+export * from './shopping-line.ts';
+export { createProductResolver } from './shopping-product.ts';
