@@ -1204,7 +1204,7 @@
   steps:
     - Die Zwiebeln schälen, in Ringe schneiden und mit Pfeffer und 1/2 TL Salz kneten, bis sie Saft ziehen. Den Nacken in 2 Scheiben von 4 cm Dicke teilen, darin einbetten und über Nacht kalt stellen.
     - Buchenholz im Grill abbrennen lassen, bis es nur noch gleichmäßig glüht. Die Kartoffeln einzeln einwickeln und am Rand der Kohlen 45 Minuten garen.
-    - Die Zwiebeln abstreifen. Das Fleisch mit Abstand zur Glut, am besten auf dem Schwenkrost, 30 bis 35 Minuten grillen und öfter wenden, bis es im Kern 70 °C hat. Die Zwiebeln in 1 EL Öl 15 Minuten braun schmoren.
+    - Die Zwiebeln abstreifen. Das Fleisch bei mittlerer Hitze, am besten auf dem Schwenkrost, 30 bis 35 Minuten grillen und öfter wenden, bis es im Kern 70 °C hat. Die Zwiebeln in 1 EL Öl 15 Minuten braun schmoren.
     - Den Rettich schälen, raspeln und mit Zitronensaft, Schnittlauchröllchen sowie dem übrigen Öl und Salz anmachen.
     - Den Braten 5 Minuten ruhen lassen, schräg aufschneiden und mit Zwiebeln, Rettich und Kartoffeln auftischen.
 - id: maultaschen-in-der-bruehe
