@@ -2,14 +2,14 @@ import type { Profile } from '@photo-calorie/domain';
 import type { Dependencies } from '../src/dependencies.ts';
 import { findOrCreateUser } from '../src/features/accounts/user-repository.ts';
 import { recordConsents } from '../src/features/consents/consent-service.ts';
-import { saveProfile } from '../src/features/profiles/profile-service.ts';
+import { seedDemoDiary } from './demo-diary.ts';
 
 const DEMO_MEMBER_EMAIL = 'member@example.com';
 
 export const DEMO_ACCOUNTS = [
   {
     email: DEMO_MEMBER_EMAIL,
-    description: 'a member with a wheat allergy and high blood pressure',
+    description: 'a member with a wheat allergy, high blood pressure and three months of diary',
   },
 ];
 
@@ -45,7 +45,7 @@ async function seedDemoMember(dependencies: Dependencies): Promise<void> {
     textVersion: 'demo',
     language: 'en',
   });
-  await saveProfile(dependencies, member, DEMO_PROFILE);
+  await seedDemoDiary(dependencies, member, DEMO_PROFILE);
 }
 
 /** Creates the demo accounts once; later starts keep what was changed in them. */

@@ -40,15 +40,36 @@ export function buildClarifyReply(overrides = {}) {
   };
 }
 
+function buildEntry(fields) {
+  return { id: randomUUID(), date: TEST_DATE, updatedAt: TEST_TIME, ...fields };
+}
+
 export function buildMealEntry(overrides = {}) {
-  return {
-    id: randomUUID(),
-    date: TEST_DATE,
-    updatedAt: TEST_TIME,
-    type: 'meal',
-    slot: 'lunch',
-    meal: buildMeal(),
-    scanId: null,
+  return buildEntry({ type: 'meal', slot: 'lunch', meal: buildMeal(), scanId: null, ...overrides });
+}
+
+export function buildQuickAddEntry(overrides = {}) {
+  return buildEntry({ type: 'quickAdd', slot: 'snack', kcal: 200, ...overrides });
+}
+
+export function buildWaterEntry(overrides = {}) {
+  return buildEntry({ type: 'water', ml: 250, ...overrides });
+}
+
+export function buildExerciseEntry(overrides = {}) {
+  return buildEntry({
+    type: 'exercise',
+    activity: 'running',
+    minutes: 30,
+    kcalBurned: 315,
     ...overrides,
-  };
+  });
+}
+
+export function buildWeightEntry(overrides = {}) {
+  return buildEntry({ type: 'weight', kg: 68, ...overrides });
+}
+
+export function buildFavoriteMeal(overrides = {}) {
+  return { id: randomUUID(), updatedAt: TEST_TIME, meal: buildMeal(), scanId: null, ...overrides };
 }

@@ -3,8 +3,28 @@ import { App } from '../src/app.tsx';
 import { createFakePhone } from './fake-phone.ts';
 import { startTestApi } from './test-api.ts';
 
+/** Starts a new app process. The services of the previous one can no longer store or send. */
+export function createProcessServices(phone) {
+  const { fetch, storage } = phone.services;
+  const processId = Symbol('process');
+  phone.processId = processId;
+
+  const guardCall =
+    (call) =>
+    (...args) =>
+      phone.processId === processId ? call(...args) : Promise.reject(new Error('Process ended'));
+  return Object.assign(Object.create(phone.services), {
+    fetch: guardCall(fetch),
+    storage: {
+      ...storage,
+      multiSet: guardCall(storage.multiSet),
+      multiRemove: guardCall(storage.multiRemove),
+    },
+  });
+}
+
 export async function launchApp(phone) {
-  await render(<App services={phone.services} />);
+  await render(<App services={createProcessServices(phone)} />);
 }
 
 /** Ends the app without any notice to it, as the system does, and starts it again. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 /** Waits until the control is on the screen and enabled, then presses it. */
 export async function pressControl(role, name) {
@@ -17,6 +18,19 @@ export async function enterText(label, text) {
 /** A tab's role differs between the platforms; its label does not. */
 export async function openTab(label) {
   await fireEventAsync.press(await screen.findByLabelText(label));
+}
+
+export async function setConnection(phone, isOnline) {
+  await act(async () => phone.setOnline(isOnline));
+}
+
+/** `state` is "background" or "active". */
+export async function setAppState(state) {
+  await act(async () => {
+    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+      if (eventName === 'change') listener(state);
+    }
+  });
 }
 
 /** Answers the open date picker. */

@@ -22,7 +22,7 @@ export interface ChartPoint {
   isFlagged?: boolean;
 }
 
-interface LineChartProps {
+export interface LineChartProps {
   /** Ascending by date. Nothing is drawn without points. */
   points: readonly ChartPoint[];
   /** What screen readers say in place of the drawing. */
@@ -84,6 +84,17 @@ export function LineChart(props: LineChartProps): ReactNode {
         {ticks.map((tick) => (
           <GridLine key={tick} y={getY(tick)} width={width} label={formatNumber(tick, 3)} />
         ))}
+        {points
+          .filter(({ isFlagged }) => !isFlagged)
+          .map((point, index) => (
+            <Circle
+              key={index}
+              cx={getX(point)}
+              cy={getY(point.value)}
+              r={points.length > MAX_LARGE_POINT_COUNT ? 1.25 : 3.5}
+              fill={smoothedPoints ? colors.outline : colors.accent}
+            />
+          ))}
         {referencePoints.length > 0 && (
           <Path
             d={createPath.curve(curveStepAfter)(referencePoints) ?? ''}
@@ -100,8 +111,9 @@ export function LineChart(props: LineChartProps): ReactNode {
           strokeWidth={2.5}
           strokeLinecap="round"
         />
-        {points.map((point, index) =>
-          point.isFlagged ? (
+        {points
+          .filter(({ isFlagged }) => isFlagged)
+          .map((point, index) => (
             <Path
               key={index}
               d={FLAGGED_SYMBOL_PATH}
@@ -110,16 +122,7 @@ export function LineChart(props: LineChartProps): ReactNode {
               stroke={colors.accent}
               strokeWidth={2}
             />
-          ) : (
-            <Circle
-              key={index}
-              cx={getX(point)}
-              cy={getY(point.value)}
-              r={points.length > MAX_LARGE_POINT_COUNT ? 1.5 : 3.5}
-              fill={smoothedPoints ? colors.outline : colors.accent}
-            />
-          ),
-        )}
+          ))}
       </Svg>
       <Row justify={from === to ? 'center' : 'space-between'} style={{ marginLeft: AXIS_WIDTH }}>
         {[...new Set([from, to])].map((date) => (

@@ -13,20 +13,25 @@ interface NumberFieldProps<Values extends FieldValues> {
   range: NumberRange;
   hint?: string;
   autoFocus?: boolean;
+  isInteger?: boolean;
+  /** Called after the user, not the form, has changed the value. */
+  onEdit?: () => void;
 }
 
 /** A required number with a decimal comma or point. The form holds null while the text is invalid. */
 export function NumberField<Values extends FieldValues>(
   props: NumberFieldProps<Values>,
 ): ReactNode {
-  const { control, name, label, unit, range, hint, autoFocus } = props;
+  const { control, name, label, unit, range, hint, autoFocus, isInteger, onEdit } = props;
   const { t } = useTranslation();
   const { formatNumber, formatEditableNumber } = useFormatters();
   const [typedText, setTypedText] = useState('');
 
+  const isAllowed = (value: number): boolean =>
+    value >= range.min && value <= range.max && (!isInteger || Number.isInteger(value));
   const validate = (value: unknown): true | string =>
-    (typeof value === 'number' && value >= range.min && value <= range.max) ||
-    t('numberOutOfRange', {
+    (typeof value === 'number' && isAllowed(value)) ||
+    t(isInteger ? 'integerOutOfRange' : 'numberOutOfRange', {
       min: formatNumber(range.min, 2),
       max: formatNumber(range.max, 2),
       unit,
@@ -53,6 +58,7 @@ export function NumberField<Values extends FieldValues>(
       onChangeText={(text) => {
         setTypedText(text);
         onChange(parseDecimal(text));
+        onEdit?.();
       }}
       onBlur={onBlur}
     />

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { SignInFlow } from '../features/auth/sign-in-flow.tsx';
 import { diaryCollection } from '../features/diary/diary-collection.ts';
+import { favoriteCollection } from '../features/diary/favorite-collection.ts';
 import { shoppingCollection } from '../features/shopping/shopping-collection.ts';
 import { useServices } from '../services/services.ts';
 import { createAccountStorage } from '../services/session/account-storage.ts';
@@ -16,7 +17,7 @@ import { openSession, type Session, SessionContext } from '../services/session/s
 import { storeAccount } from '../services/session/stored-account.ts';
 import { RootNavigator } from './root-navigator.tsx';
 
-const SYNCED_COLLECTIONS = [diaryCollection, shoppingCollection];
+const SYNCED_COLLECTIONS = [diaryCollection, favoriteCollection, shoppingCollection];
 
 /** Shows the sign-in or the app. Each account gets its own query client, cache and outbox. */
 export function SessionGate(): ReactNode {

@@ -1,48 +1,109 @@
-import type { DiaryEntry } from '@photo-calorie/api-contract';
-import type { CalendarDate } from '@photo-calorie/domain';
+import {
+  type DiaryDay,
+  type DiaryEntry,
+  MAX_DAY_ENTRY_COUNT,
+  type MealEntry,
+} from '@photo-calorie/api-contract';
+import { type CalendarDate, calculateCalorieTarget, getEatenKcal } from '@photo-calorie/domain';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { selectTargetInput } from '../profiles/profile-repository.ts';
+
+const SEARCHED_MEAL_COUNT = 400;
+const MAX_RECENT_MEAL_COUNT = 60;
 
 export async function listEntries(
   database: Database,
   userId: string,
   date: CalendarDate,
 ): Promise<DiaryEntry[]> {
-  const rows = await database
-    .selectFrom('diaryEntries')
-    .select('entry')
-    .where('userId', '=', userId)
-    .where('date', '=', date)
-    .orderBy('updatedAt')
-    .execute();
-  return rows.flatMap((row) => row.entry ?? []);
+  return (await getDay(database, userId, date)).entries;
 }
 
-/** The later `updatedAt` wins. A tombstone's is null, so no version replaces it. */
+export async function getDay(
+  database: Database,
+  userId: string,
+  date: CalendarDate,
+): Promise<DiaryDay> {
+  const { entries, targetInput } = await database
+    .selectFrom('diaryEntries')
+    .select([
+      sql<DiaryEntry[] | null>`json_agg(entry ORDER BY sequence)`.as('entries'),
+      selectTargetInput(database, userId, date).as('targetInput'),
+    ])
+    .where('userId', '=', userId)
+    .where('date', '=', date)
+    .executeTakeFirstOrThrow();
+  return {
+    date,
+    entries: entries ?? [],
+    targetKcal: targetInput && calculateCalorieTarget(targetInput, date).kcal,
+  };
+}
+
+/**
+ * The later `updatedAt` wins. A tombstone's is null, so no version replaces it.
+ * The statement takes no lock, so concurrent writes can exceed the day's limit by a few entries.
+ */
 export async function upsertEntry(
   database: Database,
   userId: string,
   entry: DiaryEntry,
 ): Promise<void> {
-  const content = { date: entry.date, updatedAt: new Date(entry.updatedAt), entry };
-  await database
-    .insertInto('diaryEntries')
-    .values({ userId, id: entry.id, ...content })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'id'])
-        .doUpdateSet(content)
-        .where('diaryEntries.updatedAt', '<', content.updatedAt),
+  const { id, date, updatedAt } = entry;
+  const kcal = getEatenKcal(entry);
+  const { rows } = await sql<{ isWithinLimit: boolean }>`
+    WITH day AS (
+      SELECT count(*) < ${MAX_DAY_ENTRY_COUNT} OR bool_or(id = ${id}) AS is_within_limit
+      FROM diary_entries
+      WHERE user_id = ${userId} AND date = ${date}
+    ), upsert AS (
+      INSERT INTO diary_entries AS stored
+        (user_id, id, date, updated_at, entry, kcal, is_kcal_complete)
+      SELECT ${userId}, ${id}, ${date}, ${updatedAt}, ${entry},
+        ${kcal?.amount ?? null}, ${kcal?.isComplete ?? null}
+      FROM day
+      WHERE is_within_limit
+      ON CONFLICT (user_id, id) DO UPDATE
+      SET date = excluded.date, updated_at = excluded.updated_at, entry = excluded.entry,
+        kcal = excluded.kcal, is_kcal_complete = excluded.is_kcal_complete
+      WHERE stored.updated_at < excluded.updated_at AND stored.type = ${entry.type}
     )
-    .execute();
+    SELECT is_within_limit FROM day
+  `.execute(database);
+
+  if (!rows[0]?.isWithinLimit) {
+    throw new ApiError('limitReached', `A day holds at most ${MAX_DAY_ENTRY_COUNT} entries`);
+  }
 }
 
 /** Leaves a tombstone, so that a delayed write from another device cannot restore the entry. */
 export async function deleteEntry(database: Database, userId: string, id: string): Promise<void> {
+  const tombstone = { date: null, updatedAt: null, entry: null, kcal: null, isKcalComplete: null };
   await database
     .insertInto('diaryEntries')
     .values({ userId, id })
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'id']).doUpdateSet({ date: null, updatedAt: null, entry: null }),
-    )
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(tombstone))
     .execute();
+}
+
+/** Keeps a meal's last confirmed portion beside its last estimate, for "Your usual". */
+export async function listRecentMeals(database: Database, userId: string): Promise<MealEntry[]> {
+  const { rows } = await sql<{ entry: MealEntry }>`
+    WITH searched_meals AS (
+      SELECT entry, date, sequence, entry #>> '{meal,name}' AS name,
+        entry #>> '{meal,isPortionConfirmed}' AS is_confirmed
+      FROM diary_entries
+      WHERE user_id = ${userId} AND type = 'meal'
+      ORDER BY date DESC, sequence DESC
+      LIMIT ${SEARCHED_MEAL_COUNT}
+    ), distinct_meals AS (
+      SELECT DISTINCT ON (name, is_confirmed) entry, date, sequence
+      FROM searched_meals
+      ORDER BY name, is_confirmed, date DESC, sequence DESC
+    )
+    SELECT entry FROM distinct_meals ORDER BY date DESC, sequence DESC LIMIT ${MAX_RECENT_MEAL_COUNT}
+  `.execute(database);
+  return rows.map(({ entry }) => entry).reverse();
 }

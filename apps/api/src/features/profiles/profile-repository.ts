@@ -4,8 +4,11 @@ import {
   type Profile,
   type TargetInput,
 } from '@photo-calorie/domain';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
 import type { User } from '../accounts/user-tables.ts';
+import type { RecordedWeight } from './profile-tables.ts';
 
 // The first profile also gives the days before it their target.
 const EARLIEST_DATE = '1900-01-01';
@@ -65,18 +68,59 @@ export async function upsertProfile(
     .execute();
 }
 
-export async function findTargetKcal(
+export function getProfileWeight(database: Database, userId: string): Promise<RecordedWeight> {
+  return database
+    .selectFrom('profileWeights')
+    .select(['kg', 'date', 'updatedAt'])
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function upsertProfileWeight(
   database: Database,
   userId: string,
-  date: CalendarDate,
-): Promise<number | null> {
-  const row = await database
+  weight: RecordedWeight,
+): Promise<void> {
+  await database
+    .insertInto('profileWeights')
+    .values({ ...weight, userId })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(weight))
+    .execute();
+}
+
+/** Builds the query for the input that applied on `date`, for use as a subquery too. */
+export function selectTargetInput(
+  database: Database,
+  userId: string,
+  date: CalendarDate | Expression<CalendarDate>,
+): SelectQueryBuilder<Tables, 'targetInputs', { input: TargetInput }> {
+  return database
     .selectFrom('targetInputs')
     .select('input')
     .where('userId', '=', userId)
     .where('validFrom', '<=', date)
     .orderBy('validFrom', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row ? calculateCalorieTarget(row.input, date).kcal : null;
+    .limit(1);
+}
+
+export async function findTargetKcal(
+  database: Database,
+  userId: string,
+  date: CalendarDate,
+): Promise<number | null> {
+  return (await getTargetKcalByDate(database, userId, [date])).get(date) ?? null;
+}
+
+/** The map is empty without a profile. */
+export async function getTargetKcalByDate(
+  database: Database,
+  userId: string,
+  dates: CalendarDate[],
+): Promise<Map<CalendarDate, number>> {
+  const { rows } = await sql<{ date: CalendarDate; input: TargetInput }>`
+    SELECT date, input
+    FROM unnest(${dates}::date[]) AS date,
+      LATERAL ${selectTargetInput(database, userId, sql.ref<CalendarDate>('date'))} AS target
+  `.execute(database);
+  return new Map(rows.map(({ date, input }) => [date, calculateCalorieTarget(input, date).kcal]));
 }

@@ -1,5 +1,111 @@
-import type { ReactNode } from 'react';
+import type { DiaryDay } from '@photo-calorie/api-contract';
+import {
+  type CalendarDate,
+  getMealSlotForHour,
+  getTrendRange,
+  sumEatenNutrients,
+} from '@photo-calorie/domain';
+import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../components/button.tsx';
+import { Column } from '../../components/layout.tsx';
+import { ProgressBar } from '../../components/progress-bar.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { TabHeader } from '../../components/tab-header.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useServices } from '../../services/services.ts';
+import { useToday } from '../accounts/use-today.ts';
+import { CopyDayButton } from './copy-day-button.tsx';
+import { DaySyncNotice } from './day-sync-notice.tsx';
+import { useDiaryDay, useWeights } from './diary-queries.ts';
+import { EditableDay } from './editable-day.tsx';
+import { RejectedEntryNotice } from './rejected-entry-notice.tsx';
+import { WeightChart } from './trend-charts.tsx';
+import { WeekStrip } from './week-strip.tsx';
+
+/** A selection lasts until midnight, so that a resumed app logs nothing into an old day. */
+function useSelectedDate(today: CalendarDate): [CalendarDate, (date: CalendarDate) => void] {
+  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  return [
+    selection.selectedOn === today ? selection.date : today,
+    (date) => setSelection({ date, selectedOn: today }),
+  ];
+}
+
+function CalorieProgress({ day: { entries, targetKcal } }: { day: DiaryDay }): ReactNode {
+  const { t } = useTranslation('diary');
+  const { formatAmount, formatTotal } = useFormatters();
+  const { kcal } = sumEatenNutrients(entries);
+  if (targetKcal === null) return null;
+  return (
+    <ProgressBar
+      label={t('eaten')}
+      valueText={t('amountOfTarget', {
+        amount: formatTotal(kcal, 'kcal'),
+        target: formatAmount(targetKcal, 'kcal'),
+      })}
+      ratio={kcal.amount / targetKcal}
+    />
+  );
+}
 
 export function DiaryScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation(['diary', 'common']);
+  const navigation = useNavigation();
+  const { DatePicker, getTime } = useServices();
+  const today = useToday();
+  const [date, selectDate] = useSelectedDate(today);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { day, query } = useDiaryDay(date);
+  const weights = useWeights().records;
+
+  function addMeal(): void {
+    navigation.navigate('AddMeal', { date, slot: getMealSlotForHour(getTime().getHours()) });
+  }
+
+  return (
+    <Screen isHeaderless footer={<Button icon={Plus} label={t('add.meal')} onPress={addMeal} />}>
+      <Column>
+        <TabHeader title={t('title')}>
+          {date !== today && (
+            <Button variant="text" label={t('today')} onPress={() => selectDate(today)} />
+          )}
+          <IconButton
+            icon={ChartLine}
+            label={t('trends.title')}
+            onPress={() => navigation.navigate('Trends')}
+          />
+          <IconButton
+            icon={Calendar}
+            label={t('chooseDate')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </TabHeader>
+        <WeekStrip selectedDate={date} today={today} onSelect={selectDate} />
+      </Column>
+      <RejectedEntryNotice shownDate={date} onShowDay={selectDate} />
+      <DaySyncNotice day={day} query={query} />
+      {/* The list stays usable while the day loads, so that a slow network does not delay logging. */}
+      {query.isLoading ? (
+        <ProgressBar label={t('eaten')} valueText={t('common:loading')} ratio={0} />
+      ) : (
+        <CalorieProgress day={day} />
+      )}
+      <EditableDay day={day} isLoading={query.isLoading} />
+      <CopyDayButton day={day} onCopied={selectDate} />
+      <WeightChart weights={weights} range={getTrendRange('month', today)} />
+      {isPickerOpen && (
+        <DatePicker
+          title={t('date')}
+          initialDate={date}
+          onSelect={selectDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,42 +1,59 @@
-import { calculateCalorieTarget, MEAL_SLOTS, sumNutrients } from '@photo-calorie/domain';
+import type { DiaryDay } from '@photo-calorie/api-contract';
+import {
+  calculateCalorieTarget,
+  listDailyReferences,
+  type Profile,
+  sumEatenNutrients,
+} from '@photo-calorie/domain';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Clock from 'lucide-react-native/icons/clock';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import Utensils from 'lucide-react-native/icons/utensils';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/button.tsx';
-import { ListCard } from '../../components/card.tsx';
 import { Column, Row } from '../../components/layout.tsx';
-import { ListRow } from '../../components/list-row.tsx';
-import { Notice } from '../../components/notice.tsx';
 import { Screen } from '../../components/screen.tsx';
-import { Section } from '../../components/section.tsx';
-import { LoadingView } from '../../components/state-view.tsx';
 import { TabHeader } from '../../components/tab-header.tsx';
+import { TargetLimitNotice } from '../../components/target-limit-notice.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { useIsOnline } from '../../services/use-is-online.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { useToday } from '../accounts/use-today.ts';
-import { useDiaryDay } from '../diary/diary-queries.ts';
-import { MealRow } from '../meals/meal-row.tsx';
+import { DaySyncNotice } from '../diary/day-sync-notice.tsx';
+import { useDiaryDay, useFavoriteMeals, useRecentMeals } from '../diary/diary-queries.ts';
+import { RejectedEntryNotice } from '../diary/rejected-entry-notice.tsx';
 import { RemainingScansText } from '../scans/remaining-scans-text.tsx';
+import { DailyReferencesCard } from './daily-references-card.tsx';
 import { DaySummaryCard } from './day-summary-card.tsx';
+import { TodayMeals } from './today-meals.tsx';
+import { WaterCard } from './water-card.tsx';
+
+function DayProgress({ day, profile }: { day: DiaryDay; profile: Profile }): ReactNode {
+  const totals = sumEatenNutrients(day.entries);
+  // From the profile, not from `day`, so that a day that starts offline has a target too.
+  const target = calculateCalorieTarget(profile, day.date);
+  return (
+    <Column gap="md">
+      <DaySummaryCard totals={totals} targetKcal={target.kcal} />
+      <WaterCard day={day} />
+      {target.limit && <TargetLimitNotice limit={target.limit} />}
+      <DailyReferencesCard
+        references={listDailyReferences(totals, profile.conditions, target.kcal)}
+      />
+    </Column>
+  );
+}
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation(['home', 'meals', 'scans', 'common']);
+  const { t } = useTranslation(['home', 'meals', 'scans']);
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const { profile } = useAccount();
-  const isOnline = useIsOnline();
   const today = useToday();
   const { day, query } = useDiaryDay(today);
-  const mealEntries = MEAL_SLOTS.flatMap((slot) =>
-    day.entries.filter((entry) => entry.slot === slot),
-  );
-  const totals = sumNutrients(mealEntries.flatMap(({ meal }) => meal.items));
+  // Loaded here, so that both lists are on the phone before it goes offline.
+  useRecentMeals();
+  useFavoriteMeals();
 
   return (
     <Screen
@@ -69,34 +86,10 @@ export function HomeScreen(): ReactNode {
           onPress={() => navigation.navigate('ScanHistory')}
         />
       </TabHeader>
-      {(!isOnline || query.isError) && (
-        <Notice icon={WifiOff} message={t('notSynced')}>
-          {isOnline && (
-            <Button variant="text" label={t('common:retry')} onPress={() => void query.refetch()} />
-          )}
-        </Notice>
-      )}
-      {profile && (
-        <DaySummaryCard totals={totals} targetKcal={calculateCalorieTarget(profile, today).kcal} />
-      )}
-      <Section title={t('meals')}>
-        <ListCard>
-          {mealEntries.map((entry) => (
-            <MealRow
-              key={entry.id}
-              meal={entry.meal}
-              caption={t(`meals:slots.${entry.slot}`)}
-              onPress={() =>
-                navigation.navigate('Meal', { meal: entry.meal, scanId: entry.scanId, entry })
-              }
-            />
-          ))}
-          {query.isLoading && <LoadingView />}
-          {!query.isLoading && mealEntries.length === 0 && (
-            <ListRow icon={Utensils} title={t('emptyTitle')} subtitle={t('emptyMessage')} />
-          )}
-        </ListCard>
-      </Section>
+      <RejectedEntryNotice onShowDay={() => navigation.navigate('Tabs', { screen: 'Diary' })} />
+      <DaySyncNotice day={day} query={query} />
+      {profile && <DayProgress day={day} profile={profile} />}
+      <TodayMeals day={day} query={query} />
     </Screen>
   );
 }

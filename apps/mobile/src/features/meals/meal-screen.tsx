@@ -19,6 +19,7 @@ import { NutrientTable } from './nutrient-table.tsx';
 import { PortionControl } from './portion-control.tsx';
 import { SaveMealFooter } from './save-meal-footer.tsx';
 import { useMealEditor } from './use-meal-editor.ts';
+import { UsualPortions } from './usual-portions.tsx';
 
 /** The result of a scan or a typed meal, and the editor of a logged one. Each edit re-rates it. */
 export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNode {
@@ -30,6 +31,7 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
   const results = useCheckResults(meal);
   const markSaved = useDiscardGuard(meal !== initialMeal);
   const [isRenaming, setIsRenaming] = useState(false);
+  const isPhotoEstimate = initialMeal.source === 'photo' && !initialMeal.isPortionConfirmed;
 
   function closeScreen(): void {
     markSaved();
@@ -53,6 +55,9 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
             factor={portionFactor}
             onSelect={setPortionFactor}
           />
+          {consents.health && isPhotoEstimate && (
+            <UsualPortions meal={meal} onChange={replaceMeal} />
+          )}
         </Card>
         {results ? (
           results.map((result) => <CheckCard key={result.check} result={result} />)

@@ -1,16 +1,16 @@
 import type { MealEntry } from '@photo-calorie/api-contract';
-import { getMealSlotForHour, MEAL_SLOTS } from '@photo-calorie/domain';
+import { getMealSlotForHour } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Button } from '../../components/button.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
-import { SegmentedControl } from '../../components/segmented-control.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useServices } from '../../services/services.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { useSaveDiaryEntriesMutation } from '../diary/diary-queries.ts';
 import type { MealParams } from './meal-params.ts';
+import { SlotControl } from './slot-control.tsx';
 
 interface SaveMealFooterProps {
   params: MealParams;
@@ -47,14 +47,7 @@ export function SaveMealFooter({ params, onSaved }: SaveMealFooterProps): ReactN
   return (
     <>
       <ErrorNotice error={saveMutation.error} />
-      <SegmentedControl
-        isCompact
-        label={t('slot')}
-        values={MEAL_SLOTS}
-        selectedValue={slot}
-        getLabel={(value) => t(`slots.${value}`)}
-        onSelect={setSlot}
-      />
+      <SlotControl slot={slot} onSelect={setSlot} />
       <Button
         label={date === today ? t('save') : t('saveForDate', { date: formatDate(date, 'short') })}
         onPress={saveMeal}

@@ -13,6 +13,7 @@ export const common: typeof english = {
   atLeast: 'mindestens {{amount}}',
   unknownAmount: 'unbekannt',
   numberOutOfRange: 'Gib eine Zahl von {{min}} bis {{max}} {{unit}} ein.',
+  integerOutOfRange: 'Gib eine ganze Zahl von {{min}} bis {{max}} {{unit}} ein.',
   textTooLong: 'Der Text ist zu lang. Möglich sind höchstens {{maxLength}} Zeichen.',
   loadFailed: 'Das konnte nicht geladen werden',
   offline: {

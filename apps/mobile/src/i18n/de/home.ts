@@ -14,8 +14,15 @@ export const home: typeof english = {
   meals: 'Mahlzeiten',
   emptyTitle: 'Noch nichts eingetragen',
   emptyMessage: 'Scanne deine erste Mahlzeit oder tipp sie ein.',
-  notSynced:
-    'Keine Verbindung. Du siehst den Stand auf diesem Handy; neue Einträge werden später übertragen.',
+  addWater: '{{ml}} ml Wasser eintragen',
+  removeWater: 'Letzten Wassereintrag entfernen',
+  references: {
+    salt: 'Salz',
+    sugar: 'Zucker',
+    satFat: 'Gesättigtes Fett',
+    amount: '{{amount}} · Tagesrichtwert {{reference}}',
+    sugarNote: 'Der Richtwert gilt für freien Zucker. Wir zählen auch den aus Obst und Milch mit.',
+  },
   quickScans: {
     title: 'Schnellscans',
     checksOffTitle: 'Deine persönlichen Checks sind aus',

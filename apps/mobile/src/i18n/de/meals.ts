@@ -10,6 +10,7 @@ export const meals: typeof english = {
   mealName: 'Name',
   portion: 'Portion',
   portionEstimated: 'Portion geschätzt. Bestätige oder ändere sie:',
+  usualPortion: 'Wie sonst: {{amount}}',
   items: 'Zutaten',
   notes: 'Auch geprüft: {{notes}}',
   unrecognized: 'Nicht erkannt: {{words}}',

@@ -11,6 +11,7 @@ export const common = {
   atLeast: 'at least {{amount}}',
   unknownAmount: 'unknown',
   numberOutOfRange: 'Enter a number from {{min}} to {{max}} {{unit}}.',
+  integerOutOfRange: 'Enter a whole number from {{min}} to {{max}} {{unit}}.',
   textTooLong: 'The text is too long. At most {{maxLength}} characters fit.',
   loadFailed: 'This could not be loaded',
   offline: {

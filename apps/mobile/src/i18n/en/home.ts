@@ -12,7 +12,15 @@ export const home = {
   meals: 'Meals',
   emptyTitle: 'Nothing logged yet',
   emptyMessage: 'Scan or type your first meal of the day.',
-  notSynced: 'No connection. You see what is on this phone; new entries sync later.',
+  addWater: 'Add {{ml}} ml of water',
+  removeWater: 'Remove the last water entry',
+  references: {
+    salt: 'Salt',
+    sugar: 'Sugar',
+    satFat: 'Saturated fat',
+    amount: '{{amount}} · daily reference {{reference}}',
+    sugarNote: 'The reference is for free sugars. We count all sugar, from fruit and milk too.',
+  },
   quickScans: {
     title: 'Quick scans',
     checksOffTitle: 'Your personal checks are off',

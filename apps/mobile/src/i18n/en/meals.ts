@@ -8,6 +8,7 @@ export const meals = {
   mealName: 'Name',
   portion: 'Portion',
   portionEstimated: 'Portion is estimated. Confirm or adjust it:',
+  usualPortion: 'Your usual: {{amount}}',
   items: 'Items',
   notes: 'Also checked: {{notes}}',
   unrecognized: 'Not recognized: {{words}}',

@@ -16,8 +16,14 @@ export interface OutboxWrite<
   rejection: ErrorCode | null;
 }
 
+interface QueuedWrite extends OutboxWrite {
+  /** The position in the queue. A replacement keeps it, so that editing reorders no list. */
+  sequence: number;
+}
+
 const storedWriteSchema = type({
   version: type.unit(FORMAT_VERSION),
+  sequence: 'number',
   collectionName: 'string',
   id: 'string',
   record: type({ id: 'string', updatedAt: 'string' }).or('null'),
@@ -32,7 +38,7 @@ export interface OutboxStore {
   putWrites: (writes: readonly OutboxWrite[]) => Promise<void>;
   /** These two skip a write that was replaced meanwhile, so that the newer one is still sent. */
   removeWrites: (writes: readonly OutboxWrite[]) => Promise<void>;
-  setRejection: (write: OutboxWrite, rejection: ErrorCode) => Promise<void>;
+  setRejection: (write: OutboxWrite, rejection: ErrorCode | null) => Promise<void>;
 }
 
 export function isOutboxKey(key: string): boolean {
@@ -43,36 +49,37 @@ function getWriteKey({ collectionName, id }: OutboxWrite): string {
   return `${KEY_PREFIX}${collectionName}:${id}`;
 }
 
-async function readWrites(storage: AccountStorage): Promise<OutboxWrite[]> {
+async function readWrites(storage: AccountStorage): Promise<QueuedWrite[]> {
   const keys = await storage.listKeys();
   const values = await storage.getItems(keys.filter(isOutboxKey));
   return values
     .flatMap((value) => parseJson(value, storedWriteSchema) ?? [])
-    .sort((left, right) =>
-      (left.record?.updatedAt ?? '') < (right.record?.updatedAt ?? '') ? -1 : 1,
-    );
+    .sort((left, right) => left.sequence - right.sequence);
 }
 
 export async function openOutboxStore(storage: AccountStorage): Promise<OutboxStore> {
   const listeners = new Set<() => void>();
   const mutex = new Mutex();
-  let writes: readonly OutboxWrite[] = await readWrites(storage);
+  let writes: readonly QueuedWrite[] = await readWrites(storage);
 
-  function publishWrites(newWrites: readonly OutboxWrite[]): void {
+  function publishWrites(newWrites: readonly QueuedWrite[]): void {
     writes = newWrites;
     for (const listener of listeners) listener();
   }
 
   async function storeWrites(newWrites: readonly OutboxWrite[]): Promise<void> {
+    const writesByKey = new Map(writes.map((write) => [getWriteKey(write), write]));
+    const nextSequence = (writes.at(-1)?.sequence ?? 0) + 1;
+    const queuedWrites = newWrites.map((write, index) => ({
+      ...write,
+      version: FORMAT_VERSION,
+      sequence: writesByKey.get(getWriteKey(write))?.sequence ?? nextSequence + index,
+    }));
     await storage.setItems(
-      newWrites.map((write) => [
-        getWriteKey(write),
-        JSON.stringify({ ...write, version: FORMAT_VERSION }),
-      ]),
+      queuedWrites.map((write) => [getWriteKey(write), JSON.stringify(write)]),
     );
-    const writesByKey = new Map(
-      [...writes, ...newWrites].map((write) => [getWriteKey(write), write]),
-    );
+
+    for (const write of queuedWrites) writesByKey.set(getWriteKey(write), write);
     publishWrites([...writesByKey.values()]);
   }
 
@@ -91,7 +98,8 @@ export async function openOutboxStore(storage: AccountStorage): Promise<OutboxSt
       }),
     setRejection: (write, rejection) =>
       mutex.runExclusive(async () => {
-        if (writes.includes(write)) await storeWrites([{ ...write, rejection }]);
+        if (writes.some((queuedWrite) => queuedWrite === write))
+          await storeWrites([{ ...write, rejection }]);
       }),
   };
 }

@@ -30,12 +30,6 @@ interface OutboxOptions {
   getTime: () => Date;
 }
 
-/** An edit must win over the version that it edits, even if another phone's clock ran ahead. */
-function advanceUpdatedAt<Value extends SyncedRecord>(record: Value, now: Date): Value {
-  const updatedAtMs = Math.max(now.getTime(), Date.parse(record.updatedAt) + 1);
-  return { ...record, updatedAt: new Date(updatedAtMs).toISOString() };
-}
-
 export async function openOutbox({
   storage,
   callApi,
@@ -45,14 +39,29 @@ export async function openOutbox({
 }: OutboxOptions): Promise<Outbox> {
   const store = await openOutboxStore(storage);
   const syncMutex = new Mutex();
+  const lastUpdatedAtMsById = new Map<string, number>();
 
-  function syncWrites(): Promise<void> {
-    return syncMutex.runExclusive(async () => {
-      if (!onlineManager.isOnline()) return;
-      await Promise.allSettled(
+  /**
+   * An edit must win over the version that it edits, even if another phone's clock ran ahead, and
+   * over this phone's earlier edits, even if it starts from an older version, as undoing does.
+   */
+  function advanceUpdatedAt<Value extends SyncedRecord>(record: Value): Value {
+    const updatedAtMs = Math.max(
+      getTime().getTime(),
+      Date.parse(record.updatedAt) + 1,
+      (lastUpdatedAtMsById.get(record.id) ?? 0) + 1,
+    );
+    lastUpdatedAtMsById.set(record.id, updatedAtMs);
+    return { ...record, updatedAt: new Date(updatedAtMs).toISOString() };
+  }
+
+  async function syncWrites(): Promise<void> {
+    if (!onlineManager.isOnline()) return;
+    await syncMutex.runExclusive(() =>
+      Promise.allSettled(
         collections.map((collection) => sendWrites({ store, callApi, queryCache }, collection)),
-      );
-    });
+      ),
+    );
   }
 
   async function queueChanges(collectionName: string, changes: RecordChange[]): Promise<void> {
@@ -69,14 +78,17 @@ export async function openOutbox({
     saveRecords: ({ name }, records) =>
       queueChanges(
         name,
-        records.map((record) => ({ id: record.id, record: advanceUpdatedAt(record, getTime()) })),
+        records.map((record) => ({ id: record.id, record: advanceUpdatedAt(record) })),
       ),
     deleteRecords: ({ name }, ids) =>
       queueChanges(
         name,
         ids.map((id) => ({ id, record: null })),
       ),
-    retryWrite: (write) => queueChanges(write.collectionName, [write]),
+    retryWrite: async (write) => {
+      await store.setRejection(write, null);
+      void syncWrites();
+    },
     discardWrite: (write) => store.removeWrites([write]),
   };
 }

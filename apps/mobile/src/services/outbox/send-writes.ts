@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@photo-calorie/api-contract';
 import type { CallApi } from '../api/api-client.ts';
-import { getErrorCode } from '../app-error.ts';
+import { type AppErrorCode, getErrorCode } from '../app-error.ts';
 import type { QueryCache } from '../session/query-cache.ts';
 import type { OutboxStore, OutboxWrite } from './outbox-store.ts';
 import type { SyncedCollection } from './synced-collection.ts';
@@ -13,6 +13,14 @@ const REJECTION_CODES: readonly ErrorCode[] = [
   'notFound',
   'limitReached',
   'payloadTooLarge',
+];
+
+/** Errors that every further write would meet too. */
+const OUTAGE_CODES: readonly AppErrorCode[] = [
+  'networkError',
+  'unauthenticated',
+  'rateLimited',
+  'databaseUnavailable',
 ];
 
 interface SyncContext {
@@ -30,6 +38,16 @@ async function sendEachWrite(
     .getWrites()
     .filter((write) => write.collectionName === collection.name && !write.rejection);
 
+  if (collection.sendChanges && pendingWrites.length > 1) {
+    try {
+      await collection.sendChanges(callApi, pendingWrites);
+      return pendingWrites;
+    } catch (error) {
+      // After any other error, sending the writes singly finds those that the API refuses.
+      if (OUTAGE_CODES.includes(getErrorCode(error))) return [];
+    }
+  }
+
   const acceptedWrites: OutboxWrite[] = [];
   for (const write of pendingWrites) {
     try {
@@ -37,10 +55,11 @@ async function sendEachWrite(
       acceptedWrites.push(write);
     } catch (error) {
       const errorCode = getErrorCode(error);
-      if (errorCode === 'networkError' || errorCode === 'unauthenticated') break;
+      if (OUTAGE_CODES.includes(errorCode)) break;
 
       const rejection = REJECTION_CODES.find((code) => code === errorCode);
-      if (rejection) await store.setRejection(write, rejection);
+      // With full storage the write stays pending, and the next sync gets the rejection again.
+      if (rejection) await store.setRejection(write, rejection).catch(() => undefined);
     }
   }
   return acceptedWrites;
@@ -58,14 +77,15 @@ export async function sendWrites(
   if (acceptedWrites.length === 0) return;
 
   const { queryClient, persistCache } = context.queryCache;
+  const furtherKeys = acceptedWrites.flatMap(
+    (write) => collection.listFurtherQueryKeys?.(write) ?? [],
+  );
+  const queryKeys = [...collection.queryKeys, ...new Set(furtherKeys)];
   // A response that is still under way predates the writes and would undo them in the cache.
-  await Promise.all(
-    collection.queryKeys.map((queryKey) => queryClient.cancelQueries({ queryKey })),
-  );
+  await Promise.all(queryKeys.map((queryKey) => queryClient.cancelQueries({ queryKey })));
   collection.updateCache(queryClient, acceptedWrites);
-  await Promise.all(
-    collection.queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-  );
+  // Not awaited: a refetch pauses while the phone is offline, and would block every later sync.
+  for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
   await persistCache();
   await context.store.removeWrites(acceptedWrites);
 }

@@ -1,0 +1,21 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button.tsx';
+import { Notice } from '../../components/notice.tsx';
+import { useIsOnline } from '../../services/use-is-online.ts';
+import type { DiaryDayState } from './diary-queries.ts';
+
+/** Says that the day may differ from the server's; nothing while the API answers. */
+export function DaySyncNotice({ day, query }: DiaryDayState): ReactNode {
+  const { t } = useTranslation(['diary', 'common']);
+  const isOnline = useIsOnline();
+  if (isOnline && !query.isError) return null;
+  return (
+    <Notice icon={WifiOff} message={day.isPartial ? t('notLoaded') : t('offline')}>
+      {isOnline && (
+        <Button variant="text" label={t('common:retry')} onPress={() => void query.refetch()} />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,50 @@
+import type { DiaryEntry } from '@photo-calorie/api-contract';
+import { type CheckResult, sumEatenNutrients } from '@photo-calorie/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/list-row.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { LevelSummary } from '../checks/level-badge.tsx';
+
+export function useEntryTexts(entry: DiaryEntry): { title: string; subtitle?: string } {
+  const { t } = useTranslation(['diary', 'meals']);
+  const { formatAmount, formatTotal } = useFormatters();
+  switch (entry.type) {
+    case 'meal': {
+      const { kcal } = sumEatenNutrients([entry]);
+      const prefix =
+        kcal.isComplete && !entry.meal.isPortionConfirmed ? `${t('meals:about')} ` : '';
+      return { title: entry.meal.name, subtitle: prefix + formatTotal(kcal, 'kcal') };
+    }
+    case 'quickAdd':
+      return {
+        title: t('quickAdd'),
+        subtitle: `${formatAmount(entry.kcal, 'kcal')} · ${t('notChecked')}`,
+      };
+    case 'water':
+      return { title: formatAmount(entry.ml, 'ml') };
+    case 'exercise':
+      return {
+        title: t(`activities.${entry.activity}`),
+        subtitle: `${formatAmount(entry.minutes, 'min', 1)} · ${formatAmount(entry.kcalBurned, 'kcal')}`,
+      };
+    case 'weight':
+      return { title: formatAmount(entry.kg, 'kg', 2) };
+  }
+}
+
+interface EntryRowProps {
+  entry: DiaryEntry;
+  /** Without them the row shows no level. */
+  checkResults?: readonly CheckResult[];
+  onPress?: () => void;
+  action?: ReactNode;
+}
+
+export function EntryRow({ entry, checkResults, onPress, action }: EntryRowProps): ReactNode {
+  return (
+    <ListRow {...useEntryTexts(entry)} onPress={onPress} action={action}>
+      <LevelSummary results={checkResults} />
+    </ListRow>
+  );
+}

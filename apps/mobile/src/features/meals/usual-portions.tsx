@@ -1,0 +1,43 @@
+import { createUsualGramsLookup, type Meal, updateMealItem } from '@photo-calorie/domain';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
+import { Chip } from '../../components/chip.tsx';
+import { Row } from '../../components/layout.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useRecentMeals } from '../diary/diary-queries.ts';
+import { useFoodCatalog } from '../foods/use-food-catalog.ts';
+
+interface UsualPortionsProps {
+  meal: Meal;
+  onChange: (meal: Meal) => void;
+}
+
+/** Offers the member's last confirmed portion for each item that has another weight. */
+export function UsualPortions({ meal, onChange }: UsualPortionsProps): ReactNode {
+  const { t } = useTranslation('meals');
+  const { formatAmount } = useFormatters();
+  const catalog = useFoodCatalog();
+  const recentEntries = useRecentMeals().records;
+  const findUsualGrams = useMemo(() => {
+    const recentMeals = recentEntries.map((entry) => entry.meal);
+    return catalog && createUsualGramsLookup(recentMeals, catalog);
+  }, [recentEntries, catalog]);
+  if (!catalog || !findUsualGrams) return null;
+
+  return meal.items.map(({ name, grams }, index) => {
+    const usualGrams = findUsualGrams(name);
+    if (usualGrams === undefined || usualGrams === grams) return null;
+    return (
+      <Row key={index} justify="space-between" wraps>
+        <AppText color="textMuted">{`${name}: ${formatAmount(grams, 'g', 1)}`}</AppText>
+        <Chip
+          label={t('usualPortion', { amount: formatAmount(usualGrams, 'g', 1) })}
+          onPress={() =>
+            onChange(updateMealItem(meal, index, { name, grams: usualGrams }, catalog))
+          }
+        />
+      </Row>
+    );
+  });
+}
