@@ -22,7 +22,7 @@ const SYNONYMS = `Möhre Mohrrübe Rüebli Erdapfel Speisezwiebel Paprikaschote 
   Semmel Muskat Muskatnuss Maisstärke Hähnchenbrust Hähnchenbrustfilet flour`;
 
 const FROZEN_FORM = /\b(?:tk|tiefkühl\w*|tiefgekühlt\w*|(?:tief)?gefroren\w*|frozen)\b/i;
-const CANNED_FORM = /\b(?:dose|konserve|canned|tinned)\b/i;
+const CANNED_FORM = /\b(?:dosen?|konserve|cans?|tins?|canned|tinned)\b/i;
 const DRIED_FORM = /\b(?:getrocknet\w*|dried)\b/i;
 
 export interface ProductIdentity {

@@ -1,3 +1,4 @@
 export type ShoppingParamList = {
   ShoppingList: undefined;
+  Delivery: undefined;
 };

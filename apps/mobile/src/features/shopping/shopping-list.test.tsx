@@ -1,0 +1,301 @@
+import {
+  getShoppingListRoute,
+  MAX_SHOPPING_ITEM_COUNT,
+  updateShoppingListRoute,
+} from '@photo-calorie/api-contract';
+import {
+  buildShoppingItem,
+  buildShoppingItems,
+} from '@photo-calorie/api/test/shopping-builders.ts';
+import { useNavigation } from '@react-navigation/native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+import { createMemberPhone, launchApp, restartApp } from '../../../test/launch-app.tsx';
+import {
+  enterText,
+  expectText,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../../../test/user-actions.ts';
+import { Button } from '../../components/button.tsx';
+import * as levelBadge from '../checks/level-badge.tsx';
+import { useAddToShoppingListMutation } from './shopping-queries.ts';
+
+const RECIPE = { id: 'risotto', title: 'Risotto', servings: 4, ingredients: ['300 g Reis'] };
+
+/** Replaces the Plan tab, so that these tests need no planned week. */
+function MockPlanScreen() {
+  const navigation = useNavigation();
+  const addMutation = useAddToShoppingListMutation();
+  return (
+    <>
+      <Button
+        label="Add 6 servings"
+        onPress={() => addMutation.mutate([{ recipe: RECIPE, servings: 6 }])}
+      />
+      <Button label="Shopping list" onPress={() => navigation.navigate('ShoppingList')} />
+    </>
+  );
+}
+
+jest.mock('../meal-plans/meal-plan-screen.tsx', () => ({
+  MealPlanScreen: () => <MockPlanScreen />,
+}));
+
+afterEach(() => jest.clearAllMocks());
+
+async function createPhoneWithItems(savedItems, memberOverrides) {
+  const context = await createMemberPhone(memberOverrides);
+  await context.api.callRouteAs(context.member, updateShoppingListRoute, {
+    body: { savedItems, deletedIds: [] },
+  });
+  return context;
+}
+
+async function openList() {
+  await openTab('Plan');
+  await pressButton('Shopping list');
+}
+
+async function launchList(items = [], memberOverrides = {}) {
+  const context = await createPhoneWithItems(items, memberOverrides);
+  await launchApp(context.phone);
+  await openList();
+  return context;
+}
+
+async function listServerItems({ api, member }) {
+  return (await api.callRouteAs(member, getShoppingListRoute, {})).body.items;
+}
+
+async function addText(text) {
+  await enterText('Add items', text);
+  await pressButton('Add');
+}
+
+async function expectRow(name, { checked = false } = {}) {
+  expect(await screen.findByRole('checkbox', { name, checked })).toBeOnTheScreen();
+}
+
+async function pressToastAction(label) {
+  await fireEventAsync.press(await screen.findByText(label));
+}
+
+function waitUntilSynced() {
+  return waitFor(() => expect(screen.queryAllByText('Not synced yet').length).toBe(0));
+}
+
+describe('adding to the list', () => {
+  it('scales a recipe to the chosen servings', async () => {
+    await launchApp((await createMemberPhone()).phone);
+    await openTab('Plan');
+
+    await pressButton('Add 6 servings');
+    await pressToastAction('Open list');
+
+    await expectRow('450 g');
+  });
+
+  it('refuses an item that does not fit', async () => {
+    await launchList(buildShoppingItems(MAX_SHOPPING_ITEM_COUNT));
+    await expectText('700 items to buy');
+
+    await addText('Milch');
+
+    await expectText(/no room for more/);
+  });
+
+  it('merges a typed item with a stored one', async () => {
+    await launchList([buildShoppingItem({ name: 'Zwiebel', quantity: 1 })]);
+
+    await addText('3 Zwiebeln');
+
+    await waitFor(() => expect(screen.getByRole('checkbox')).toHaveTextContent('Zwiebeln4'));
+  });
+
+  it('sums pasted lines for each unit', async () => {
+    await launchList();
+
+    await addText('400 g Mehl\n0,75 kg Mehl\n2 EL Mehl');
+
+    await expectRow('1,150 g + 2 tbsp');
+  });
+
+  it('keeps the text when it cannot be stored', async () => {
+    const { phone } = await launchList();
+    await expectText('Your list is empty');
+    phone.isStorageFull = true;
+
+    await addText('Milch');
+
+    await screen.findByRole('alert');
+    expect(screen.getByLabelText('Add items')).toHaveDisplayValue('Milch');
+  });
+});
+
+describe('checking items', () => {
+  it('keeps checks that were made while a list response was delayed', async () => {
+    const items = buildShoppingItems(5);
+    const context = await launchList(items);
+    await addText('Milch');
+    await waitFor(async () => expect(await listServerItems(context)).toHaveLength(6));
+    await waitUntilSynced();
+    const { sendRequest } = context.phone;
+    const releaseResponses = [];
+    context.phone.sendRequest = async (url, init) => {
+      const response = await sendRequest(url, init);
+      if (init.method === 'GET' && url.endsWith('/shopping-list')) {
+        await new Promise((resolve) => releaseResponses.push(resolve));
+      }
+      return response;
+    };
+    await restartApp(context.phone);
+    await openList();
+    await waitFor(() => expect(releaseResponses).toHaveLength(1));
+
+    for (const { name } of items) await pressControl('checkbox', name);
+    context.phone.sendRequest = sendRequest;
+    for (const releaseResponse of releaseResponses.reverse()) releaseResponse();
+    await waitUntilSynced();
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(5);
+    expect((await listServerItems(context)).filter(({ isChecked }) => isChecked)).toHaveLength(5);
+  });
+
+  it('renders no other row of 200', async () => {
+    // Every row of an unknown product renders one level, whose reason names the product.
+    const renderLevel = jest.spyOn(levelBadge, 'LevelSummary');
+    const listRenderedNames = () =>
+      renderLevel.mock.calls.map(([{ results }]) => results[0].reasons[0].subject);
+    await launchList(buildShoppingItems(200));
+    await waitFor(() => expect(listRenderedNames()).toContain('Product #101'));
+    const otherNames = listRenderedNames().filter((name) => name !== 'Product #100');
+    renderLevel.mockClear();
+
+    await pressControl('checkbox', 'Product #100');
+    await expectText('199 items to buy');
+    await waitUntilSynced();
+
+    expect(listRenderedNames().filter((name) => otherNames.includes(name))).toEqual([]);
+  });
+
+  it('sends an offline check after a restart and a reconnection', async () => {
+    const context = await launchList([buildShoppingItem()]);
+    await expectRow('Zwiebel');
+    await act(async () => context.phone.setOnline(false));
+    await pressControl('checkbox', 'Zwiebel');
+    await expectRow('Zwiebel', { checked: true });
+
+    await restartApp(context.phone);
+    await openList();
+    await expectText('Not synced yet');
+    await act(async () => context.phone.setOnline(true));
+    await waitUntilSynced();
+
+    expect(await listServerItems(context)).toMatchObject([{ isChecked: true }]);
+  });
+});
+
+describe('editing the list', () => {
+  it('replaces a merged amount', async () => {
+    await launchList([buildShoppingItem(), buildShoppingItem()]);
+
+    await pressButton('Edit Zwiebel');
+    await enterText('Amount', '1,5 kg');
+    await pressButton('Save');
+
+    await expectRow('1.5 kg');
+  });
+
+  it('rates a renamed item again', async () => {
+    await launchList([buildShoppingItem()], { profile: { allergens: ['soybeans'] } });
+
+    await pressButton('Edit Zwiebel');
+    await enterText('Item', 'Tamari');
+    await pressButton('Save');
+
+    await expectRow('Critical');
+  });
+
+  it('clears only the checked items', async () => {
+    const context = await launchList([
+      buildShoppingItem({ isChecked: true }),
+      buildShoppingItem({ name: 'Milch' }),
+    ]);
+
+    await pressButton('Clear checked');
+    await expectText('Zwiebel removed');
+    await waitUntilSynced();
+
+    expect(await listServerItems(context)).toMatchObject([{ name: 'Milch' }]);
+  });
+
+  it('restores a deleted item on undo', async () => {
+    await launchList([buildShoppingItem()]);
+    await pressButton('Edit Zwiebel');
+    await pressButton('Delete');
+    await expectText('Your list is empty');
+
+    await pressToastAction('Undo');
+
+    await expectRow('Zwiebel');
+  });
+
+  it('clears the whole list after a confirmation', async () => {
+    const { phone } = await launchList(buildShoppingItems(2));
+
+    await pressButton('Clear the list');
+
+    await expectText('Your list is empty');
+    expect(phone.confirmations).toMatchObject([{ title: 'Clear the whole list?' }]);
+  });
+});
+
+it('shares the unchecked items as text', async () => {
+  const shareText = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await launchList([buildShoppingItem(), buildShoppingItem({ name: 'Milch', isChecked: true })]);
+
+  await pressButton('Share the list');
+
+  expect(shareText.mock.calls[0][0].message).toBe('Fruit and vegetables:\n- Zwiebel: 1');
+});
+
+describe('Deliver', () => {
+  it("opens myTime's search for the German name", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await launchList([buildShoppingItem({ name: 'olive oil' })]);
+
+    await pressButton('Deliver');
+    await pressButton('olive oil');
+
+    await expectText('Search opened');
+    expect(openUrl.mock.calls).toEqual([['https://www.mytime.de/search?query=Oliven%C3%B6l']]);
+  });
+
+  it.each([
+    ['AT', true],
+    ['DE', false],
+  ])('is absent in %s when delivery_enabled is %s', async (country, isEnabled) => {
+    const { api, phone } = await createPhoneWithItems([buildShoppingItem()], { country });
+    await api.setFlags({ delivery_enabled: isEnabled });
+    await launchApp(phone);
+    await openList();
+
+    // The sync takes two requests, both of which start after the request for the flags.
+    await addText('Milch');
+    await expectText('2 items to buy');
+    await waitUntilSynced();
+
+    expect(screen.queryByRole('button', { name: 'Deliver' })).toBeNull();
+  });
+
+  it('disappears while the API is unreachable', async () => {
+    const { phone } = await launchList([buildShoppingItem()]);
+    await screen.findByRole('button', { name: 'Deliver' });
+
+    await act(async () => phone.setOnline(false));
+
+    expect(screen.queryByRole('button', { name: 'Deliver' })).toBeNull();
+  });
+});
