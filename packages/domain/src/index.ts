@@ -19,6 +19,7 @@ export {
 } from './ingredients/ingredient.ts';
 export { matchIngredient } from './ingredients/match-ingredient.ts';
 export * from './ingredients/parse-ingredient-line.ts';
+export * from './ingredients/text-length.ts';
 export { matchFoods } from './matching/match-foods.ts';
 export * from './meals/create-photo-item.ts';
 export * from './meals/create-recipe-meal.ts';

@@ -1,24 +1,13 @@
-import { calculateCalorieTarget, profileSchema, type TargetLimit } from '@photo-calorie/domain';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { calculateCalorieTarget, profileSchema } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
 import { Row } from '../../components/layout.tsx';
-import { Notice } from '../../components/notice.tsx';
+import { TargetLimitNotice } from '../../components/target-limit-notice.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useToday } from '../accounts/use-today.ts';
 import type { ProfileFieldsProps, ProfileTopic } from './profile-form.ts';
-
-function LimitNotice({ limit }: { limit: TargetLimit }): ReactNode {
-  const { t } = useTranslation('profiles');
-  const { formatAmount } = useFormatters();
-  const message =
-    limit.reason === 'floor'
-      ? t('target.limits.floor', { rate: formatAmount(limit.achievableRateKgPerWeek, 'kg', 2) })
-      : t(`target.limits.${limit.reason}`);
-  return <Notice icon={ShieldCheck} title={t('target.limited')} message={message} />;
-}
 
 /** The calorie target of the form's current values, on the topics that affect it. */
 export function LiveTarget({
@@ -36,7 +25,7 @@ export function LiveTarget({
   const isCausedHere = topic === 'goal' || (topic === 'health' && limit?.reason === 'pregnancy');
   return (
     <>
-      {limit && isCausedHere && <LimitNotice limit={limit} />}
+      {limit && isCausedHere && <TargetLimitNotice limit={limit} />}
       <Row accessible aria-live="polite" justify="space-between" wraps>
         <AppText color="textMuted">{t('target.title')}</AppText>
         <AppText variant="title">{formatAmount(kcal, 'kcal')}</AppText>
