@@ -5,10 +5,14 @@ import { scaleMeal } from '../meals/edit-meal.ts';
 import { MAX_MEAL_NOTE_LENGTH, type Meal } from '../meals/meal.ts';
 import { isImportedRecipe, type Recipe } from './recipe.ts';
 
+// Notes are cut at spaces. Without one after each separator, a cut could divide a food's name.
+const SEPARATOR_WITHOUT_SPACE = /(?:[^\S ]|[,;#])(?=\S)/g;
+
 /** The checks read an import's title and caption, in case the model dropped an ingredient. */
 function listSourceNotes(recipe: Recipe): string[] {
   if (!isImportedRecipe(recipe)) return [];
   return [recipe.title, recipe.sourceText]
+    .map((text) => text.replace(SEPARATOR_WITHOUT_SPACE, '$& '))
     .flatMap((text) => splitByLength(text, MAX_MEAL_NOTE_LENGTH))
     .filter((note) => note.trim() !== '');
 }

@@ -1,7 +1,62 @@
-import type { FoodCatalog } from '@photo-calorie/domain';
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import {
+  createRecipeIndex,
+  type FoodCatalog,
+  type Recipe,
+  type RecipeIndex,
+  recipeSchema,
+} from '@photo-calorie/domain';
+import { parse } from 'yaml';
 
-export interface RecipeLibrary {}
+const RECIPE_DIRECTORY = fileURLToPath(new URL('../../../data/recipes', import.meta.url));
+
+/** The curated recipes. Their files are read on first use, so that the process starts at once. */
+export interface RecipeLibrary {
+  getIndex: () => RecipeIndex;
+  findRecipe: (id: string) => Recipe | undefined;
+  /** Indexes every recipe between requests, so that no member's first search or plan has to. */
+  preloadIndex: () => Promise<void>;
+}
+
+function readRecipes(): Recipe[] {
+  const fileSchema = recipeSchema.array();
+  return readdirSync(RECIPE_DIRECTORY, { recursive: true, encoding: 'utf8' })
+    .filter((path) => path.endsWith('.yaml'))
+    .flatMap((path) =>
+      fileSchema.assert(parse(readFileSync(join(RECIPE_DIRECTORY, path), 'utf8'))),
+    );
+}
+
+/** A stable order that mixes the categories, for browsing without a query. */
+function sortByIdHash(recipes: readonly Recipe[]): Recipe[] {
+  return recipes
+    .map((recipe) => ({ recipe, hash: createHash('sha256').update(recipe.id).digest() }))
+    .sort((left, right) => left.hash.compare(right.hash))
+    .map(({ recipe }) => recipe);
+}
 
 export function loadRecipeLibrary(catalog: FoodCatalog): RecipeLibrary {
-  return {};
+  let index: RecipeIndex | undefined;
+
+  function getIndex(): RecipeIndex {
+    index ??= createRecipeIndex(sortByIdHash(readRecipes()), catalog);
+    return index;
+  }
+
+  return {
+    getIndex,
+    findRecipe: (id) => getIndex().recipes.find((recipe) => recipe.id === id),
+    async preloadIndex() {
+      const { recipes, getServing, getKeywords } = getIndex();
+      for (const recipe of recipes) {
+        await setImmediate();
+        getServing(recipe);
+        getKeywords(recipe);
+      }
+    },
+  };
 }

@@ -1,1 +1,5 @@
-export interface RecipeTables {}
+import type { ImportedRecipe } from '@photo-calorie/domain';
+
+export interface RecipeTables {
+  importedRecipes: { userId: string; id: string; createdAt: Date; recipe: ImportedRecipe };
+}

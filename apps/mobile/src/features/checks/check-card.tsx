@@ -1,5 +1,10 @@
-import { type CheckReason, type CheckResult, isWarningLevel } from '@photo-calorie/domain';
-import { type ReactNode, useState } from 'react';
+import {
+  type CheckReason,
+  type CheckResult,
+  type Finding,
+  isWarningLevel,
+} from '@photo-calorie/domain';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
 import { Button } from '../../components/button.tsx';
@@ -17,7 +22,13 @@ function listCollapsedReasons({ level, reasons }: CheckResult): CheckReason[] {
   return doubts.slice(isWarningLevel(level) ? 0 : COLLAPSED_DOUBT_COUNT);
 }
 
-export function CheckCard({ result }: { result: CheckResult }): ReactNode {
+interface CheckCardProps {
+  result: CheckResult;
+  /** A control below a finding, such as the button that applies its substitute. */
+  renderFindingAction?: (finding: Finding) => ReactNode;
+}
+
+export function CheckCard({ result, renderFindingAction }: CheckCardProps): ReactNode {
   const { check, level, reasons } = result;
   const { t } = useTranslation('checks');
   const colors = useColors();
@@ -40,7 +51,12 @@ export function CheckCard({ result }: { result: CheckResult }): ReactNode {
       {reasons.length === 0 && <AppText>{t('nothingFound')}</AppText>}
       {reasons.map(
         (reason, index) =>
-          !hiddenReasons.includes(reason) && <ReasonView key={index} reason={reason} />,
+          !hiddenReasons.includes(reason) && (
+            <Fragment key={index}>
+              <ReasonView reason={reason} />
+              {reason.code === 'finding' && renderFindingAction?.(reason)}
+            </Fragment>
+          ),
       )}
       {hiddenReasons.length > 0 && (
         <Button

@@ -10,6 +10,10 @@ const NUTRIENT_UNITS: Record<LimitedNutrient, string> = {
   vitaminKUg: 'µg',
 };
 
+// A longer text, such as the caption of an imported recipe, is not quoted whole.
+const MAX_QUOTE_LENGTH = 80;
+const QUOTED_WORD_COUNT = 4;
+
 interface ReasonText {
   statement: string;
   details?: string;
@@ -24,10 +28,23 @@ export function useReasonText(): (reason: CheckReason) => ReasonText {
     const concernName =
       concern.kind === 'trigger' ? t(`triggers.${concern.trigger}`) : concern.text;
     return {
-      statement: t(`evidence.${evidence}`, { subject, concern: concernName }),
+      statement:
+        evidence === 'note' && subject.length > MAX_QUOTE_LENGTH
+          ? t('longNote', {
+              food: foodPath[0]?.name[language] ?? concernName,
+              concern: concernName,
+            })
+          : t(`evidence.${evidence}`, { subject, concern: concernName }),
       details:
         foodPath.length > 1 ? foodPath.map(({ name }) => name[language]).join(' → ') : undefined,
     };
+  }
+
+  function describeUnrecognizedWords(subject: string, words: readonly string[]): string {
+    if (subject.length <= MAX_QUOTE_LENGTH) {
+      return t('doubts.unrecognizedWords', { subject, words: words.join(', ') });
+    }
+    return t('longTextDoubt', { start: subject.split(/\s+/, QUOTED_WORD_COUNT).join(' ') });
   }
 
   function describeAmount(reason: Extract<CheckReason, { code: 'amount' }>): ReasonText {
@@ -60,12 +77,7 @@ export function useReasonText(): (reason: CheckReason) => ReasonText {
       case 'variableRecipe':
         return { statement: t(`doubts.${reason.code}`, { subject: reason.subject }) };
       case 'unrecognizedWords':
-        return {
-          statement: t('doubts.unrecognizedWords', {
-            subject: reason.subject,
-            words: reason.words.join(', '),
-          }),
-        };
+        return { statement: describeUnrecognizedWords(reason.subject, reason.words) };
       case 'unmatchedAllergen':
         return { statement: t('doubts.unmatchedAllergen', { text: reason.text }) };
       case 'unknownAmount':

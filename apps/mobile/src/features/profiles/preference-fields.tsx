@@ -1,4 +1,4 @@
-import { DIETS, toFoodReference } from '@photo-calorie/domain';
+import { DIETS, RECIPE_TAGS, toFoodReference } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +12,15 @@ import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { type ProfileFieldsProps, toggleValue } from './profile-form.ts';
 
 export function PreferenceFields({ control }: ProfileFieldsProps): ReactNode {
-  const { t } = useTranslation('profiles');
+  const { t } = useTranslation(['profiles', 'recipes']);
   const { language } = useFormatters();
   const catalog = useFoodCatalog();
   const { field: dietsField } = useController({ control, name: 'diets' });
   const { field: dislikesField } = useController({ control, name: 'dislikes' });
   const [query, setQuery] = useState('');
+  const dislikedFoodIds = dislikesField.value.filter(
+    (dislike) => !RECIPE_TAGS.some((tag) => tag === dislike),
+  );
 
   function getDislikeName(dislike: string): string {
     const food = catalog?.findFood(dislike);
@@ -43,7 +46,7 @@ export function PreferenceFields({ control }: ProfileFieldsProps): ReactNode {
       </Row>
       <Section title={t('dislikes')}>
         <Row wraps>
-          {dislikesField.value.map((dislike) => (
+          {dislikedFoodIds.map((dislike) => (
             <Chip
               key={dislike}
               label={getDislikeName(dislike)}
@@ -59,6 +62,18 @@ export function PreferenceFields({ control }: ProfileFieldsProps): ReactNode {
           autoCorrect={false}
         />
         <FoodSuggestions query={query} onSelect={({ food }) => addDislike(food.id)} />
+      </Section>
+      <Section title={t('recipes:dislikedTags')}>
+        <Row wraps>
+          {RECIPE_TAGS.map((tag) => (
+            <Chip
+              key={tag}
+              label={t(`recipes:tags.${tag}`)}
+              isSelected={dislikesField.value.includes(tag)}
+              onPress={() => dislikesField.onChange(toggleValue(dislikesField.value, tag))}
+            />
+          ))}
+        </Row>
       </Section>
     </>
   );

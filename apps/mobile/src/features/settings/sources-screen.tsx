@@ -46,6 +46,9 @@ export function SourcesScreen(): ReactNode {
       <Section title={t('checksTitle')} description={t('checksDescription')}>
         {renderSources(['allergens', 'lactose', 'histamine', 'vitaminK', 'liquorice'])}
       </Section>
+      <Section title={t('recipesTitle')}>
+        <Notice message={t('recipesDescription')} />
+      </Section>
       <Notice title={t('consents:disclaimer.title')} message={t('consents:disclaimer.text')} />
     </Screen>
   );

@@ -127,6 +127,8 @@ export const checks: typeof english = {
     tetracycline: 'Milch mit Tetrazyklinen',
     antihypertensive: 'Lakritz mit Blutdrucksenkern',
   },
+  longNote: 'Der Begleittext nennt {{food}}; das deutet auf {{concern}} hin.',
+  longTextDoubt: 'Im Text, der mit „{{start}}…“ beginnt, kennen wir nicht jedes Wort.',
   substitute: {
     replace: 'Statt {{replacedFood}}: {{food}}',
     omit: 'Lass es weg',

@@ -1,3 +1,65 @@
 import type { mealPlans as english } from '../en/meal-plans.ts';
 
-export const mealPlans: typeof english = {};
+export const mealPlans: typeof english = {
+  title: 'Dein Plan',
+  week: 'Woche',
+  weeks: { current: 'Diese Woche', next: 'Nächste Woche' },
+  day: 'Tag',
+  slot: 'Mahlzeit',
+  slots: {
+    breakfast: 'Frühstück',
+    morningSnack: 'Vormittagssnack',
+    lunch: 'Mittagessen',
+    afternoonSnack: 'Nachmittagssnack',
+    dinner: 'Abendessen',
+    eveningSnack: 'Abendsnack',
+  },
+  empty: {
+    title: 'Eine Woche, die zu dir passt',
+    message: 'Sieben Tage Rezepte für dein Kalorienziel, deinen Geschmack und alle deine Checks.',
+  },
+  generate: 'Meine Woche planen',
+  regenerate: {
+    label: 'Woche neu planen',
+    title: 'Geplante Mahlzeiten ersetzen?',
+    message:
+      'Vergangene Tage und eingetragene Mahlzeiten bleiben. Deine Einkaufsliste ändert sich nicht.',
+    confirm: 'Ersetzen',
+  },
+  kcalOfTarget: '{{kcal}} · Ziel {{target}}',
+  emptySlot: 'Nichts geplant',
+  flaggedDay: '{{date}}, enthält eine Mahlzeit, die nicht passt',
+  flagged_one: '{{count}} geplante Mahlzeit passt nicht zu deinem Profil.',
+  flagged_other: '{{count}} geplante Mahlzeiten passen nicht zu deinem Profil.',
+  showDay: '{{date}} anzeigen',
+  repeats:
+    'Einige Rezepte kommen diese Woche mehrfach vor. Der Plan wiederholt Rezepte, wenn zu wenige zu deinem Profil passen.',
+  gaps: 'Einige Mahlzeiten sind nicht geplant. Der Plan lässt eine Mahlzeit frei, wenn kein Rezept zu deinem Profil passt.',
+  log: '{{slot}} eintragen',
+  logged: 'Eingetragen',
+  swap: {
+    label: '{{slot}} tauschen',
+    choose: '{{slot}} auswählen',
+    hint: 'Die Portionen halten deinen Tag so nah an deinem Ziel, wie es deine Checks erlauben.',
+    none: 'Kein anderes Rezept passt zu deinem Profil. Oft hilft eine Ersatzzutat im Rezept.',
+    more: 'Andere anzeigen',
+    search: 'Alle Rezepte durchsuchen',
+    remove: 'Aus dem Plan entfernen',
+    removed: '{{title}} entfernt',
+  },
+  add: {
+    title: 'In deinen Plan aufnehmen',
+    replaces: 'Ersetzt {{title}}',
+    submit: '{{portion}} einplanen',
+    saved: 'Geplant für {{date}}',
+  },
+  shop: {
+    label: 'Woche auf die Einkaufsliste',
+    title: 'Für die Woche einkaufen',
+    people: 'Personen',
+    hint: 'Alle bekommen deine Portionen. Vergangene Tage und eingetragene Mahlzeiten zählen nicht mit.',
+    includeFlagged: 'Auch Mahlzeiten, die nicht passen',
+    submit_one: '{{count}} Mahlzeit hinzufügen',
+    submit_other: '{{count}} Mahlzeiten hinzufügen',
+  },
+};

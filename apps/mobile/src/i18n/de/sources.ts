@@ -10,6 +10,9 @@ export const sources: typeof english = {
   checksTitle: 'Checks',
   checksDescription:
     'Welche Lebensmittel welche Allergene und Auslöser enthalten, hat ein KI-Modell zugeordnet; ärztlich geprüft ist das nicht. Die Grenzen pro Portion sind Festlegungen der App, keine Leitlinienwerte.',
+  recipesTitle: 'Rezepte',
+  recipesDescription:
+    'Die Rezepte der App hat ein KI-Modell geschrieben; probegekocht sind sie nicht. Nährwerte, Allergene und Ernährungsweisen werden aus den Zutaten berechnet. Prüfe immer selbst, ob Fleisch, Fisch und Eier durchgegart sind.',
   bls: {
     title: 'Bundeslebensmittelschlüssel (BLS) 4.0',
     credit:

@@ -122,6 +122,8 @@ export const checks = {
     tetracycline: 'milk with tetracyclines',
     antihypertensive: 'liquorice with blood pressure drugs',
   },
+  longNote: 'The accompanying text mentions {{food}}, which points to {{concern}}.',
+  longTextDoubt: 'We did not recognize every word of the text that starts with “{{start}}…”.',
   substitute: {
     replace: 'Instead of {{replacedFood}}: {{food}}',
     omit: 'Leave it out',

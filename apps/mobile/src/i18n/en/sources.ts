@@ -8,6 +8,9 @@ export const sources = {
   checksTitle: 'Checks',
   checksDescription:
     'An AI model labelled which foods contain which allergens and triggers; no clinician has reviewed this. The limits per serving are the app’s own, not guideline values.',
+  recipesTitle: 'Recipes',
+  recipesDescription:
+    'An AI model wrote the app’s recipes; they are not kitchen-tested. Their nutrients, allergens and diets are calculated from the ingredients. Always check that meat, fish and eggs are cooked through.',
   bls: {
     title: 'Bundeslebensmittelschlüssel (BLS) 4.0',
     credit:

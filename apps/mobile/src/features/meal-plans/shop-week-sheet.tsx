@@ -1,0 +1,71 @@
+import { applySubstitutions, type NumberRange, type RatedPlannedMeal } from '@photo-calorie/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
+import { Button } from '../../components/button.tsx';
+import { Card, ListCard } from '../../components/card.tsx';
+import { SwitchRow } from '../../components/list-row.tsx';
+import { Sheet } from '../../components/sheet.tsx';
+import { useFoodCatalog } from '../foods/use-food-catalog.ts';
+import { QuantityStepper } from '../recipes/quantity-stepper.tsx';
+import { useAddToShoppingListMutation } from '../shopping/shopping-queries.ts';
+
+const PERSON_COUNT_RANGE: NumberRange = { min: 1, max: 12 };
+
+interface ShopWeekSheetProps {
+  /** The meals that are still to be cooked. */
+  meals: readonly RatedPlannedMeal[];
+  onClose: () => void;
+}
+
+export function ShopWeekSheet({ meals, onClose }: ShopWeekSheetProps): ReactNode {
+  const { t } = useTranslation('mealPlans');
+  const catalog = useFoodCatalog();
+  const addMutation = useAddToShoppingListMutation();
+  const [personCount, setPersonCount] = useState(1);
+  const [includesFlagged, setIncludesFlagged] = useState(false);
+  const flaggedCount = meals.filter(({ exclusion }) => exclusion).length;
+  const includedMeals = meals.filter(({ exclusion }) => includesFlagged || !exclusion);
+
+  function addMeals(): void {
+    if (!catalog) return;
+    const recipes = includedMeals.map(({ recipe, portion, substitutions }) => ({
+      recipe: applySubstitutions(recipe, substitutions, catalog),
+      servings: portion * personCount,
+    }));
+    // The mutation reports its outcome in a toast, which the sheet would cover.
+    addMutation.mutate(recipes, { onSettled: onClose });
+  }
+
+  return (
+    <Sheet title={t('shop.title')} onClose={onClose}>
+      <Card>
+        <QuantityStepper
+          label={t('shop.people')}
+          value={personCount}
+          range={PERSON_COUNT_RANGE}
+          onChange={setPersonCount}
+        />
+        <AppText variant="caption" color="textMuted">
+          {t('shop.hint')}
+        </AppText>
+      </Card>
+      {flaggedCount > 0 && (
+        <ListCard>
+          <SwitchRow
+            title={t('shop.includeFlagged')}
+            subtitle={t('flagged', { count: flaggedCount })}
+            isOn={includesFlagged}
+            onChange={setIncludesFlagged}
+          />
+        </ListCard>
+      )}
+      <Button
+        label={t('shop.submit', { count: includedMeals.length })}
+        isDisabled={includedMeals.length === 0}
+        isLoading={addMutation.isPending}
+        onPress={addMeals}
+      />
+    </Sheet>
+  );
+}

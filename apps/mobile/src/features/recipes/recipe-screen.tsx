@@ -1,0 +1,131 @@
+import {
+  type FoodCatalog,
+  isImportedRecipe,
+  PORTION_RANGE,
+  PORTION_STEP,
+  type Recipe,
+  scaleIngredientLines,
+} from '@photo-calorie/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
+import { Button } from '../../components/button.tsx';
+import { Card } from '../../components/card.tsx';
+import { Column } from '../../components/layout.tsx';
+import { QueryFallback } from '../../components/query-fallback.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { LoadingView } from '../../components/state-view.tsx';
+import type { ScreenProps } from '../../navigation/root-stack.ts';
+import { useAccount } from '../accounts/account-queries.ts';
+import { useFoodCatalog } from '../foods/use-food-catalog.ts';
+import { NutrientTable } from '../meals/nutrient-table.tsx';
+import { useAddToShoppingListMutation } from '../shopping/shopping-queries.ts';
+import { ImportedRecipeActions } from './imported-recipe-actions.tsx';
+import { PortionActions } from './portion-actions.tsx';
+import { PortionFigures } from './portion-figures.tsx';
+import { QuantityStepper } from './quantity-stepper.tsx';
+import { RecipeChecks } from './recipe-checks.tsx';
+import type { RecipeParams } from './recipe-params.ts';
+import { useRecipeQuery } from './recipe-queries.ts';
+import { IngredientsSection, RecipeHeader, StepsSection } from './recipe-sections.tsx';
+import { getSubstitutionNames } from './substitution-names.ts';
+import { useRecipeVariant } from './use-recipe-variant.ts';
+
+interface RecipeDetailProps extends Pick<RecipeParams, 'plannedMeal' | 'position'> {
+  recipe: Recipe;
+  catalog: FoodCatalog;
+  onDeleted: () => void;
+}
+
+function RecipeDetail({
+  recipe,
+  plannedMeal,
+  position,
+  catalog,
+  onDeleted,
+}: RecipeDetailProps): ReactNode {
+  const { t } = useTranslation('recipes');
+  const { consents } = useAccount();
+  const addMutation = useAddToShoppingListMutation();
+  const [servings, setServings] = useState(Math.round(recipe.servings));
+  const [portion, setPortion] = useState(plannedMeal?.portion ?? 1);
+  const [substitutions, setSubstitutions] = useState(plannedMeal?.substitutions ?? []);
+  const choice = { recipe, portion, substitutions };
+  const variant = useRecipeVariant(choice, catalog);
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('addToList')}
+          isLoading={addMutation.isPending}
+          onPress={() => addMutation.mutate([{ recipe: variant.recipe, servings }])}
+        />
+      }
+    >
+      <RecipeHeader recipe={recipe} checks={variant.checks} />
+      <Column gap="md">
+        <Card>
+          <PortionFigures meal={variant.meal} />
+          <QuantityStepper
+            label={t('portion')}
+            value={portion}
+            range={PORTION_RANGE}
+            step={PORTION_STEP}
+            onChange={setPortion}
+          />
+          {consents.health && (
+            <PortionActions
+              choice={choice}
+              meal={variant.meal}
+              plannedMeal={plannedMeal}
+              position={position}
+            />
+          )}
+        </Card>
+        <RecipeChecks
+          variant={variant}
+          substitutions={substitutions}
+          catalog={catalog}
+          onChange={setSubstitutions}
+        />
+      </Column>
+      <IngredientsSection
+        lines={scaleIngredientLines(variant.recipe, servings, catalog)}
+        servings={servings}
+        onChangeServings={setServings}
+      />
+      <StepsSection
+        steps={recipe.steps}
+        substitutionNames={substitutions.map((substitution) =>
+          getSubstitutionNames(substitution, 'de', catalog),
+        )}
+      />
+      <NutrientTable portions={variant.meal.items} />
+      <AppText variant="caption" color="textMuted" isCentered>
+        {isImportedRecipe(recipe) ? t('importDisclaimer') : t('disclaimer')}
+      </AppText>
+      {isImportedRecipe(recipe) && <ImportedRecipeActions recipe={recipe} onDeleted={onDeleted} />}
+    </Screen>
+  );
+}
+
+export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>): ReactNode {
+  const { recipeId, recipe, plannedMeal, position } = route.params;
+  const query = useRecipeQuery(recipeId, recipe ?? plannedMeal?.recipe);
+  const catalog = useFoodCatalog();
+
+  if (!query.data || !catalog) {
+    return <Screen>{query.data ? <LoadingView /> : <QueryFallback query={query} />}</Screen>;
+  }
+  return (
+    <RecipeDetail
+      key={recipeId}
+      recipe={query.data}
+      plannedMeal={plannedMeal}
+      position={position}
+      catalog={catalog}
+      onDeleted={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,173 @@
+import { describe, expect, it } from 'vitest';
+import { buildRecipe } from '../../test/build-recipe.ts';
+import { buildProfile, catalog } from '../../test/builders.ts';
+import { mealSchema } from '../meals/meal.ts';
+import { rateRecipeMeal } from './exclusions.ts';
+import { createPortionMeal } from './portion-meal.ts';
+import { createRecipeIndex } from './recipe-index.ts';
+import { scaleIngredientLines } from './scale-ingredient-lines.ts';
+import { searchRecipes } from './search-recipes.ts';
+import { applySubstitutions, findSubstitutions } from './substitutions.ts';
+
+function rateRecipe(recipe, profile, portion = 1) {
+  const meal = createPortionMeal(recipe, portion, catalog);
+  return rateRecipeMeal({ meal, tags: recipe.tags }, buildProfile(profile), catalog);
+}
+
+function listSubstitutions(recipe, profile) {
+  const { checks } = rateRecipe(recipe, profile);
+  return [
+    ...findSubstitutions({ recipe, portion: 1, checks }, buildProfile(profile), catalog).values(),
+  ];
+}
+
+describe('a portion of a recipe', () => {
+  it('weighs its share of the ingredients', () => {
+    expect(createPortionMeal(buildRecipe(), 1.5, catalog).items[0].grams).toBe(112.5);
+  });
+
+  it.each([
+    ['title', { title: 'Reis mit Erdnüssen', sourceText: '' }],
+    ['caption', { sourceText: `${'So lecker! '.repeat(700)}\n50 g Erdnüsse` }],
+  ])('warns of an allergen that only the %s of an import names', (_, overrides) => {
+    const { checks, exclusion } = rateRecipe(buildRecipe(overrides), { allergens: ['peanuts'] });
+
+    expect([checks[0].level, exclusion]).toEqual(['noteworthy', 'check']);
+  });
+
+  it('is a valid meal with a caption of the maximum length', () => {
+    const recipe = buildRecipe({ sourceText: 'Reis\n'.repeat(1600) });
+
+    expect(mealSchema.allows(createPortionMeal(recipe, 1, catalog))).toBe(true);
+  });
+
+  it('keeps the words of a caption without spaces whole', () => {
+    const recipe = buildRecipe({ sourceText: `${'Reis\n'.repeat(59)}Erdnüsse\nSalz` });
+
+    expect(rateRecipe(recipe, { allergens: ['peanuts'] }).exclusion).toBe('check');
+  });
+});
+
+describe('the exclusion of a recipe', () => {
+  it.each([
+    ['an allergen', '200 ml Milch', { allergens: ['milk'] }, 'check'],
+    ['a cross-reaction', '50 g Lupinenmehl', { allergens: ['peanuts'] }, 'check'],
+    ['Critical sodium', '9 g Salz', { conditions: ['hypertension'] }, 'check'],
+    ['Noteworthy sodium', '6 g Salz', { conditions: ['hypertension'] }, null],
+    ['an animal source', '1 EL Honig', { diets: ['vegan'] }, 'diet'],
+    ['a kind of a disliked food', '1 rote Zwiebel', { dislikes: ['onion'] }, 'dislike'],
+  ])('follows the rule for %s', (_, line, profile, expected) => {
+    expect(rateRecipe(buildRecipe({ ingredients: [line] }), profile).exclusion).toBe(expected);
+  });
+
+  it('covers a disliked tag', () => {
+    expect(rateRecipe(buildRecipe({ tags: ['spicy'] }), { dislikes: ['spicy'] }).exclusion).toBe(
+      'dislike',
+    );
+  });
+
+  it('depends on the portion', () => {
+    const recipe = buildRecipe({ ingredients: ['6 g Salz'] });
+
+    expect(rateRecipe(recipe, { conditions: ['hypertension'] }, 1.5).exclusion).toBe('check');
+  });
+});
+
+describe('a substitution', () => {
+  it.each([
+    ['125 g weiche Butter', '125 g Rapsöl'],
+    ['2,5 g Butter', '2,5 g Rapsöl'],
+    ['0,5 kg Butter zum Ausbacken', '500 g Rapsöl zum Ausbacken'],
+    ['etwas Butter', 'Rapsöl'],
+    ['50 g Butter und Erdnüsse', '50 g Butter und Erdnüsse'],
+    ['50 g Erdnussbutter', '50 g Erdnussbutter'],
+  ])('of butter turns "%s" into "%s"', (line, expected) => {
+    const substitution = { replacedFoodId: 'butter', foodId: 'rapeseed-oil' };
+
+    const recipe = applySubstitutions(
+      buildRecipe({ ingredients: [line] }),
+      [substitution],
+      catalog,
+    );
+
+    expect(recipe.ingredients).toEqual([expected]);
+  });
+
+  it('is offered for the own food of a line', () => {
+    const recipe = buildRecipe({ ingredients: ['200 ml Milch'] });
+
+    expect(listSubstitutions(recipe, { allergens: ['milk'] })).toEqual([
+      { replacedFoodId: 'milk', foodId: 'oat-drink' },
+    ]);
+  });
+
+  it.each(['200 g Kartoffelgratin', '200 ml Milch und Sahne'])(
+    'is not offered for "%s"',
+    (line) => {
+      expect(
+        listSubstitutions(buildRecipe({ ingredients: [line] }), { allergens: ['milk'] }),
+      ).toEqual([]);
+    },
+  );
+
+  it('leaves the warning from the caption of an import', () => {
+    const profile = { allergens: ['milk'] };
+    const recipe = buildRecipe({
+      ingredients: ['200 ml Milch'],
+      sourceText: '200 ml Milch, Butter',
+    });
+
+    const newRecipe = applySubstitutions(recipe, listSubstitutions(recipe, profile), catalog);
+
+    expect(rateRecipe(newRecipe, profile).checks[0].level).toBe('noteworthy');
+  });
+});
+
+describe('scaled ingredient lines', () => {
+  it.each([
+    ['300 g Reis', [[450, 'Reis']]],
+    [
+      '2 Eier + 4 Eigelb',
+      [
+        [3, 'Eier'],
+        [6, 'Eigelb'],
+      ],
+    ],
+    ['Für den Teig:', [[undefined, 'Für den Teig:']]],
+    ['Salz nach Geschmack', [[undefined, 'Salz nach Geschmack']]],
+  ])('take "%s" from 4 to 6 servings', (line, expected) => {
+    const lines = scaleIngredientLines(buildRecipe({ ingredients: [line] }), 6, catalog);
+
+    expect(lines.map(({ amount, text }) => [amount?.quantity, text])).toEqual(expected);
+  });
+});
+
+describe('the recipe search', () => {
+  const index = createRecipeIndex(
+    [
+      buildRecipe({ title: 'Eintopf', ingredients: ['200 g rote Linsen', '2 Möhren'] }),
+      buildRecipe({ title: 'Linsensuppe', ingredients: ['200 g Linsen', '2 Tomaten'] }),
+      buildRecipe({ title: 'Käsespätzle', ingredients: ['4 Eier', '1 EL Preiselbeeren'] }),
+      buildRecipe({ title: 'Poke-Bowl', ingredients: ['200 g Lachs', '100 g Basmatireis'] }),
+    ],
+    catalog,
+  );
+
+  it.each([
+    ['KÄSESPÄTZLE', ['Käsespätzle']],
+    ['kaesespaetzle', ['Käsespätzle']],
+    ['kase spatzle', ['Käsespätzle']],
+    ['Linsen', ['Linsensuppe', 'Eintopf']],
+    ['lentils', ['Linsensuppe', 'Eintopf']],
+    ['lentil soup', ['Linsensuppe']],
+    ['tomatoes', ['Linsensuppe']],
+    ['Linsen mit Karotten', ['Eintopf']],
+    ['fish', ['Poke-Bowl']],
+    ['Reis', ['Poke-Bowl']],
+    ['Ei', ['Käsespätzle', 'Eintopf']],
+    ['chicken', []],
+    [' %.* ', ['Eintopf', 'Linsensuppe', 'Käsespätzle', 'Poke-Bowl']],
+  ])('for "%s" finds %j', (query, expected) => {
+    expect(searchRecipes(query, index, catalog).map(({ title }) => title)).toEqual(expected);
+  });
+});
