@@ -21,7 +21,7 @@ import { MAX_SHOPPING_NAME_LENGTH, type ShoppingLine } from './shopping-line.ts'
 const BOTTLED_WATER = /still|sprudel|kohlensäure|quell|tafel|bottled|spring|sparkling/i;
 const COOKING_WATER = /^(?:(?:nudel|koch|nudelkoch)wasser|(?:pasta|cooking) water)$/i;
 const GARLIC_CLOVES = /^Knoblauchzehen?\b/i;
-const CAN = /\b(?:dosen?|cans?|tins?)\b/i;
+const CONTAINER = /\b(?:dosen?|glas|gläser|cans?|tins?|jars?)\b/i;
 const ITEM_SEPARATOR = /;|(?<!\d),|,(?!\d)/g;
 
 export interface RecipeServings {
@@ -57,9 +57,9 @@ function createLine(text: string, factor: number, catalog: FoodCatalog): Shoppin
     return { ...line, unit: 'clove', name: itemName.replace(GARLIC_CLOVES, 'Knoblauch') };
   }
   // The parser reads "1 Dose Tomaten (400 g)" as 400 g, which must not become fresh tomatoes.
-  const [canWord] = CAN.exec(text) ?? [];
-  if (canWord && line.unit !== 'can' && !CAN.test(itemName)) {
-    return { ...line, name: `${itemName} (${canWord})` };
+  const [container] = CONTAINER.exec(text) ?? [];
+  if (container && line.unit !== 'can' && line.unit !== 'jar' && !CONTAINER.test(itemName)) {
+    return { ...line, name: `${itemName} (${container})` };
   }
   return line;
 }

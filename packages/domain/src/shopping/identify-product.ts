@@ -23,6 +23,7 @@ const SYNONYMS = `Möhre Mohrrübe Rüebli Erdapfel Speisezwiebel Paprikaschote 
 
 const FROZEN_FORM = /\b(?:tk|tiefkühl\w*|tiefgekühlt\w*|(?:tief)?gefroren\w*|frozen)\b/i;
 const CANNED_FORM = /\b(?:dosen?|konserve|cans?|tins?|canned|tinned)\b/i;
+const JARRED_FORM = /\b(?:glas|gläser|jars?|jarred)\b/i;
 const DRIED_FORM = /\b(?:getrocknet\w*|dried)\b/i;
 
 export interface ProductIdentity {
@@ -63,6 +64,7 @@ function getAisle(name: string, unit: ShoppingLine['unit'], food: Food | undefin
   if (FROZEN_FORM.test(name)) return 'frozen';
   if (!food) return 'other';
   if (food.aisle !== 'drinks' && (unit === 'can' || CANNED_FORM.test(name))) return 'canned';
+  if (food.aisle === 'produce' && (unit === 'jar' || JARRED_FORM.test(name))) return 'canned';
   if (food.aisle === 'produce' && DRIED_FORM.test(name)) return 'spices';
   return food.aisle;
 }

@@ -11,8 +11,8 @@ const DIVISIBLE_UNITS: IngredientUnit[] = ['gram', 'milliliter', 'teaspoon', 'ta
 const MAX_FRACTIONAL_QUANTITY = 10;
 const FRACTION_STEP = 0.25;
 const EXACT_FRACTION_DIGITS = 6;
-/** The ingredient parser reads some units only before a name. */
-const PLACEHOLDER_NAME = 'item';
+/** The ingredient parser reads some units only before a name, and "cloves" only before this one. */
+const PLACEHOLDER_NAME = 'garlic';
 
 export const NO_AMOUNT = { quantity: null, unit: null, size: null };
 

@@ -63,6 +63,7 @@ describe('parseShoppingText', () => {
     ['Nudeln, glutenfrei', ['Nudeln, glutenfrei']],
     ['Müsli (Hafer, Nüsse)', ['Müsli (Hafer, Nüsse)']],
     ['Müsli, ohne Nüsse', ['Müsli, ohne Nüsse']],
+    ['Backzutaten:\n- 1.150\u00a0g + 2\u00a0EL Mehl', ['Mehl', 'Mehl']],
     ['6 Flaschen Wasser', ['Wasser']],
   ])('reads %j as %j', (text, names) => {
     expect(parseShoppingText(text, catalog).map(({ name }) => name)).toEqual(names);
@@ -75,7 +76,7 @@ describe('parseShoppingText', () => {
           parseShoppingText(text, catalog).filter((line) => !shoppingLineSchema.allows(line)),
         ).toEqual([]);
       }),
-      PROPERTY_OPTIONS,
+      { ...PROPERTY_OPTIONS, numRuns: 50 },
     );
   });
 });
@@ -123,6 +124,7 @@ describe('mergeShoppingLines', () => {
     ['Himbeeren', 'TK-Himbeeren'],
     ['3 Tomaten', '1 Dose Tomaten'],
     ['400 g Tomaten', '1 Dose Tomaten (400 g)'],
+    ['350 g Kirschen', '1 Glas Kirschen (350 g)'],
     ['Zimt', 'Zimtstange'],
     ['Milch 1,5 %', 'Milch 3,5 %'],
     ['Mehl Type 405', 'Mehl Type 1050'],
@@ -199,6 +201,7 @@ describe('editing amounts', () => {
 
   it.each([
     ['', []],
+    ['3 cloves', [{ quantity: 3, unit: 'clove' }]],
     ['5', [{ quantity: 5, unit: 'piece' }]],
     ['1 kg + 2 EL + 3', [{ quantity: 1000 }, { quantity: 2 }, { quantity: 3 }]],
   ])('makes two lines sum to %j', (text, expectedAmounts) => {

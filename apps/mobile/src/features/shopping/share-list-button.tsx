@@ -16,7 +16,7 @@ export function ShareListButton({ entries }: { entries: readonly ListEntry[] }):
   const groups = groupUncheckedEntries(entries);
 
   function formatEntry({ name, amounts }: ListEntry): string {
-    return amounts.length > 0 ? `- ${name}: ${formatAmounts(amounts)}` : `- ${name}`;
+    return amounts.length > 0 ? `- ${formatAmounts(amounts)} ${name}` : `- ${name}`;
   }
 
   function shareList(): void {

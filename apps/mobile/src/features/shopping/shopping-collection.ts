@@ -25,6 +25,7 @@ export const shoppingCollection: SyncedCollection<ShoppingItem> = {
   name: 'shopping',
   queryKeys: [SHOPPING_LIST_QUERY_KEY],
   sendChange: (callApi, change) => sendChanges(callApi, [change]),
+  sendChanges,
 
   // Items can be added before the list was ever loaded, and must stay visible offline.
   updateCache(queryClient, changes) {
