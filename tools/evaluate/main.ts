@@ -7,6 +7,7 @@ import { formatScore } from './scores.ts';
 import { type Report, runSuite } from './suite.ts';
 import { allergensSuite } from './suites/allergens.ts';
 import { checksSuite } from './suites/checks.ts';
+import { labsSuite } from './suites/labs.ts';
 import { recipesSuite } from './suites/recipes.ts';
 import { scansSuite } from './suites/scans.ts';
 
@@ -15,6 +16,7 @@ const RUNNERS_BY_SUITE = new Map<string, (filePath: string, split?: Split) => Pr
   ['allergens', (filePath, split) => runSuite(allergensSuite, filePath, split)],
   ['recipes', (filePath, split) => runSuite(recipesSuite, filePath, split)],
   ['scans', (filePath, split) => runSuite(scansSuite, filePath, split)],
+  ['labs', (filePath, split) => runSuite(labsSuite, filePath, split)],
 ]);
 
 const SUITE_NAMES = [...RUNNERS_BY_SUITE.keys()];

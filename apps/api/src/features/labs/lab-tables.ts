@@ -1,1 +1,5 @@
-export interface LabTables {}
+import type { LabValue } from '@photo-calorie/api-contract';
+
+export interface LabTables {
+  labValues: LabValue & { userId: string };
+}

@@ -1,3 +1,71 @@
 import type { labs as english } from '../en/labs.ts';
 
-export const labs: typeof english = {};
+export const labs: typeof english = {
+  title: 'Laborwerte',
+  photograph: 'Befund fotografieren',
+  typeValue: 'Wert eintippen',
+  disclaimer:
+    'Die Bereiche stammen aus dem Befund. Die App bewertet keine Laborwerte; was sie bedeuten, erklärt dir deine Arztpraxis.',
+  range: 'Bereich: {{range}}',
+  empty: {
+    title: 'Noch keine Laborwerte',
+    message: 'Fotografiere einen Laborbefund oder tippe die Werte ein, um ihren Verlauf zu sehen.',
+  },
+  positions: {
+    above: 'Über dem angegebenen Bereich',
+    below: 'Unter dem angegebenen Bereich',
+    within: 'Im angegebenen Bereich',
+  },
+  history: {
+    values: 'Alle Werte',
+    chartSummary: 'Diagramm für {{marker}}. Neuester Wert: {{amount}} am {{date}}.',
+    band: 'Hinterlegt: der zuletzt angegebene Bereich.',
+    converted: 'Werte in anderen Einheiten sind in {{unit}} umgerechnet.',
+    comparator: 'Eine Raute steht für einen Wert mit < oder >.',
+    deleteTitle: 'Diesen Wert löschen?',
+    deleteMessage: 'Er lässt sich nicht wiederherstellen.',
+  },
+  page: {
+    hint: 'Leg die Seite flach hin und fülle das Bild aus. Eine KI liest die Werte, danach wird das Foto gelöscht.',
+    reading: 'Die Seite wird gelesen …',
+    offline: 'Zum Lesen eines Fotos und zum Speichern brauchst du eine Verbindung.',
+    noRows:
+      'Auf diesem Foto haben wir keine Laborwerte gefunden. Fotografiere die ganze Tabelle bei gutem Licht.',
+    retake: 'Neues Foto aufnehmen',
+    backToReview: 'Zurück zu den Werten',
+  },
+  review: {
+    title: 'Laborwerte eintragen',
+    hint: 'Vergleiche jeden Wert mit deinem Befund. Tippe auf eine Zeile, um sie zu korrigieren.',
+    addPage: 'Seite hinzufügen',
+    save_one: '{{count}} Wert speichern',
+    save_other: '{{count}} Werte speichern',
+    skipped_one: '{{count}} Zeile ohne Zahl wird nicht gespeichert.',
+    skipped_other: '{{count}} Zeilen ohne Zahl werden nicht gespeichert.',
+  },
+  issues: {
+    noNumber: 'Keine Zahl, wird nicht gespeichert',
+    ambiguousNumber: 'Die Zahl ist nicht eindeutig. Bitte tippe sie ein.',
+    inferredNumber: 'Aus „{{valueText}}“ gelesen. Bitte prüfen.',
+    implausibleValue: 'Bitte prüfe Zahl und Einheit.',
+    unexpectedUnit: 'Bitte prüfe die Einheit.',
+  },
+  form: {
+    addTitle: 'Neuer Wert',
+    editTitle: 'Wert bearbeiten',
+    marker: 'Untersuchung',
+    markerPlaceholder: 'Auswählen oder Namen eintippen',
+    markerRequired: 'Gib den Namen der Untersuchung ein.',
+    value: 'Wert',
+    valueHint: 'Gelesen als {{value}}',
+    printedHint: 'Auf dem Foto: {{valueText}}',
+    noNumber: 'Gib eine Zahl ein, etwa 5,9 oder <0,5.',
+    ambiguousNumber: 'Schreib die Zahl mit Dezimalkomma und ohne Tausenderpunkt.',
+    unit: 'Einheit',
+    reference: 'Bereich laut Befund (optional)',
+    referencePlaceholder: 'z. B. 4,0 - 5,6 oder < 200',
+    date: 'Tag der Abnahme',
+    chooseDate: 'Datum wählen',
+    dateRequired: 'Wähle den Tag, an dem die Probe abgenommen wurde.',
+  },
+};

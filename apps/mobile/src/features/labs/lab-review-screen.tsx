@@ -1,0 +1,118 @@
+import type { LabPage } from '@photo-calorie/api-contract';
+import {
+  appendLabPage,
+  type CalendarDate,
+  type LabDraft,
+  type LabRow,
+  parseLabRow,
+} from '@photo-calorie/domain';
+import Camera from 'lucide-react-native/icons/camera';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
+import { Button } from '../../components/button.tsx';
+import { Column } from '../../components/layout.tsx';
+import { Screen } from '../../components/screen.tsx';
+import type { ScreenProps } from '../../navigation/root-stack.ts';
+import { useDiscardGuard } from '../../navigation/use-discard-guard.ts';
+import { useServices } from '../../services/services.ts';
+import { useAccount } from '../accounts/account-queries.ts';
+import { useToday } from '../accounts/use-today.ts';
+import { LabPageCapture } from './lab-page-capture.tsx';
+import { LabReviewTable } from './lab-review-table.tsx';
+import { LabValueSheet } from './lab-value-sheet.tsx';
+import { NoLabValuesView } from './no-lab-values-view.tsx';
+import { SaveDraftsFooter } from './save-drafts-footer.tsx';
+
+const EMPTY_ROW: LabRow = { marker: '', value: '', unit: '', reference: '' };
+
+export function LabReviewScreen({ route, navigation }: ScreenProps<'LabReview'>): ReactNode {
+  const { source } = route.params;
+  const { t } = useTranslation(['labs', 'common']);
+  const { createId, playHaptic } = useServices();
+  const sex = useAccount().profile?.sex;
+  const today = useToday();
+
+  function createDraft(row: LabRow, sampledOn: CalendarDate | null): LabDraft {
+    return { ...parseLabRow(row, { sex }), id: createId(), sampledOn, valueText: row.value };
+  }
+
+  const [drafts, setDrafts] = useState<LabDraft[]>([]);
+  const [isCameraOpen, setIsCameraOpen] = useState(source === 'photo');
+  const [openDraft, setOpenDraft] = useState(() =>
+    source === 'typed' ? createDraft(EMPTY_ROW, today) : null,
+  );
+  const hasDrafts = drafts.length > 0;
+  const isOpenDraftNew = !drafts.some(({ id }) => id === openDraft?.id);
+  const allowLeaving = useDiscardGuard(hasDrafts);
+
+  function addPage({ rows, sampledOn }: LabPage): void {
+    const pageDrafts = rows.map((row) => createDraft(row, sampledOn));
+    setDrafts(appendLabPage(drafts, pageDrafts));
+    setIsCameraOpen(false);
+  }
+
+  function storeOpenDraft(editedDraft: LabDraft): void {
+    setDrafts(
+      isOpenDraftNew
+        ? [...drafts, editedDraft]
+        : drafts.map((draft) => (draft.id === editedDraft.id ? editedDraft : draft)),
+    );
+    setOpenDraft(null);
+  }
+
+  function deleteOpenDraft(): void {
+    setDrafts(drafts.filter(({ id }) => id !== openDraft?.id));
+    setOpenDraft(null);
+  }
+
+  function closeSheet(): void {
+    setOpenDraft(null);
+    if (!hasDrafts) navigation.goBack();
+  }
+
+  function closeAfterSave(): void {
+    playHaptic('success');
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  if (isCameraOpen) {
+    return (
+      <LabPageCapture
+        onPage={addPage}
+        onCancel={hasDrafts ? () => setIsCameraOpen(false) : undefined}
+      />
+    );
+  }
+  return (
+    <Screen footer={hasDrafts && <SaveDraftsFooter drafts={drafts} onSaved={closeAfterSave} />}>
+      {hasDrafts ? <AppText color="textMuted">{t('review.hint')}</AppText> : <NoLabValuesView />}
+      <LabReviewTable drafts={drafts} onChange={setDrafts} onEdit={setOpenDraft} />
+      <Column gap="sm">
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label={t('review.addPage')}
+          onPress={() => setIsCameraOpen(true)}
+        />
+        <Button
+          variant="secondary"
+          icon={Keyboard}
+          label={t('typeValue')}
+          onPress={() => setOpenDraft(createDraft(EMPTY_ROW, drafts.at(-1)?.sampledOn ?? null))}
+        />
+      </Column>
+      {openDraft && (
+        <LabValueSheet
+          draft={openDraft}
+          submitLabel={t('common:done')}
+          onSubmit={storeOpenDraft}
+          onDelete={isOpenDraftNew ? undefined : deleteOpenDraft}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  findLabMarker,
+  getLabMarkerLabel,
+  LAB_CELL_MAX_LENGTHS,
+  type LabRow,
+  listLabUnits,
+  searchLabMarkers,
+} from '@photo-calorie/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type TextInputProps } from 'react-native';
+import { Chip } from '../../components/chip.tsx';
+import type { FieldProps } from '../../components/field.tsx';
+import { Column, Row } from '../../components/layout.tsx';
+import { TextField } from '../../components/text-field.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+
+interface SuggestionsProps {
+  labels: string[];
+  onSelect: (label: string) => void;
+}
+
+function Suggestions({ labels, onSelect }: SuggestionsProps): ReactNode {
+  if (labels.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+    >
+      <Row>
+        {labels.map((label) => (
+          <Chip key={label} label={label} onPress={() => onSelect(label)} />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+function listUnitsOf(markerText: string): string[] {
+  const marker = findLabMarker(markerText);
+  return marker ? listLabUnits(marker) : [];
+}
+
+interface LabRowFieldsProps {
+  row: LabRow;
+  onChange: (row: LabRow) => void;
+  errorMessages: Partial<LabRow>;
+  valueHint?: string;
+}
+
+export function LabRowFields({
+  row,
+  onChange,
+  errorMessages,
+  valueHint,
+}: LabRowFieldsProps): ReactNode {
+  const { t } = useTranslation('labs');
+  const { language } = useFormatters();
+  const markerLabels = searchLabMarkers(row.marker).map(({ name }) =>
+    getLabMarkerLabel(name, language),
+  );
+
+  function getFieldProps(cell: keyof LabRow): TextInputProps & FieldProps {
+    return {
+      label: t(`form.${cell}`),
+      value: row[cell],
+      onChangeText: (text) => onChange({ ...row, [cell]: text }),
+      errorMessage: errorMessages[cell],
+      maxLength: LAB_CELL_MAX_LENGTHS[cell],
+      autoCorrect: false,
+    };
+  }
+
+  /** Of several units none is preselected: CRP is as often printed in mg/L as in mg/dL. */
+  function selectMarker(marker: string): void {
+    const [firstUnit = '', ...otherUnits] = listUnitsOf(marker);
+    onChange({ ...row, marker, unit: otherUnits.length === 0 ? firstUnit : row.unit });
+  }
+
+  return (
+    <>
+      <TextField {...getFieldProps('marker')} placeholder={t('form.markerPlaceholder')} />
+      <Suggestions
+        labels={markerLabels.includes(row.marker) ? [] : markerLabels}
+        onSelect={selectMarker}
+      />
+      <Row align="flex-start" gap="md">
+        <Column fills>
+          {/* The decimal keypad lacks the comparators. */}
+          <TextField
+            {...getFieldProps('value')}
+            hint={valueHint}
+            keyboardType="numbers-and-punctuation"
+          />
+        </Column>
+        <Column fills>
+          <TextField {...getFieldProps('unit')} autoCapitalize="none" />
+        </Column>
+      </Row>
+      <Suggestions
+        labels={listUnitsOf(row.marker).filter((unit) => unit !== '' && unit !== row.unit)}
+        onSelect={(unit) => onChange({ ...row, unit })}
+      />
+      <TextField
+        {...getFieldProps('reference')}
+        placeholder={t('form.referencePlaceholder')}
+        keyboardType="numbers-and-punctuation"
+      />
+    </>
+  );
+}
