@@ -14,6 +14,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.CAMERA',
   'android.permission.INTERNET',
   'android.permission.VIBRATE',
+  'com.android.vending.BILLING',
 ];
 
 // The Hermes compiler for Linux exists for x64 only.

@@ -17,7 +17,9 @@ import { startServer } from '../src/server.ts';
 import { DEMO_ACCOUNTS, seedDemoAccounts } from './demo-accounts.ts';
 import { DEV_APP_CONFIG } from './dev-app-config.ts';
 import { DEV_MODEL_TIMEOUT_MS, type DevConfig } from './dev-config.ts';
+import { createFakeAppleTokenVerifier } from './fake-apple-token-verifier.ts';
 import { createFakeCompletionClient } from './fake-completion-client.ts';
+import { createFakePurchaseVerifier } from './fake-purchase-verifier.ts';
 import { ensureDatabase } from './postgres-server.ts';
 
 const DEV_DATABASE_NAME = 'photo_calorie_dev';
@@ -48,6 +50,11 @@ async function createDevDependencies({ serverUrl, model }: DevConfig): Promise<D
     mailSender: consoleMailSender,
     visionModel: createVisionModel(completionClient),
     pageFetcher: createPublicPageFetcher(),
+    purchaseVerifiers: {
+      appStore: createFakePurchaseVerifier(),
+      googlePlay: createFakePurchaseVerifier(),
+    },
+    appleTokenVerifier: createFakeAppleTokenVerifier(),
     settings: {
       photoDirectory: join(tmpdir(), 'photo-calorie-dev-photos'),
       modelTimeoutMs: DEV_MODEL_TIMEOUT_MS,

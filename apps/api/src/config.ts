@@ -1,4 +1,5 @@
-import { existsSync } from 'node:fs';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type Type, type } from 'arktype';
@@ -45,6 +46,67 @@ export const configSchema = type({
 
 export type Config = typeof configSchema.infer;
 
+/** Accepts the path of a readable file for which `parseContent` does not throw. */
+function createFileSchema(
+  parseContent: (content: Buffer) => unknown,
+  description: string,
+): Type<string> {
+  return type('string').narrow((path, context) => {
+    try {
+      parseContent(readFileSync(path));
+      return true;
+    } catch {
+      return context.mustBe(`the path of ${description}`);
+    }
+  });
+}
+
+const keyFileSchema = createFileSchema(createPrivateKey, 'a .p8 private key');
+const serviceAccountSchema = type('string.json.parse').to({
+  client_email: 'string',
+  private_key: 'string',
+});
+
+export function parseServiceAccount(content: Buffer): typeof serviceAccountSchema.infer {
+  return serviceAccountSchema.assert(content.toString());
+}
+
+const appStoreSchema = type({
+  APP_STORE_BUNDLE_ID: 'string',
+  APP_STORE_APP_ID: positiveIntegerSchema,
+  APP_STORE_PRODUCT_IDS: listSchema,
+  APP_STORE_ISSUER_ID: 'string',
+  APP_STORE_KEY_ID: 'string',
+  APP_STORE_KEY_FILE: keyFileSchema,
+  APP_STORE_ROOT_CERTIFICATE_FILE: createFileSchema(
+    (content) => new X509Certificate(content),
+    'an X.509 certificate',
+  ),
+});
+
+const googlePlaySchema = type({
+  GOOGLE_PLAY_PACKAGE_NAME: 'string',
+  GOOGLE_PLAY_PRODUCT_IDS: listSchema,
+  GOOGLE_PLAY_KEY_FILE: createFileSchema(parseServiceAccount, "a service account's JSON key"),
+});
+
+const appleSignInSchema = type({
+  APPLE_SIGN_IN_BUNDLE_ID: 'string',
+  APPLE_SIGN_IN_TEAM_ID: 'string',
+  APPLE_SIGN_IN_KEY_ID: 'string',
+  APPLE_SIGN_IN_KEY_FILE: keyFileSchema,
+});
+
+export type AppStoreConfig = typeof appStoreSchema.infer;
+export type GooglePlayConfig = typeof googlePlaySchema.infer;
+export type AppleSignInConfig = typeof appleSignInSchema.infer;
+
+export interface OptionalGroups {
+  appStore: AppStoreConfig | null;
+  googlePlay: GooglePlayConfig | null;
+  appleSignIn: AppleSignInConfig | null;
+}
+
 /** A start-up failure whose message tells the operator what to change. */
 export class ConfigError extends Error {}
 
@@ -68,6 +130,17 @@ export function parseConfig<Schema extends Type>(
       : `${error.propString} must be ${error.expected}`,
   );
   throw new ConfigError(`Invalid settings (see .env.example):\n- ${problems.join('\n- ')}`);
+}
+
+/** A group without any setting is null; one setting makes the whole group required. */
+export function parseOptionalGroups(environment: NodeJS.ProcessEnv): OptionalGroups {
+  const hasGroup = (prefix: string): boolean =>
+    Object.keys(environment).some((name) => name.startsWith(prefix));
+  return {
+    appStore: hasGroup('APP_STORE_') ? parseConfig(appStoreSchema, environment) : null,
+    googlePlay: hasGroup('GOOGLE_PLAY_') ? parseConfig(googlePlaySchema, environment) : null,
+    appleSignIn: hasGroup('APPLE_SIGN_IN_') ? parseConfig(appleSignInSchema, environment) : null,
+  };
 }
 
 /** Runs an entry point; a `ConfigError` ends the process with its message and no stack trace. */

@@ -1,9 +1,11 @@
-import type { AppConfig } from '@photo-calorie/api-contract';
+import type { AppConfig, Store } from '@photo-calorie/api-contract';
 import type { FoodCatalog } from '@photo-calorie/domain';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { AppleTokenVerifier } from './adapters/apple-token-verifier/apple-token-verifier.ts';
 import type { MailSender } from './adapters/mail-sender/mail-sender.ts';
 import type { PageFetcher } from './adapters/page-fetcher/page-fetcher.ts';
+import type { PurchaseVerifier } from './adapters/purchase-verifier/purchase-verifier.ts';
 import type { VisionModel } from './adapters/vision-model/vision-model.ts';
 import type { Database } from './database/database.ts';
 import type { SigningKeys } from './features/auth/signing-keys.ts';
@@ -41,5 +43,8 @@ export interface Dependencies {
   mailSender: MailSender;
   visionModel: VisionModel;
   pageFetcher: PageFetcher;
+  /** A verifier is null if the operator has not configured it. */
+  purchaseVerifiers: Record<Store, PurchaseVerifier | null>;
+  appleTokenVerifier: AppleTokenVerifier | null;
   settings: Settings;
 }

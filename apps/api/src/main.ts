@@ -1,10 +1,21 @@
 import { loadFoodCatalog } from '@photo-calorie/domain/catalog';
+import {
+  APPLE_ISSUER,
+  createHttpAppleTokenVerifier,
+} from './adapters/apple-token-verifier/http-apple-token-verifier.ts';
 import { createSmtpMailSender } from './adapters/mail-sender/smtp-mail-sender.ts';
 import { createPublicPageFetcher } from './adapters/page-fetcher/public-page-fetcher.ts';
+import { createPurchaseVerifiers } from './adapters/purchase-verifier/create-purchase-verifiers.ts';
 import { createOpenAiCompletionClient } from './adapters/vision-model/openai-completion-client.ts';
 import { createVisionModel } from './adapters/vision-model/vision-model.ts';
 import { createApp } from './app.ts';
-import { configSchema, loadEnvironment, parseConfig, runEntryPoint } from './config.ts';
+import {
+  configSchema,
+  loadEnvironment,
+  parseConfig,
+  parseOptionalGroups,
+  runEntryPoint,
+} from './config.ts';
 import { createDatabase, createPool } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { type Dependencies, systemClock } from './dependencies.ts';
@@ -16,7 +27,9 @@ import { startServer } from './server.ts';
 const MODEL_TIMEOUT_MS = 20_000;
 
 async function startProductionApi(): Promise<void> {
-  const config = parseConfig(configSchema, loadEnvironment());
+  const environment = loadEnvironment();
+  const config = parseConfig(configSchema, environment);
+  const groups = parseOptionalGroups(environment);
   const logger = createLogger('info');
   const pool = createPool(config.DATABASE_URL, logger);
   const database = createDatabase(pool);
@@ -34,6 +47,10 @@ async function startProductionApi(): Promise<void> {
     mailSender: createSmtpMailSender({ url: config.SMTP_URL, from: config.MAIL_FROM }),
     visionModel: createVisionModel(createOpenAiCompletionClient(config, MODEL_TIMEOUT_MS)),
     pageFetcher: createPublicPageFetcher(),
+    purchaseVerifiers: createPurchaseVerifiers(groups),
+    appleTokenVerifier:
+      groups.appleSignIn &&
+      createHttpAppleTokenVerifier(groups.appleSignIn, APPLE_ISSUER, systemClock),
     settings: {
       photoDirectory: config.PHOTO_DIRECTORY,
       modelTimeoutMs: MODEL_TIMEOUT_MS,

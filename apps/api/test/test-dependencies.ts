@@ -3,7 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { catalog } from '@photo-calorie/domain/test';
 import { DEV_APP_CONFIG } from '../dev/dev-app-config.ts';
+import { createFakeAppleTokenVerifier } from '../dev/fake-apple-token-verifier.ts';
 import { createFakeCompletionClient } from '../dev/fake-completion-client.ts';
+import { createFakePurchaseVerifier } from '../dev/fake-purchase-verifier.ts';
 import { createVisionModel } from '../src/adapters/vision-model/vision-model.ts';
 import { createDatabase } from '../src/database/database.ts';
 import { createSigningKeys } from '../src/features/auth/signing-keys.ts';
@@ -19,6 +21,8 @@ export async function createTestDependencies(pool) {
     time: new Date(TEST_TIME),
     mails: [],
     logLines: [],
+    storeSubscriptions: new Map(),
+    revokedAppleTokens: [],
     pageFetcher: createFakePageFetcher(),
     model: createScriptedCompletionClient(createFakeCompletionClient(catalog)),
   };
@@ -34,6 +38,11 @@ export async function createTestDependencies(pool) {
     mailSender: { sendMail: async (mail) => void fakes.mails.push(mail) },
     visionModel: createVisionModel(fakes.model),
     pageFetcher: fakes.pageFetcher,
+    purchaseVerifiers: {
+      appStore: createFakePurchaseVerifier(fakes.storeSubscriptions),
+      googlePlay: createFakePurchaseVerifier(fakes.storeSubscriptions),
+    },
+    appleTokenVerifier: createFakeAppleTokenVerifier(fakes.revokedAppleTokens),
     settings: {
       photoDirectory: await mkdtemp(join(tmpdir(), 'photo-calorie-test-')),
       modelTimeoutMs: 20_000,

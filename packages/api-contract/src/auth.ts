@@ -1,6 +1,12 @@
 import { timeZoneSchema } from '@photo-calorie/domain';
 import { type } from 'arktype';
-import { accountSchema, countrySchema, languageSchema, roleSchema } from './accounts.ts';
+import {
+  accountSchema,
+  countrySchema,
+  displayNameSchema,
+  languageSchema,
+  roleSchema,
+} from './accounts.ts';
 import { idSchema, type Route } from './route.ts';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -45,6 +51,32 @@ export const signInWithCodeRoute = {
   body: type({ challengeId: idSchema, code: /^\d{6}$/, registration: registrationSchema }),
   response: signInResultSchema,
 } satisfies Route;
+
+export const createAppleNonceRoute = {
+  method: 'POST',
+  path: '/v1/auth/apple/nonces',
+  summary: 'Issue a single-use nonce for Sign in with Apple',
+  access: 'public',
+  response: type({ nonce: idSchema }),
+} satisfies Route;
+
+export const signInWithAppleRoute = {
+  method: 'POST',
+  path: '/v1/auth/apple/sessions',
+  summary: 'Sign in with an Apple credential; creates the account on first use',
+  access: 'public',
+  body: type({
+    nonce: idSchema,
+    identityToken: '0 < string <= 5000',
+    authorizationCode: '0 < string <= 1000',
+    /** Applies only when the sign-in creates the account. */
+    displayName: displayNameSchema,
+    registration: registrationSchema,
+  }),
+  response: signInResultSchema,
+} satisfies Route;
+
+export type AppleSignInRequest = typeof signInWithAppleRoute.body.infer;
 
 export const refreshTokensRoute = {
   method: 'POST',

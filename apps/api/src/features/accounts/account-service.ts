@@ -1,9 +1,14 @@
 import type { Account } from '@photo-calorie/api-contract';
 import type { Database } from '../../database/database.ts';
 import { findProfile } from '../profiles/profile-repository.ts';
+import { getEntitlement } from '../subscriptions/subscription-repository.ts';
 import type { User } from './user-tables.ts';
 
-export async function getAccount(database: Database, user: User): Promise<Account> {
+export async function getAccount(
+  database: Database,
+  user: User,
+  now = new Date(),
+): Promise<Account> {
   const { id, role, email, displayName, country, timeZone } = user;
   return {
     id,
@@ -14,5 +19,6 @@ export async function getAccount(database: Database, user: User): Promise<Accoun
     timeZone,
     consents: { health: user.healthConsent, coachSharing: user.coachSharingConsent },
     profile: await findProfile(database, user),
+    entitlement: await getEntitlement(database, id, now),
   };
 }

@@ -2,9 +2,10 @@ import type { AccountChanges, Registration } from '@photo-calorie/api-contract';
 import type { Database } from '../../database/database.ts';
 import type { User } from './user-tables.ts';
 
+/** Finds the user by `email`; without one it always creates a user. */
 export function findOrCreateUser(
   database: Database,
-  newUser: Registration & { email: string; createdAt: Date },
+  newUser: Registration & { email: string | null; displayName?: string; createdAt: Date },
 ): Promise<User> {
   return (
     database

@@ -15,5 +15,14 @@ export interface AuthTables {
     generation: Generated<number>;
     expiresAt: Date;
   };
+  appleIdentities: { subject: string; userId: string; encryptedRefreshToken: string };
+  appleNonces: { nonce: Generated<string>; expiresAt: Date };
+  /** Refresh tokens of deleted accounts that Apple has yet to revoke. */
+  appleRevocations: {
+    id: Generated<string>;
+    encryptedRefreshToken: string;
+    nextAttemptAt: Date;
+    expiresAt: Date;
+  };
   rateLimits: { key: string; points: number; expire: number | null };
 }

@@ -23,7 +23,7 @@ export async function startSession(dependencies: Dependencies, user: User): Prom
     .executeTakeFirstOrThrow();
   return {
     tokens: await issueTokens(dependencies, session),
-    account: await getAccount(database, user),
+    account: await getAccount(database, user, clock.getTime()),
   };
 }
 

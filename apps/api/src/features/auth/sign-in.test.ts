@@ -81,6 +81,7 @@ describe('submitting a code', () => {
       email: 'member@example.com',
       role: 'member',
       consents: { health: null, coachSharing: null },
+      entitlement: { accessLevel: 'free' },
       profile: null,
     });
   });

@@ -5,6 +5,7 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { User } from '../accounts/user-tables.ts';
+import { getEntitlement } from '../subscriptions/subscription-repository.ts';
 import type { ScanKey } from './scan-tables.ts';
 
 const DAILY_FULL_SCAN_LIMIT = 6;
@@ -39,6 +40,9 @@ async function countUnitsToday(database: Database, user: User, now: Date): Promi
 }
 
 export async function getScanQuota(database: Database, user: User, now: Date): Promise<ScanQuota> {
+  const { accessLevel } = await getEntitlement(database, user.id, now);
+  if (accessLevel === 'premium') return { dailyLimit: DAILY_FULL_SCAN_LIMIT, remainingCount: null };
+
   const usedCount = await countUnitsToday(database, user, now);
   return {
     dailyLimit: DAILY_FULL_SCAN_LIMIT,

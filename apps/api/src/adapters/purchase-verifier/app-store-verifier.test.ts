@@ -1,0 +1,144 @@
+import { AppStoreServerAPIClient, Status } from '@apple/app-store-server-library';
+import { UnsecuredJWT } from 'jose';
+import { describe, expect, it } from 'vitest';
+import { startJsonServer } from '../../../test/json-server.ts';
+import { createCertificateChain, createPrivateKeyPem } from '../../../test/signing-keys.ts';
+import { createAppStoreVerifier } from './app-store-verifier.ts';
+
+const chain = createCertificateChain();
+const EXPIRES_AT = new Date('2027-08-10T10:00:00Z');
+const TRANSACTION = {
+  bundleId: 'app.example',
+  environment: 'Production',
+  originalTransactionId: '1000',
+  productId: 'premium.yearly',
+  appAccountToken: 'account-1',
+  expiresDate: EXPIRES_AT.getTime(),
+};
+
+/** The options describe the subscription's current state on the mock server. */
+async function createVerifier({
+  status = Status.ACTIVE,
+  transaction,
+  renewalInfo,
+  httpStatus,
+} = {}) {
+  const currentTransaction = { ...TRANSACTION, ...transaction };
+  const { environment } = currentTransaction;
+  const item = {
+    status,
+    originalTransactionId: '1000',
+    signedTransactionInfo: await chain.signPayload(currentTransaction),
+    signedRenewalInfo: await chain.signPayload({ environment, autoRenewStatus: 1, ...renewalInfo }),
+  };
+  const { url } = await startJsonServer({
+    [`/${environment}/inApps/v1/subscriptions/1000`]: {
+      status: httpStatus,
+      body: { data: [{ lastTransactions: [item] }] },
+    },
+  });
+
+  function createApiClient(clientEnvironment) {
+    class LoopbackClient extends AppStoreServerAPIClient {
+      makeFetchRequest(path, _query, method, body, headers) {
+        return fetch(`${url}/${clientEnvironment}${path}`, { method, body, headers });
+      }
+    }
+    return new LoopbackClient(
+      createPrivateKeyPem(),
+      'key-id',
+      'issuer-id',
+      'app.example',
+      clientEnvironment,
+    );
+  }
+
+  return createAppStoreVerifier({
+    bundleId: 'app.example',
+    appAppleId: 1,
+    productIds: ['premium.yearly'],
+    rootCertificates: [chain.rootCertificate],
+    enableOnlineChecks: false,
+    createApiClient,
+  });
+}
+
+describe('the App Store verifier', () => {
+  it('returns the subscription of a valid transaction', async () => {
+    const verifier = await createVerifier();
+
+    const subscription = await verifier.verifyPurchase(await chain.signPayload(TRANSACTION));
+
+    expect(subscription).toEqual({
+      reference: 'Production:1000',
+      accountId: 'account-1',
+      status: 'active',
+      expiresAt: EXPIRES_AT,
+      willRenew: true,
+    });
+  });
+
+  it.each([
+    ['expired', { status: Status.EXPIRED }, { status: 'ended' }],
+    ['revoked', { status: Status.REVOKED }, { status: 'ended' }],
+    ['refunded', { transaction: { revocationDate: 1 } }, { status: 'ended' }],
+    ['in billing retry', { status: Status.BILLING_RETRY }, { status: 'suspended' }],
+    ['cancelled', { renewalInfo: { autoRenewStatus: 0 } }, { status: 'active', willRenew: false }],
+    [
+      'in its grace period',
+      { status: Status.BILLING_GRACE_PERIOD, renewalInfo: { gracePeriodExpiresDate: 5000 } },
+      { status: 'active', expiresAt: new Date(5000) },
+    ],
+    [
+      'owned by another account',
+      { transaction: { appAccountToken: 'account-2' } },
+      { accountId: 'account-2' },
+    ],
+  ])(
+    'reports a subscription that is now %s, whatever the sent transaction says',
+    async (_, state, expected) => {
+      const verifier = await createVerifier(state);
+
+      const subscription = await verifier.verifyPurchase(await chain.signPayload(TRANSACTION));
+
+      expect(subscription).toMatchObject(expected);
+    },
+  );
+
+  it('finds a sandbox purchase again by its reference', async () => {
+    const verifier = await createVerifier({ transaction: { environment: 'Sandbox' } });
+    const { reference } = await verifier.verifyPurchase(
+      await chain.signPayload({ ...TRANSACTION, environment: 'Sandbox' }),
+    );
+
+    const subscription = await verifier.getSubscription(reference);
+
+    expect(subscription).toMatchObject({ reference: 'Sandbox:1000', status: 'active' });
+  });
+
+  it.each([
+    ['of another app', () => chain.signPayload({ ...TRANSACTION, bundleId: 'app.other' })],
+    ['of the Xcode environment', () => chain.signPayload({ ...TRANSACTION, environment: 'Xcode' })],
+    ['under another root certificate', () => createCertificateChain().signPayload(TRANSACTION)],
+    ['without a signature', () => new UnsecuredJWT(TRANSACTION).encode()],
+    ['that is no JWS', () => 'text'],
+  ])('rejects a transaction %s', async (_, createToken) => {
+    const verifier = await createVerifier();
+
+    await expect(verifier.verifyPurchase(await createToken())).rejects.toMatchObject({
+      code: 'invalidPurchase',
+    });
+  });
+
+  it.each([
+    ['invalidPurchase', 'another product', { transaction: { productId: 'stickers' } }],
+    ['storeUnavailable', 'an outage', { httpStatus: 500 }],
+    ['storeUnavailable', 'rejected credentials', { httpStatus: 401 }],
+  ])('answers %s for %s', async (code, _, state) => {
+    const verifier = await createVerifier(state);
+
+    await expect(
+      verifier.verifyPurchase(await chain.signPayload(TRANSACTION)),
+    ).rejects.toMatchObject({ code });
+  });
+});
