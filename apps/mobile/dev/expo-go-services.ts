@@ -20,5 +20,9 @@ async function readPhoto(uri: string, maxSidePx: number): Promise<string> {
   }
 }
 
-/** Replaces only what needs a native build or a store account. */
-export const expoGoServices: Services = { ...expoServices, apiUrl: getApiUrl(), readPhoto };
+/** Replaces only what needs a native build. */
+export const expoGoServices = {
+  ...expoServices,
+  apiUrl: getApiUrl(),
+  readPhoto,
+} satisfies Partial<Services>;

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_TIME } from '@photo-calorie/api/test/builders.ts';
 import { catalog } from '@photo-calorie/domain/test';
+import { Platform } from 'react-native';
+import { createFakeAppleSignIn } from '../dev/fake-apple-sign-in.tsx';
+import { createFakeBilling } from '../dev/fake-billing.ts';
 import { TypedDatePicker } from '../dev/typed-date-picker.tsx';
 
 function createStorage(phone) {
@@ -36,6 +39,10 @@ export function createFakePhone(api, { user, language = 'en' } = {}) {
     secret: user ? JSON.stringify({ accountId: user.account.id, tokens: user.tokens }) : null,
     confirmations: [],
     confirmationAnswer: true,
+    /** How the store's payment dialog ends. */
+    purchaseStatus: 'purchased',
+    /** Null cancels Apple's sign-in dialog. */
+    appleIdentity: { subject: randomUUID(), verifiedEmail: null },
     /** Replace it to delay, fail or lose requests. */
     sendRequest: (url, init) => globalThis.nodeFetch(url, init),
     setOnline(isOnline) {
@@ -69,6 +76,13 @@ export function createFakePhone(api, { user, language = 'en' } = {}) {
     },
     playHaptic: () => undefined,
     DatePicker: TypedDatePicker,
+    billing: createFakeBilling({
+      storage: createStorage(phone),
+      getTime: () => phone.time,
+      choosePurchaseStatus: async () => phone.purchaseStatus,
+      confirmExpiry: async () => phone.confirmationAnswer,
+    }),
+    appleSignIn: Platform.OS === 'ios' ? createFakeAppleSignIn(() => phone.appleIdentity) : null,
   };
   return phone;
 }

@@ -16,6 +16,7 @@ import { renderRecipeScreens } from '../features/recipes/recipe-screens.tsx';
 import { renderScanScreens } from '../features/scans/scan-screens.tsx';
 import { renderSettingsScreens } from '../features/settings/settings-screens.tsx';
 import { renderShoppingScreens } from '../features/shopping/shopping-screens.tsx';
+import { PurchaseSync } from '../features/subscriptions/purchase-sync.tsx';
 import { renderSubscriptionScreens } from '../features/subscriptions/subscription-screens.tsx';
 import { useOutboxSync } from '../services/outbox/use-outbox.ts';
 import { useSession } from '../services/session/session.ts';
@@ -75,6 +76,7 @@ export function RootNavigator(): ReactNode {
       >
         {renderScreens(accountQuery.data, i18n)}
       </RootStack.Navigator>
+      {accountQuery.data.role === 'member' && <PurchaseSync />}
     </ThemedNavigation>
   );
 }

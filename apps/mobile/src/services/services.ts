@@ -1,6 +1,7 @@
 import type { CalendarDate, FoodCatalog, Language } from '@photo-calorie/domain';
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import { type ComponentType, createContext, use } from 'react';
+import type { Billing } from './billing.ts';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -36,6 +37,19 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+export interface AppleCredential {
+  identityToken: string;
+  authorizationCode: string;
+  /** Empty after the first authorization. */
+  name: string;
+}
+
+export interface AppleSignIn {
+  Button: ComponentType<{ onPress: () => void }>;
+  /** Returns null if the user cancels. */
+  requestCredential: (nonce: string) => Promise<AppleCredential | null>;
+}
+
 /** Everything outside the app's JavaScript. Each entry point hands in its own implementations. */
 export interface Services {
   apiUrl: string;
@@ -57,6 +71,9 @@ export interface Services {
   playHaptic: (feedback: 'success' | 'warning') => void;
   /** Open while it is mounted. A component, because iOS has no function that opens a picker. */
   DatePicker: ComponentType<DatePickerProps>;
+  billing: Billing;
+  /** Null on Android. */
+  appleSignIn: AppleSignIn | null;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

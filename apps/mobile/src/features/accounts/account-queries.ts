@@ -58,3 +58,15 @@ export function useUpdateAccountMutation(): AccountMutation<AccountChanges> {
   const { callApi } = useSession();
   return useAccountMutation((body) => callApi(updateAccountRoute, { body }));
 }
+
+/** Returns a function that sets the cached account to the free level and reloads it. */
+export function useClearEntitlement(): () => void {
+  const { queryClient } = useSession();
+  return () => {
+    queryClient.setQueryData<Account>(
+      ACCOUNT_QUERY_KEY,
+      (account) => account && { ...account, entitlement: { accessLevel: 'free' } },
+    );
+    void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+  };
+}

@@ -1,11 +1,14 @@
 import {
+  createAppleNonceRoute,
+  MAX_DISPLAY_NAME_LENGTH,
   requestSignInCodeRoute,
   type Role,
+  signInWithAppleRoute,
   signInWithCodeRoute,
 } from '@photo-calorie/api-contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createApiClient } from '../../services/api/api-client.ts';
-import { useServices } from '../../services/services.ts';
+import { type AppleSignIn, useServices } from '../../services/services.ts';
 import type { SignInHandler } from './auth-params.ts';
 
 interface CodeSignIn {
@@ -37,6 +40,27 @@ export function useCodeSignInMutation(
       const { country, timeZone } = services.getDeviceLocale();
       const body = { challengeId, code, registration: { role, country, timeZone } };
       await onSignedIn(await createApiClient(services)(signInWithCodeRoute, { body }));
+    },
+  });
+}
+
+export function useAppleSignInMutation(
+  appleSignIn: AppleSignIn,
+  onSignedIn: SignInHandler,
+): UseMutationResult<void, Error, Role> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async (role) => {
+      const callApi = createApiClient(services);
+      const { nonce } = await callApi(createAppleNonceRoute, {});
+      const credential = await appleSignIn.requestCredential(nonce);
+      if (!credential) return;
+
+      const { name, ...tokens } = credential;
+      const { country, timeZone } = services.getDeviceLocale();
+      const displayName = name.length <= MAX_DISPLAY_NAME_LENGTH ? name : '';
+      const body = { ...tokens, nonce, displayName, registration: { role, country, timeZone } };
+      await onSignedIn(await callApi(signInWithAppleRoute, { body }));
     },
   });
 }

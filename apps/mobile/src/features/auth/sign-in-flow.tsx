@@ -13,11 +13,9 @@ export function SignInFlow({ onSignedIn }: { onSignedIn: SignInHandler }): React
   return (
     <ThemedNavigation>
       <AuthStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-        <AuthStack.Screen
-          name="Welcome"
-          component={WelcomeScreen}
-          options={{ headerShown: false, title: t('back') }}
-        />
+        <AuthStack.Screen name="Welcome" options={{ headerShown: false, title: t('back') }}>
+          {(props) => <WelcomeScreen {...props} onSignedIn={onSignedIn} />}
+        </AuthStack.Screen>
         <AuthStack.Screen name="Code" options={{ title: '' }}>
           {(props) => <CodeScreen {...props} onSignedIn={onSignedIn} />}
         </AuthStack.Screen>

@@ -1,11 +1,18 @@
-import { signOutRoute } from '@photo-calorie/api-contract';
+import { getAccountRoute, signOutRoute } from '@photo-calorie/api-contract';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createMemberPhone,
   launchApp,
   launchAsMember,
   launchSignedOut,
 } from '../../../test/launch-app.tsx';
-import { enterText, expectHeading, expectText, pressButton } from '../../../test/user-actions.ts';
+import {
+  enterText,
+  expectHeading,
+  expectText,
+  pressButton,
+  pressControl,
+} from '../../../test/user-actions.ts';
 
 describe('signing in', () => {
   it('explains an invalid address', async () => {
@@ -52,5 +59,29 @@ describe('starting the app', () => {
     await launchAsMember({ language: 'de' });
 
     await expectText('Heute noch 6 Vollscans');
+  });
+});
+
+describe('the welcome screen', () => {
+  it('links the three legal pages', async () => {
+    await launchSignedOut();
+
+    expect(
+      await screen.findAllByRole('link', { name: /Privacy policy|Terms of use|Legal notice/ }),
+    ).toHaveLength(3);
+  });
+
+  it.each([
+    ['Member', 'member'],
+    ['Coach', 'coach'],
+  ])('signs in with Apple as a %s', async (label, role) => {
+    const { api, phone } = await launchSignedOut();
+
+    await pressControl('radio', label);
+    await pressButton('Apple (fake)');
+
+    await waitFor(() => expect(screen.queryByText('Apple (fake)')).toBeNull());
+    const { body } = await api.callRoute(JSON.parse(phone.secret), getAccountRoute);
+    expect(body.role).toBe(role);
   });
 });

@@ -10,13 +10,19 @@ import { Logo } from '../../components/logo.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { SegmentedControl } from '../../components/segmented-control.tsx';
 import { TextField } from '../../components/text-field.tsx';
+import { useServices } from '../../services/services.ts';
+import { LegalLinks } from '../app-config/legal-links.tsx';
+import { AppleSignInButton } from './apple-sign-in-button.tsx';
 import { useRequestCodeMutation } from './auth-mutations.ts';
-import type { AuthScreenProps } from './auth-params.ts';
+import type { AuthScreenProps, SignInHandler } from './auth-params.ts';
 
 const ROLES: Role[] = ['member', 'coach'];
 
-export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactNode {
+type WelcomeScreenProps = AuthScreenProps<'Welcome'> & { onSignedIn: SignInHandler };
+
+export function WelcomeScreen({ navigation, onSignedIn }: WelcomeScreenProps): ReactNode {
   const { t } = useTranslation('auth');
+  const { appleSignIn } = useServices();
   const requestCodeMutation = useRequestCodeMutation();
   const [role, setRole] = useState<Role>('member');
   const [emailText, setEmailText] = useState('');
@@ -47,7 +53,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
       }
     >
       <Column align="center" justify="center" gap="md" style={{ flexGrow: 1 }}>
-        <Logo size={128} />
+        <Logo size={80} />
         <AppText variant="title" role="heading" isCentered>
           {t('headline')}
         </AppText>
@@ -64,6 +70,9 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
           onSelect={setRole}
         />
       </Field>
+      {appleSignIn && (
+        <AppleSignInButton appleSignIn={appleSignIn} role={role} onSignedIn={onSignedIn} />
+      )}
       <TextField
         label={t('email')}
         errorMessage={wasSubmitted && !isEmailValid ? t('invalidEmail') : undefined}
@@ -76,6 +85,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
         autoCorrect={false}
         enterKeyHint="send"
       />
+      <LegalLinks />
     </Screen>
   );
 }

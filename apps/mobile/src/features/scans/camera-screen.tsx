@@ -14,6 +14,8 @@ import { useIsOnline } from '../../services/use-is-online.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { PhotoCapture } from '../photos/photo-capture.tsx';
 import { toPhotoUri } from '../photos/photo-frame.tsx';
+import { usePremium } from '../subscriptions/use-premium.ts';
+import { useQuotaPaywall } from '../subscriptions/use-quota-paywall.ts';
 import { ScanModeControl } from './scan-mode-control.tsx';
 import { ScanProgress } from './scan-progress.tsx';
 import { useScanQuotaQuery } from './scan-queries.ts';
@@ -26,7 +28,9 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   const { playHaptic } = useServices();
   const { consents } = useAccount();
   const isOnline = useIsOnline();
-  const hasQuota = useScanQuotaQuery().data?.remainingCount !== 0;
+  const openQuotaPaywall = useQuotaPaywall('camera');
+  const isPremium = usePremium() !== null;
+  const hasQuota = useScanQuotaQuery().data?.remainingCount !== 0 || isPremium;
   const [note, setNote] = useState('');
   const mode = chosenMode ?? (consents.health && hasQuota ? 'full' : 'quick');
 
@@ -44,7 +48,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   const scanState = useScan({
     onDone: showResult,
     onError: (error) => {
-      if (getErrorCode(error) === 'quotaExceeded') navigation.navigate('Paywall');
+      if (getErrorCode(error) === 'quotaExceeded') openQuotaPaywall();
     },
   });
 
@@ -53,7 +57,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   }
 
   function selectMode(newMode: ScanMode): void {
-    if (newMode === 'full' && !hasQuota) navigation.navigate('Paywall');
+    if (newMode === 'full' && !hasQuota) navigation.navigate('Paywall', { origin: 'camera' });
     else navigation.setParams({ mode: newMode });
   }
 

@@ -9,6 +9,7 @@ import { Screen } from '../../components/screen.tsx';
 import { LoadingView } from '../../components/state-view.tsx';
 import { getErrorCode } from '../../services/app-error.ts';
 import { PhotoPreview } from '../photos/photo-frame.tsx';
+import { usePremium } from '../subscriptions/use-premium.ts';
 import { ClarifySheet } from './clarify-sheet.tsx';
 import type { ScanState } from './use-scan.ts';
 
@@ -22,6 +23,9 @@ const PHOTO_FAILURES: readonly string[] = [
 
 function FailureNotice({ scanState: { scan, error } }: { scanState: ScanState }): ReactNode {
   const { t } = useTranslation('scans');
+  const premium = usePremium();
+  if (premium && getErrorCode(error) === 'quotaExceeded')
+    return <Notice message={t('readyToSend')} />;
   if (scan?.status === 'failed') {
     return <Notice isError title={t(`failures.${scan.failure}`)} message={t('notCounted')} />;
   }

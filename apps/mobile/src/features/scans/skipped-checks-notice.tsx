@@ -1,5 +1,4 @@
 import { listSkippedChecks, type Meal } from '@photo-calorie/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
@@ -7,6 +6,7 @@ import { Notice } from '../../components/notice.tsx';
 import { useErrorToast } from '../../i18n/use-error-message.ts';
 import { getErrorCode } from '../../services/app-error.ts';
 import { useAccount } from '../accounts/account-queries.ts';
+import { useQuotaPaywall } from '../subscriptions/use-quota-paywall.ts';
 import { useUpgradeScanMutation } from './scan-queries.ts';
 
 interface SkippedChecksNoticeProps {
@@ -22,7 +22,7 @@ export function SkippedChecksNotice({
   onUpgraded,
 }: SkippedChecksNoticeProps): ReactNode {
   const { t } = useTranslation(['scans', 'checks']);
-  const navigation = useNavigation();
+  const openQuotaPaywall = useQuotaPaywall('meal');
   const showErrorToast = useErrorToast();
   const { profile } = useAccount();
   const upgradeMutation = useUpgradeScanMutation();
@@ -33,7 +33,7 @@ export function SkippedChecksNotice({
     upgradeMutation.mutate(scanId, {
       onSuccess: onUpgraded,
       onError: (error) => {
-        if (getErrorCode(error) === 'quotaExceeded') navigation.navigate('Paywall');
+        if (getErrorCode(error) === 'quotaExceeded') openQuotaPaywall();
         else showErrorToast(error);
       },
     });

@@ -13,7 +13,9 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { DisplayNameSheet } from '../accounts/display-name-sheet.tsx';
 import { formatTimeZone, getCountryName } from '../accounts/regions.ts';
+import { LegalLinks } from '../app-config/legal-links.tsx';
 import { ProfileSummary } from '../profiles/profile-summary.tsx';
+import { SubscriptionRow } from '../subscriptions/subscription-row.tsx';
 import { SignOutButton } from './sign-out-button.tsx';
 
 export function SettingsScreen(): ReactNode {
@@ -26,6 +28,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen isHeaderless>
       <TabHeader title={t('title')} subtitle={email ?? undefined} />
+      {role === 'member' && <SubscriptionRow />}
       {profile && (
         <Section title={t('profile')}>
           <ProfileSummary
@@ -75,6 +78,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('Sources')}
           />
         </ListCard>
+        <LegalLinks />
       </Section>
       <SignOutButton />
       {isEditingName && <DisplayNameSheet onClose={() => setIsEditingName(false)} />}

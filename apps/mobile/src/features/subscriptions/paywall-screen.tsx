@@ -1,23 +1,36 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/button.tsx';
-import { Screen } from '../../components/screen.tsx';
-import { StateView } from '../../components/state-view.tsx';
+import { toast } from 'sonner-native';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
+import { OffersView } from './offers-view.tsx';
+import { PremiumView } from './premium-view.tsx';
+import { usePremium } from './use-premium.ts';
 
-export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
+export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
+  const { origin } = route.params;
   const { t } = useTranslation('subscriptions');
+  const premium = usePremium();
+  const canResumeScan = premium !== null && origin !== 'settings';
+
+  // Premium can also arrive without a tap, when a pending payment is approved.
+  useEffect(() => {
+    if (!canResumeScan) return;
+    toast.success(t('active'));
+    if (origin === 'camera') navigation.popTo('Camera', { mode: 'full' }, { merge: true });
+    else navigation.goBack();
+  }, [canResumeScan, origin, navigation, t]);
+
+  function openQuickScan(): void {
+    // The meal screen already shows a quick scan, which opening the camera would discard.
+    if (origin === 'meal') navigation.goBack();
+    else navigation.popTo('Camera', { mode: 'quick' }, { merge: true });
+  }
+
+  if (premium) return <PremiumView premium={premium} />;
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('useQuickScan')}
-          onPress={() => navigation.popTo('Camera', { mode: 'quick' }, { merge: true })}
-        />
-      }
-    >
-      <StateView icon={Hourglass} title={t('quotaUsedTitle')} message={t('quotaUsedMessage')} />
-    </Screen>
+    <OffersView
+      reason={origin === 'settings' ? 'upgrade' : 'quotaUsed'}
+      onQuickScan={openQuickScan}
+    />
   );
 }

@@ -1,3 +1,4 @@
 export type SubscriptionParamList = {
-  Paywall: undefined;
+  /** `camera` and `meal` open it because the day's full scans are used. */
+  Paywall: { origin: 'camera' | 'meal' | 'settings' };
 };

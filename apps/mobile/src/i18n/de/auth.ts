@@ -13,6 +13,8 @@ export const auth: typeof english = {
     member: 'Behalte deine eigene Ernährung im Blick.',
     coach: 'Kostenlos für Ernährungsberatung und Training.',
   },
+  orUseEmail: 'oder mit einem Code per E-Mail',
+  signingInWithApple: 'Anmeldung mit Apple läuft …',
   email: 'E-Mail-Adresse',
   invalidEmail: 'Gib eine Adresse wie name@example.com ein.',
   sendCode: 'Code anfordern',

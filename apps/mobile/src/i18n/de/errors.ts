@@ -30,6 +30,18 @@ export const errors: typeof english = {
   noRecipeFound: 'Wir haben darin keine Zutatenliste gefunden.',
   invalidModelReply:
     'Die Antwort war unvollständig, deshalb haben wir sie verworfen. Bitte versuch es noch einmal.',
+  invalidPurchase:
+    'Der Store hat diesen Kauf nicht bestätigt. Versuch es mit „Käufe wiederherstellen“.',
+  purchaseOfAnotherAccount:
+    'Dieses Abo gehört zu einem anderen Photo-Calorie-Konto. Melde dich mit diesem Konto an.',
+  storeNotConfigured: 'Premium ist auf diesem Handy zurzeit nicht verfügbar.',
+  storeUnavailable: 'Der Store konnte das nicht abschließen. Bitte versuch es noch einmal.',
+  invalidAppleCredential:
+    'Apple hat die Anmeldung nicht bestätigt. Versuch es noch einmal oder nutze deine E-Mail-Adresse.',
+  appleSignInNotConfigured:
+    'Die Anmeldung mit Apple ist nicht verfügbar. Bitte nutze deine E-Mail-Adresse.',
+  appleUnavailable:
+    'Apple ist gerade nicht erreichbar. Versuch es noch einmal oder nutze deine E-Mail-Adresse.',
   modelBusy: 'Gerade ist viel los. Versuch es gleich noch einmal.',
   modelUnavailable: 'Die KI ist gerade nicht verfügbar. Bitte versuch es später noch einmal.',
   modelTimeout: 'Die KI hat zu lange gebraucht. Bitte versuch es noch einmal.',

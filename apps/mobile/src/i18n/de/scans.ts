@@ -15,6 +15,7 @@ export const scans: typeof english = {
       retry: 'Erneut senden',
     },
   },
+  readyToSend: 'Dein Foto ist noch da. Du kannst es jetzt als Vollscan senden.',
   remaining_zero: 'Heute kein Vollscan mehr übrig',
   remaining_one: 'Heute noch {{count}} Vollscan',
   remaining_other: 'Heute noch {{count}} Vollscans',

@@ -15,6 +15,7 @@ export const settings: typeof english = {
   unsupportedTimeZone: 'Dein Handy kennt diese Zeitzone nicht. Wähle eine Stadt in der Nähe.',
   consents: 'Einwilligungen',
   sources: 'Quellen',
+  legal: { privacy: 'Datenschutz', terms: 'Nutzungsbedingungen', imprint: 'Impressum' },
   signOut: 'Abmelden',
   signOutTitle: 'Abmelden?',
   signOutMessage: 'Deine Daten werden von diesem Handy entfernt und bleiben in deinem Konto.',

@@ -10,6 +10,8 @@ export const auth = {
     member: 'Track your own meals.',
     coach: 'Free for nutritionists and trainers.',
   },
+  orUseEmail: 'or with a code by e-mail',
+  signingInWithApple: 'Signing in with Apple…',
   email: 'E-mail address',
   invalidEmail: 'Enter an address such as name@example.com.',
   sendCode: 'Send me a code',

@@ -23,6 +23,15 @@ export const errors = {
   unreadableLink: 'This link can’t be read',
   noRecipeFound: 'We found no ingredient list in this.',
   invalidModelReply: 'The answer was incomplete, so we discarded it. Please try again.',
+  invalidPurchase: 'The store did not confirm this purchase. Try “Restore purchases”.',
+  purchaseOfAnotherAccount:
+    'This subscription belongs to another Photo Calorie account. Sign in with that account.',
+  storeNotConfigured: 'Premium is not available on this phone at the moment.',
+  storeUnavailable: 'The store could not complete this. Please try again.',
+  invalidAppleCredential:
+    'Apple did not confirm the sign-in. Try again or use your e-mail address.',
+  appleSignInNotConfigured: 'Sign in with Apple is not available. Please use your e-mail address.',
+  appleUnavailable: 'Apple cannot be reached right now. Try again or use your e-mail address.',
   modelBusy: 'We are very busy. Please try again in a moment.',
   modelUnavailable: 'The AI is unavailable right now. Please try again later.',
   modelTimeout: 'The AI took too long. Please try again.',

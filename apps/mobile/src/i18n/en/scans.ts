@@ -13,6 +13,7 @@ export const scans = {
       retry: 'Send again',
     },
   },
+  readyToSend: 'Your photo is still here. You can send it as a full scan now.',
   remaining_zero: 'No full scans left today',
   remaining_one: '{{count}} full scan left today',
   remaining_other: '{{count}} full scans left today',

@@ -13,6 +13,7 @@ export const settings = {
   unsupportedTimeZone: 'Your phone does not know this time zone. Choose a nearby city.',
   consents: 'Consents',
   sources: 'Sources',
+  legal: { privacy: 'Privacy policy', terms: 'Terms of use', imprint: 'Legal notice' },
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your data is removed from this phone and stays in your account.',

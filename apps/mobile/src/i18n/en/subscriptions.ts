@@ -1,6 +1,66 @@
 export const subscriptions = {
-  quotaUsedTitle: 'You have used today’s full scans',
-  quotaUsedMessage:
-    'You get new ones at midnight. Quick scans are unlimited and always check your allergies.',
+  subscription: 'Subscription',
+  productName: 'Photo Calorie Premium',
+  levels: { free: 'Free', premium: 'Premium' },
+  status: {
+    free: 'Get unlimited full scans',
+    renews: 'Renews on {{date}}',
+    ends: 'Ends on {{date}}',
+  },
+  quotaUsed: {
+    title: 'You have used today’s full scans',
+    message:
+      'You get new ones at midnight. Quick scans are unlimited and always check your allergies.',
+  },
+  upgrade: {
+    title: 'Check every meal in full',
+    message: 'Premium lifts the daily limit. Quick scans and their allergy check always stay free.',
+  },
+  benefits: {
+    unlimitedScans: 'Unlimited full scans',
+    allChecks: 'All your checks for every photo',
+  },
+  consentNeeded:
+    'Full scans need your consent to process health data, also with Premium. You can give it in Settings.',
+  plans: 'Plans',
+  prices: {
+    day_one: '{{price}} a day',
+    day_other: '{{price}} every {{count}} days',
+    week_one: '{{price}} a week',
+    week_other: '{{price}} every {{count}} weeks',
+    month_one: '{{price}} a month',
+    month_other: '{{price}} every {{count}} months',
+    year_one: '{{price}} a year',
+    year_other: '{{price}} every {{count}} years',
+  },
+  trials: {
+    day_one: '{{count}} day free',
+    day_other: '{{count}} days free',
+    week_one: '{{count}} week free',
+    week_other: '{{count}} weeks free',
+    month_one: '{{count}} month free',
+    month_other: '{{count}} months free',
+    year_one: '{{count}} year free',
+    year_other: '{{count}} years free',
+  },
+  trialBeforePrice: '{{trial}}, then',
+  terms: {
+    appStore:
+      'Your Apple account is charged when you confirm, or when a free trial ends. The subscription renews automatically unless you cancel it in the App Store at least 24 hours before the trial or period ends.',
+    googlePlay:
+      'Your Google Play account is charged when you confirm, or when a free trial ends. The subscription renews automatically unless you cancel it in Google Play before the trial or period ends.',
+  },
+  billedBy: {
+    appStore: 'Apple bills this subscription. Change or cancel it in the App Store.',
+    googlePlay: 'Google bills this subscription. Change or cancel it in Google Play.',
+  },
+  startTrial: 'Start free trial',
+  subscribe: 'Subscribe',
+  restore: 'Restore purchases',
+  manage: 'Manage subscription',
   useQuickScan: 'Use a quick scan',
+  active: 'Premium is active',
+  pending: 'Your payment is waiting for approval. Premium starts as soon as the store confirms it.',
+  noSubscription:
+    'We found no active subscription. Check that you use the store account that you paid with.',
 };

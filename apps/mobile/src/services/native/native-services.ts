@@ -1,6 +1,9 @@
+import { Platform } from 'react-native';
 import type { Services } from '../services.ts';
 import { expoServices } from './expo-services.ts';
+import { nativeAppleSignIn } from './native-apple-sign-in.tsx';
 import { readPhoto } from './read-photo.ts';
+import { createStoreBilling } from './store-billing.ts';
 
 function getApiUrl(): string {
   const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
@@ -12,4 +15,10 @@ function getApiUrl(): string {
   return apiUrl.replace(/\/$/, '');
 }
 
-export const nativeServices: Services = { ...expoServices, apiUrl: getApiUrl(), readPhoto };
+export const nativeServices: Services = {
+  ...expoServices,
+  apiUrl: getApiUrl(),
+  readPhoto,
+  billing: createStoreBilling(),
+  appleSignIn: Platform.OS === 'ios' ? nativeAppleSignIn : null,
+};

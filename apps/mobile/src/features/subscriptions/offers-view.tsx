@@ -1,0 +1,88 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
+import { Button } from '../../components/button.tsx';
+import { Column, Row } from '../../components/layout.tsx';
+import { Notice } from '../../components/notice.tsx';
+import { QueryFallback } from '../../components/query-fallback.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { useServices } from '../../services/services.ts';
+import { useAccount } from '../accounts/account-queries.ts';
+import { LegalLinks } from '../app-config/legal-links.tsx';
+import { CheckoutNotice } from './checkout-notice.tsx';
+import { ManageSubscriptionButton } from './manage-subscription-button.tsx';
+import { OfferList, OfferSummary } from './offer-list.tsx';
+import { PremiumHeader } from './premium-header.tsx';
+import { useCheckoutMutation, useOffersQuery } from './subscription-queries.ts';
+
+interface OffersViewProps {
+  reason: 'quotaUsed' | 'upgrade';
+  onQuickScan: () => void;
+}
+
+export function OffersView({ reason, onQuickScan }: OffersViewProps): ReactNode {
+  const { t } = useTranslation('subscriptions');
+  const { store } = useServices().billing;
+  const { consents } = useAccount();
+  const offersQuery = useOffersQuery();
+  const checkoutMutation = useCheckoutMutation();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const offer = offersQuery.data?.[selectedIndex];
+  const runningAction = checkoutMutation.isPending ? checkoutMutation.variables.kind : null;
+
+  const footer = (
+    <>
+      <CheckoutNotice mutation={checkoutMutation} />
+      {offer && (
+        <>
+          <OfferSummary offer={offer} />
+          <Button
+            label={t(offer.trialPeriod ? 'startTrial' : 'subscribe')}
+            onPress={() => checkoutMutation.mutate({ kind: 'purchase', offer })}
+            isLoading={runningAction === 'purchase'}
+            isDisabled={runningAction !== null}
+          />
+        </>
+      )}
+      <Button
+        variant={offer ? 'text' : 'primary'}
+        label={t('useQuickScan')}
+        onPress={onQuickScan}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <PremiumHeader title={t(`${reason}.title`)} message={t(`${reason}.message`)} />
+      {!consents.health && <Notice message={t('consentNeeded')} />}
+      {offersQuery.data ? (
+        <Column gap="md">
+          <OfferList
+            offers={offersQuery.data}
+            selectedIndex={selectedIndex}
+            onSelect={setSelectedIndex}
+          />
+          <AppText variant="caption" color="textMuted">
+            {t(`terms.${store}`)}
+          </AppText>
+        </Column>
+      ) : (
+        <QueryFallback query={offersQuery} />
+      )}
+      <Column>
+        <Row justify="center" gap="xs" wraps>
+          <Button
+            variant="text"
+            label={t('restore')}
+            onPress={() => checkoutMutation.mutate({ kind: 'restore' })}
+            isLoading={runningAction === 'restore'}
+            isDisabled={runningAction !== null}
+          />
+          <ManageSubscriptionButton variant="text" />
+        </Row>
+        <LegalLinks />
+      </Column>
+    </Screen>
+  );
+}
