@@ -3,6 +3,7 @@ import type {
   CompletionClient,
   CompletionRequest,
 } from '../src/adapters/vision-model/completion-client.ts';
+import { streamFakeChatAnswer } from './fake-chat-answer.ts';
 import { createFakeLabReply } from './fake-lab-extraction.ts';
 import { createFakePhotoAnalysis } from './fake-photo-analysis.ts';
 import { createFakeRecipeReply } from './fake-recipe-parsing.ts';
@@ -19,6 +20,7 @@ export function createFakeCompletionClient(catalog: FoodCatalog): CompletionClie
   };
 
   return {
+    streamCompletion: streamFakeChatAnswer,
     async requestCompletion(request) {
       const createReply = fakesBySchemaName[request.replySchema.name];
       if (!createReply) throw new Error(`No fake for the reply schema ${request.replySchema.name}`);

@@ -14,8 +14,10 @@ export interface Route {
   body?: Type;
   /** Overrides `MAX_BODY_BYTES`. */
   maxBodyBytes?: number;
-  /** Absent for a route that answers 204. */
+  /** Absent for a route that answers 204 or streams events. */
   response?: Type;
+  /** Makes the response a stream of these values, one line of JSON each. */
+  event?: Type;
 }
 
 type Infer<Schema> = Schema extends { infer: infer Value } ? Value : never;
@@ -30,6 +32,10 @@ type NoContent = void;
 export type RouteOutput<R extends Route> = 'response' extends keyof R
   ? Infer<R['response']>
   : NoContent;
+
+export type RouteEvent<R extends Route> = Infer<R['event']>;
+
+export const EVENT_STREAM_CONTENT_TYPE = 'application/x-ndjson';
 
 export const MAX_BODY_BYTES = 1_000_000;
 

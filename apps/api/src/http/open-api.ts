@@ -1,5 +1,9 @@
 import swagger from '@fastify/swagger';
-import { errorResponseSchema, type Route } from '@photo-calorie/api-contract';
+import {
+  errorResponseSchema,
+  EVENT_STREAM_CONTENT_TYPE,
+  type Route,
+} from '@photo-calorie/api-contract';
 import type { Type } from 'arktype';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 
@@ -8,17 +12,21 @@ function toJsonSchema(schema: Type | undefined): object | undefined {
   return schema?.toJsonSchema({ dialect: null, fallback: ({ base }) => base });
 }
 
+function describeSuccessResponse({ event, response }: Route): object {
+  if (event) {
+    return { 200: { content: { [EVENT_STREAM_CONTENT_TYPE]: { schema: toJsonSchema(event) } } } };
+  }
+  return response ? { 200: toJsonSchema(response) } : { 204: { type: 'null' } };
+}
+
 function describeRoute(route: Route): FastifySchema {
-  const successResponse = route.response
-    ? { 200: toJsonSchema(route.response) }
-    : { 204: { type: 'null' } };
   return {
     summary: route.summary,
     security: route.access === 'public' ? [] : [{ accessToken: [] }],
     params: toJsonSchema(route.params),
     querystring: toJsonSchema(route.query),
     body: toJsonSchema(route.body),
-    response: { ...successResponse, default: toJsonSchema(errorResponseSchema) },
+    response: { ...describeSuccessResponse(route), default: toJsonSchema(errorResponseSchema) },
   };
 }
 

@@ -1,1 +1,3 @@
-export {};
+export * from './acute-symptoms.ts';
+export * from './check-answer.ts';
+export { parseAnswer } from './parse-answer.ts';

@@ -7,10 +7,21 @@ export interface CompletionRequest {
   maxTokens: number;
 }
 
+export interface StreamRequest {
+  systemPrompt: string;
+  turns: { role: 'user' | 'assistant'; content: string }[];
+  maxTokens: number;
+  temperature: number;
+  /** Aborts the model call. The stream then rejects. */
+  signal: AbortSignal;
+}
+
 /** The transport to the model server. It rejects with a `ModelError`. */
 export interface CompletionClient {
   /** Returns the complete text of the model's reply. */
   requestCompletion: (request: CompletionRequest) => Promise<string>;
+  /** Yields the reply in chunks, and rejects after the last one if the reply is truncated. */
+  streamCompletion: (request: StreamRequest) => AsyncIterable<string>;
 }
 
 type ModelErrorCode = 'modelTimeout' | 'modelBusy' | 'modelUnavailable' | 'invalidModelReply';

@@ -1,5 +1,6 @@
-import { json } from 'node:stream/consumers';
-import { describe, expect, it } from 'vitest';
+import { once } from 'node:events';
+import { json, text } from 'node:stream/consumers';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startLoopbackServer } from '../../../test/loopback-server.ts';
 import { createOpenAiCompletionClient } from './openai-completion-client.ts';
 
@@ -103,5 +104,97 @@ describe('the OpenAI-compatible client', () => {
     ]);
 
     expect(results).toMatchObject([{ value: '{}' }, { reason: { code: 'modelBusy' } }]);
+  });
+});
+
+function writeChunk(response, content, finishReason = null) {
+  const chunk = { choices: [{ delta: { content }, finish_reason: finishReason }] };
+  response.write(`data: ${JSON.stringify(chunk)}\n\n`);
+  return response;
+}
+
+function openStream(client, signal = new AbortController().signal) {
+  const turns = [{ role: 'user', content: 'Hello' }];
+  return client.streamCompletion({
+    systemPrompt: 'Advise.',
+    turns,
+    maxTokens: 100,
+    temperature: 0.4,
+    signal,
+  });
+}
+
+describe('streaming', () => {
+  it('sends the system prompt before the turns', async () => {
+    const client = await createClient(async (request, response) =>
+      writeChunk(response, await text(request), 'stop').end(),
+    );
+
+    expect(await json(openStream(client))).toEqual({
+      model: 'test-model',
+      max_tokens: 100,
+      temperature: 0.4,
+      stream: true,
+      messages: [
+        { role: 'system', content: 'Advise.' },
+        { role: 'user', content: 'Hello' },
+      ],
+    });
+  });
+
+  it.each(['length', null])('rejects a reply with the finish reason %s', async (finishReason) => {
+    const client = await createClient((_request, response) =>
+      writeChunk(response, 'Eat', finishReason).end(),
+    );
+
+    await expect(text(openStream(client))).rejects.toMatchObject({ code: 'invalidModelReply' });
+  });
+
+  it('times out when the stream stalls', async () => {
+    const client = await createClient((_request, response) => writeChunk(response, 'Eat'), {
+      timeoutMs: 50,
+    });
+
+    await expect(text(openStream(client))).rejects.toMatchObject({ code: 'modelTimeout' });
+  });
+
+  it('does not log a malformed chunk', async () => {
+    const consoleError = vi.spyOn(console, 'error');
+    onTestFinished(() => consoleError.mockRestore());
+    const client = await createClient((_request, response) =>
+      response.end('data: GENERATED-TEXT\n\n'),
+    );
+
+    await expect(text(openStream(client))).rejects.toMatchObject({ code: 'modelUnavailable' });
+    expect(consoleError).not.toHaveBeenCalled();
+  });
+
+  it('counts an open stream towards the concurrency limit', async () => {
+    const client = await createClient((_request, response) => writeChunk(response, 'Eat'), {
+      VISION_MODEL_CONCURRENCY: 1,
+    });
+    const stream = openStream(client);
+    await stream.next();
+
+    await expect(client.requestCompletion(REQUEST)).rejects.toMatchObject({ code: 'modelBusy' });
+    await stream.return();
+  });
+
+  it('closes the connection and frees the slot on abort', async () => {
+    let connectionClosed;
+    const client = await createClient(
+      (_request, response) => (connectionClosed = once(writeChunk(response, 'Eat'), 'close')),
+      { VISION_MODEL_CONCURRENCY: 1 },
+    );
+    const abortController = new AbortController();
+    const stream = openStream(client, abortController.signal);
+    await stream.next();
+
+    abortController.abort();
+    await Promise.allSettled([stream.next(), connectionClosed]);
+
+    const nextStream = openStream(client);
+    expect((await nextStream.next()).value).toBe('Eat');
+    await nextStream.return();
   });
 });

@@ -1,10 +1,16 @@
 import OpenAI from 'openai';
 import type { Config } from '../../config.ts';
-import { type CompletionClient, type CompletionRequest, ModelError } from './completion-client.ts';
+import {
+  type CompletionClient,
+  type CompletionRequest,
+  ModelError,
+  type StreamRequest,
+} from './completion-client.ts';
 
 export type ModelConfig = Pick<Config, Extract<keyof Config, `VISION_MODEL_${string}`>>;
 
 const BUSY_STATUSES = [429, 503];
+const MAX_STREAM_DURATION_MS = 120_000;
 
 function createMessages({
   systemPrompt,
@@ -66,14 +72,17 @@ export function createOpenAiCompletionClient(
     return choice.message.content;
   }
 
-  async function requestCompletion(request: CompletionRequest): Promise<string> {
+  function acquireSlot(): void {
     if (activeCallCount >= config.VISION_MODEL_CONCURRENCY) {
       throw new ModelError('modelBusy', `${activeCallCount} model calls are already running`);
     }
+    activeCallCount += 1;
+  }
 
+  async function requestCompletion(request: CompletionRequest): Promise<string> {
+    acquireSlot();
     // Unlike the client's timeout option, a signal also covers reading the response body.
     const timeoutSignal = AbortSignal.timeout(timeoutMs);
-    activeCallCount += 1;
     try {
       return await sendRequest(request, timeoutSignal);
     } catch (error) {
@@ -83,5 +92,56 @@ export function createOpenAiCompletionClient(
     }
   }
 
-  return { requestCompletion };
+  async function* sendStreamRequest(
+    request: StreamRequest,
+    signal: AbortSignal,
+  ): AsyncIterable<string> {
+    const chunks = await openAi.chat.completions.create(
+      {
+        ...config.VISION_MODEL_EXTRA_BODY,
+        model: config.VISION_MODEL_NAME,
+        messages: [{ role: 'system', content: request.systemPrompt }, ...request.turns],
+        // eslint-disable-next-line @typescript-eslint/no-deprecated -- All three servers read this one.
+        max_tokens: request.maxTokens,
+        temperature: request.temperature,
+        stream: true,
+      },
+      { signal },
+    );
+
+    for await (const {
+      choices: [choice],
+    } of chunks) {
+      if (choice?.delta.content) yield choice.delta.content;
+      if (choice?.finish_reason === 'stop') return;
+    }
+    // The library also ends an aborted stream without an error.
+    signal.throwIfAborted();
+    throw new ModelError('invalidModelReply', 'The reply is truncated');
+  }
+
+  /** Here `timeoutMs` limits the wait for each chunk of text, not the whole reply. */
+  async function* streamCompletion(request: StreamRequest): AsyncIterable<string> {
+    acquireSlot();
+    const stallController = new AbortController();
+    const stallTimer = setTimeout(() => stallController.abort(), timeoutMs);
+    const timeoutSignal = AbortSignal.any([
+      stallController.signal,
+      AbortSignal.timeout(MAX_STREAM_DURATION_MS),
+    ]);
+    const signal = AbortSignal.any([request.signal, timeoutSignal]);
+    try {
+      for await (const text of sendStreamRequest(request, signal)) {
+        stallTimer.refresh();
+        yield text;
+      }
+    } catch (error) {
+      throw toModelError(error, timeoutSignal);
+    } finally {
+      clearTimeout(stallTimer);
+      activeCallCount -= 1;
+    }
+  }
+
+  return { requestCompletion, streamCompletion };
 }

@@ -3,28 +3,33 @@ import {
   formatRouteUrl,
   MAX_BODY_BYTES,
   type Route,
+  type RouteEvent,
   type RouteInput,
   type RouteOutput,
 } from '@photo-calorie/api-contract';
 import { AppError } from '../app-error.ts';
 import { parseJson } from '../parse-json.ts';
 import type { Services } from '../services.ts';
+import { readLines } from './read-lines.ts';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
 /** For routes that call the model. The API's own timeout ends the call first. */
 export const MODEL_REQUEST_TIMEOUT_MS = 135_000;
 
-export interface RequestOptions {
+interface RequestOptions<R extends Route> {
   timeoutMs?: number;
   accessToken?: string;
+  signal?: AbortSignal;
+  /** Receives each event of a streaming route. The call resolves when the stream ends. */
+  onEvent?: (event: RouteEvent<R>) => void;
 }
 
 /** Calls a route of the contract and validates the response. Rejects with an `AppError`. */
 export type CallApi = <R extends Route>(
   route: R,
   input: RouteInput<R>,
-  options?: RequestOptions,
+  options?: RequestOptions<R>,
 ) => Promise<RouteOutput<R>>;
 
 interface HttpResponse {
@@ -42,13 +47,19 @@ function toAppError({ status, text }: HttpResponse): AppError {
   );
 }
 
+function parseEvent<R extends Route>(route: R, line: string): RouteEvent<R> {
+  const event = route.event && parseJson(line, route.event);
+  if (!event) throw new Error(`An event of ${route.path} does not match its schema`);
+  return event as RouteEvent<R>;
+}
+
 export function createApiClient({ apiUrl, fetch }: Pick<Services, 'apiUrl' | 'fetch'>): CallApi {
-  async function sendRequest(
-    route: Route,
+  async function sendRequest<R extends Route>(
+    route: R,
     input: object,
-    options: RequestOptions,
+    options: RequestOptions<R>,
   ): Promise<HttpResponse> {
-    const { accessToken, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+    const { accessToken, signal, onEvent, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
     const body = 'body' in input ? JSON.stringify(input.body) : undefined;
     // The API closes the connection during an oversized upload, which would look like an outage.
     if (body && body.length > (route.maxBodyBytes ?? MAX_BODY_BYTES)) {
@@ -59,7 +70,10 @@ export function createApiClient({ apiUrl, fetch }: Pick<Services, 'apiUrl' | 'fe
     }
 
     const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), timeoutMs);
+    const abortRequest = (): void => abortController.abort();
+    const timer = setTimeout(abortRequest, timeoutMs);
+    signal?.addEventListener('abort', abortRequest);
+    if (signal?.aborted) abortRequest();
     try {
       const response = await fetch(apiUrl + formatRouteUrl(route, input), {
         method: route.method,
@@ -70,20 +84,33 @@ export function createApiClient({ apiUrl, fetch }: Pick<Services, 'apiUrl' | 'fe
         body,
         signal: abortController.signal,
       });
-      return { status: response.status, text: await response.text() };
+      const { status } = response;
+      if (!onEvent || status !== 200 || !response.body)
+        return { status, text: await response.text() };
+
+      await readLines(response.body, (line) => onEvent(parseEvent(route, line)));
+      return { status, text: '' };
     } catch (error) {
+      // After an invalid event the stream is still open.
+      abortRequest();
       throw new AppError('networkError', `${route.method} ${route.path} got no response`, {
         cause: error,
       });
     } finally {
       clearTimeout(timer);
+      signal?.removeEventListener('abort', abortRequest);
     }
   }
 
-  return async <R extends Route>(route: R, input: RouteInput<R>, options: RequestOptions = {}) => {
+  return async <R extends Route>(
+    route: R,
+    input: RouteInput<R>,
+    options: RequestOptions<R> = {},
+  ) => {
     const response = await sendRequest(route, input, options);
     // The exact status matters: a captive portal answers 200 to a write that never arrived.
-    if (response.status !== (route.response ? 200 : 204)) throw toAppError(response);
+    const expectedStatus = (route.response ?? route.event) ? 200 : 204;
+    if (response.status !== expectedStatus) throw toAppError(response);
 
     const output = route.response && parseJson(response.text, route.response);
     if (output === null) {
