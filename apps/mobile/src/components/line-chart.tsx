@@ -74,8 +74,7 @@ export function LineChart(props: LineChartProps): ReactNode {
       <Svg width={width} height={HEIGHT}>
         {bounds.length > 0 && (
           <Rect
-            x={AXIS_WIDTH}
-            y={bandTop}
+            transform={`translate(${AXIS_WIDTH} ${bandTop})`}
             width={plotWidth}
             height={bandBottom - bandTop}
             fill={colors.accentSoft}
@@ -141,8 +140,7 @@ function GridLine({ y, width, label }: { y: number; width: number; label: string
     <>
       <Line x1={AXIS_WIDTH} x2={width} y1={y} y2={y} stroke={colors.separator} />
       <SvgText
-        x={AXIS_WIDTH - 6}
-        y={y + 4}
+        transform={`translate(${AXIS_WIDTH - 6} ${y + 4})`}
         textAnchor="end"
         fontFamily={DISPLAY_FONT_FAMILY}
         fontSize={12}

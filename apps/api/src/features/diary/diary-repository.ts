@@ -13,14 +13,6 @@ import { selectTargetInput } from '../profiles/profile-repository.ts';
 const SEARCHED_MEAL_COUNT = 400;
 const MAX_RECENT_MEAL_COUNT = 60;
 
-export async function listEntries(
-  database: Database,
-  userId: string,
-  date: CalendarDate,
-): Promise<DiaryEntry[]> {
-  return (await getDay(database, userId, date)).entries;
-}
-
 export async function getDay(
   database: Database,
   userId: string,
