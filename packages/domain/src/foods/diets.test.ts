@@ -6,6 +6,8 @@ describe('fitsDiet', () => {
   it.each([
     ['Reis', 'vegan', true],
     ['Honig', 'vegan', false],
+    ['Pappardelle', 'vegan', false],
+    ['Pappardelle ohne Ei', 'vegan', true],
     ['Butter', 'vegetarian', true],
     ['Lachs', 'vegetarian', false],
     ['Lachs', 'pescatarian', true],

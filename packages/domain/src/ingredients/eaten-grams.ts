@@ -27,6 +27,8 @@ const MIN_PURE_FAT_GRAMS_PER_100G = 95;
 const MIN_UNSHELLED_BIVALVE_GRAMS = 750;
 // Without a named cut, this much poultry is a whole bird.
 const MIN_WHOLE_BIRD_GRAMS = 1000;
+// This much salt is a crust or a bed, of which only a little stays on the food.
+const SALT_CRUST_GRAMS_PER_SERVING = { min: 200, eaten: 2 };
 const ZEST_SHARE = 0.05;
 const ABSORBED_FAT_SHARE = 0.1;
 const MEAT_SHARE = 0.7;
@@ -69,14 +71,17 @@ function hasShells({ line, grams }: WeighedLine): boolean {
   return grams >= MIN_UNSHELLED_BIVALVE_GRAMS && BIVALVE.test(line) && !WITHOUT_SHELL.test(line);
 }
 
-/** Subtracts what is not eaten: frying fat, zested fruit, bones, shells and the liquid of a can. */
+/** Subtracts what is not eaten: frying fat, salt crusts, zested fruit, bones, shells, can liquid. */
 export function getEatenGrams(weighedLine: WeighedLine, catalog: FoodCatalog): number {
-  const { line, unit, grams, food } = weighedLine;
+  const { line, unit, grams, servings, food } = weighedLine;
   const reduceGrams = (share: number, minGrams: number): number =>
     Math.max(grams * share, Math.min(grams, minGrams));
 
   if (isFryingFat(weighedLine)) {
     return reduceGrams(ABSORBED_FAT_SHARE, MAX_PAN_FRYING_FAT_GRAMS);
+  }
+  if (food.id === 'salt' && grams / servings >= SALT_CRUST_GRAMS_PER_SERVING.min) {
+    return servings * SALT_CRUST_GRAMS_PER_SERVING.eaten;
   }
   const isCitrusFruit = unit === 'piece' && food.groupIds?.includes('citrus-fruit');
   if (isCitrusFruit && ZEST.test(line) && !JUICE.test(line)) return grams * ZEST_SHARE;

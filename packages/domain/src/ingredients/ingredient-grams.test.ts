@@ -16,6 +16,10 @@ function weighLine(line, foodOverrides = {}) {
 describe('getIngredientGrams', () => {
   it.each([
     ['100 ml Öl', { milliliter: 0.9 }, 90],
+    ['1 EL Öl', { milliliter: 0.9, tablespoon: 10 }, 10],
+    ['1 tbsp oil', { milliliter: 0.9, tablespoon: 10 }, 13.5],
+    ['1 tbsp flour', { tablespoon: 8 }, 8],
+    ['1 Kästchen Kresse', { package: 20 }, 20],
     ['2 TL Mehl', { tablespoon: 9 }, 6],
     ['1 cup flour', { tablespoon: 8 }, 128],
     ['1 geh. EL Mehl', { tablespoon: 10 }, 15],

@@ -110,6 +110,12 @@ function getUnitGrams(unit: IngredientUnit, food: Food): number | undefined {
   );
 }
 
+function getMeasuringSpoonGrams(unit: IngredientUnit, food: Food): number | undefined {
+  const milliliters = MILLILITERS_PER_UNIT[unit];
+  const density = food.gramsPerUnit.milliliter;
+  return milliliters && density ? milliliters * density : getUnitGrams(unit, food);
+}
+
 function getPieceGrams(name: string, count: number, food: Food): number | undefined {
   const { piece, head, stalk, leaf, cube, slice } = food.gramsPerUnit;
   const [, namedUnit] = UNITS_BY_NAME_ENDING.find(([ending]) => ending.test(name)) ?? [];
@@ -135,13 +141,14 @@ function getUnmeasuredGrams({ note }: Ingredient, food: Food): number | null {
  * amount gets the small amount that is typical for one serving.
  */
 export function getIngredientGrams(ingredient: Ingredient, food: Food | undefined): number | null {
-  const { quantity, unit, size, name, note } = ingredient;
+  const { quantity, unit, size, name, note, isMeasuringSpoon } = ingredient;
   if (unit === 'gram') return quantity;
   if (!food) return null;
   if (quantity === null || unit === null) return getUnmeasuredGrams(ingredient, food);
 
+  const getMeasureGrams = isMeasuringSpoon ? getMeasuringSpoonGrams : getUnitGrams;
   const unitGrams =
-    unit === 'piece' ? getPieceGrams(name, quantity, food) : getUnitGrams(unit, food);
+    unit === 'piece' ? getPieceGrams(name, quantity, food) : getMeasureGrams(unit, food);
   const sizeFactors = food.id === 'egg' ? EGG_SIZE_FACTORS : SIZE_FACTORS;
   const sizeFactor = sizeFactors[size ?? readSizeNote(note) ?? 'medium'];
   return unitGrams === undefined ? null : quantity * unitGrams * sizeFactor;

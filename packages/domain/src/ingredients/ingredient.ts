@@ -26,6 +26,8 @@ export interface Amount {
   quantity: number;
   unit: IngredientUnit;
   size: IngredientSize | null;
+  /** An English "tbsp" holds a full 15 ml, whereas a German "EL" is cutlery and holds less. */
+  isMeasuringSpoon?: true;
 }
 
 export interface Ingredient {
@@ -33,6 +35,7 @@ export interface Ingredient {
   quantity: number | null;
   unit: IngredientUnit | null;
   size: IngredientSize | null;
+  isMeasuringSpoon?: true;
   name: string;
   note: string | null;
 }

@@ -41,7 +41,6 @@ describe('parseIngredientLine', () => {
     ['2 Zehe/n Knoblauch', 2, 'clove', 'Knoblauch'],
     ['3 Ei(er)', 3, 'piece', 'Ei'],
     ['3 Eier (Größe M)', 3, 'piece', 'Eier'],
-    ['1 T sugar', 1, 'tablespoon', 'sugar'],
     ['2x Ei', 2, 'piece', 'Ei'],
     ['1 Pck. Backpulver', 1, 'package', 'Backpulver'],
     ['1 Msp. Muskat', 1, 'pinch', 'Muskat'],
@@ -58,6 +57,17 @@ describe('parseIngredientLine', () => {
     ['1 cup half and half', 1, 'cup', 'half and half'],
   ])('reads the unit of %j', (line, quantity, unit, name) => {
     expect(parseIngredientLine(line)).toEqual({ quantity, unit, size: null, name, note: null });
+  });
+
+  it.each([
+    ['1 T sugar', 'tablespoon'],
+    ['1 tsp sugar', 'teaspoon'],
+  ])('reads the measuring spoon of %j', (line, unit) => {
+    expect(parseIngredientLine(line)).toMatchObject({
+      unit,
+      isMeasuringSpoon: true,
+      name: 'sugar',
+    });
   });
 
   it.each([

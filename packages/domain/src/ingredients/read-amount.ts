@@ -57,7 +57,7 @@ function readMeasure(quantity: number, text: string): Prefix<Amount> | null {
   const conversion = readUnit(leadingSize.rest);
   if (!conversion) return null;
 
-  const { unit, factor } = conversion.value;
+  const { unit, factor, isMeasuringSpoon } = conversion.value;
   if (isMetricUnit(unit) || unit === 'centimeter') {
     return {
       value: { quantity: convertQuantity(quantity, factor), unit, size: null },
@@ -69,7 +69,8 @@ function readMeasure(quantity: number, text: string): Prefix<Amount> | null {
   const trailingSize = readSize(conversion.rest);
   const isSpoonSize = trailingSize.value === 'level' || trailingSize.value === 'heaped';
   const size = isSpoonSize ? trailingSize : { value: leadingSize.value, rest: conversion.rest };
-  return { value: { quantity: quantity * factor, unit, size: size.value }, rest: size.rest };
+  const amount = { quantity: quantity * factor, unit, size: size.value };
+  return { value: isMeasuringSpoon ? { ...amount, isMeasuringSpoon } : amount, rest: size.rest };
 }
 
 /** Reads what follows the count in "2 x 125 g", "2 (14 oz) cans" and "one 15-ounce can". */

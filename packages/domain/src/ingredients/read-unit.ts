@@ -4,6 +4,7 @@ import type { IngredientUnit, Prefix } from './ingredient.ts';
 interface UnitConversion {
   unit: IngredientUnit;
   factor: number;
+  isMeasuringSpoon?: true;
 }
 
 /** Each row holds a unit, the factor that converts to it, and normalized spellings. */
@@ -23,12 +24,8 @@ const UNIT_SPELLINGS: [IngredientUnit, number, string][] = [
   ['milliliter', 473, 'pt pint pints'],
   ['milliliter', 946, 'qt quart quarts'],
   ['milliliter', 3785, 'gal gallon gallons'],
-  ['teaspoon', 1, 'tl teel teeloeffel kaffeeloeffel tsp tsps teaspoon teaspoons'],
-  [
-    'tablespoon',
-    1,
-    'el essl essloeffel loeffel tbsp tbsps tb tbs tbl tbls tblsp tablespoon tablespoons spoonful',
-  ],
+  ['teaspoon', 1, 'tl teel teeloeffel kaffeeloeffel'],
+  ['tablespoon', 1, 'el essl essloeffel loeffel spoonful'],
   ['cup', 1, 'tasse tassen c cup cups mug mugs'],
   ['piece', 1, 'stueck stuecke stueckchen st stk stck piece pieces pc pcs'],
   ['piece', 2, 'paar'],
@@ -47,7 +44,11 @@ const UNIT_SPELLINGS: [IngredientUnit, number, string][] = [
   ['glass', 1, 'glass glasses'],
   ['tub', 1, 'becher schale schalen schaelchen tub tubs pot pots container containers punnet'],
   ['package', 1, 'packung packungen paeckchen pck pckg pkt pk paket pakete beutel tuete tueten'],
-  ['package', 1, 'tafel tafeln rolle rollen package packages pkg pack packs packet packets'],
+  [
+    'package',
+    1,
+    'kaestchen tafel tafeln rolle rollen package packages pkg pack packs packet packets',
+  ],
   ['package', 1, 'bag bags box boxes carton cartons sachet sachets envelope block blocks'],
   ['bottle', 1, 'flasche flaschen fl bottle bottles'],
   ['pinch', 1, 'prise prisen pr msp messerspitze messerspitzen pinch pinches'],
@@ -62,11 +63,21 @@ const UNIT_SPELLINGS: [IngredientUnit, number, string][] = [
   ['centimeter', 2.54, 'inch inches'],
 ];
 
-const CONVERSIONS_BY_SPELLING = new Map(
-  UNIT_SPELLINGS.flatMap(([unit, factor, spellings]) =>
+const MEASURING_SPOON_SPELLINGS: [IngredientUnit, string][] = [
+  ['teaspoon', 'tsp tsps teaspoon teaspoons'],
+  ['tablespoon', 'tbsp tbsps tb tbs tbl tbls tblsp tablespoon tablespoons'],
+];
+
+const CONVERSIONS_BY_SPELLING = new Map<string, UnitConversion>([
+  ...UNIT_SPELLINGS.flatMap(([unit, factor, spellings]) =>
     spellings.split(' ').map((spelling) => [spelling, { unit, factor }] as const),
   ),
-);
+  ...MEASURING_SPOON_SPELLINGS.flatMap(([unit, spellings]) =>
+    spellings
+      .split(' ')
+      .map((spelling) => [spelling, { unit, factor: 1, isMeasuringSpoon: true }] as const),
+  ),
+]);
 
 const UNIT_WORD =
   /^(?:fl\.? ?oz|fluid ounces?|h(?:and|ände) voll|bowls? of|\p{L}+)(?:\.|(?![\p{L}\d-]))/iu;

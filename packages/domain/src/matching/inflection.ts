@@ -13,6 +13,13 @@ const ENDINGS = [
   { ending: 'ies', replacement: 'y', minBaseLength: 3 },
 ];
 
+/** Stems of catalog names that are unrelated words: "Ober" is not "Obers", nor "Glut" "Gluten". */
+const UNRELATED_STEMS = new Set(
+  `brass collage coup feig glut grant grit hipp kant kante kappe lach latt lava maerz moos mound
+  ober pans past pasti print quitt ramp rand same siren smack sous spatz sprit stut stute taub temp
+  trip`.split(/\s+/),
+);
+
 export const ADJECTIVE_ENDING = /e[mnrs]?$/;
 
 const LAST_UMLAUT = /([aou])e(u?[^aeiou]+(?:e[lnr])?)$/;
@@ -38,5 +45,5 @@ export function listStems(key: string): string[] {
   if (!/(?:[es]|[elr]n)$/.test(key)) return [];
 
   const stems = key.endsWith('en') ? [key.slice(0, -1), key.slice(0, -2)] : [key.slice(0, -1)];
-  return stems.filter((stem) => stem.length >= MIN_STEM_LENGTH);
+  return stems.filter((stem) => stem.length >= MIN_STEM_LENGTH && !UNRELATED_STEMS.has(stem));
 }

@@ -39,6 +39,21 @@ describe('names', () => {
     expect(listFoodIds(text)).toEqual([foodId]);
   });
 
+  it.each([
+    ['Topf', 'quark'],
+    ['Ober', 'cream'],
+    ['Oberfläche', 'cream'],
+    ['Glut', 'gluten'],
+    ['Rand', 'beetroot'],
+    ['Kante', 'agar'],
+  ])('does not read the ordinary word %s as %s', (text, foodId) => {
+    expect(listFoodIds(text)).not.toContain(foodId);
+  });
+
+  it('clears the sulphites of unsulphured fruit', () => {
+    expect(getPresence('ungeschwefelte Datteln', 'sulphites')).toBe('absent');
+  });
+
   it('reads an E number with a space', () => {
     expect(getPresence('E 220', 'sulphites')).toBe('certain');
   });

@@ -91,6 +91,8 @@ describe('createRecipeMeal', () => {
     ['20 g oil for frying', 20],
     ['800 g Erdnussöl', 80],
     ['250 g Rapsöl', 250],
+    ['1500 g grobes Meersalz', 2],
+    ['50 g Salz', 50],
     ['1 kg Venusmuscheln', 300],
     ['1 kg Muschelfleisch', 1000],
     ['2 kg Ente', 1400],

@@ -34,7 +34,7 @@ const CONDITION_WORDS = `frisch warm lauwarm kalt eiskalt heiss kochend gekuehlt
   alte altbacken vortag hart fest zart saftig knackig mager mild leicht kraeftig stark locker
   festkochend mehligkochend mehlig vorwiegend still unbehandelt ungespritzt ungesalzen gesalzen ungesuesst
   ungezuckert ungewuerzt unpaniert nicht_paniert
-  nicht_scharf nicht_zu not_spicy not_too ungeschwefelt ungeroestet fettarm fettreduziert fettfrei vollfett
+  nicht_scharf nicht_zu not_spicy not_too ungeroestet fettarm fettreduziert fettfrei vollfett
   salzarm salzfrei entrahmt teilentrahmt entoelt haltbar homogenisiert kaltgepresst nativ raffiniert
   unraffiniert gehaertet ungehaertet jodiert naturtrueb naturbelassen loeslich geschmolzen zerlassen neutral
   handwarm siedend erwaermt glatt griffig glattblaettrig durchwachsen geschmacksneutral saeuerlich poliert

@@ -28,7 +28,11 @@ const ABSENCES: QualifierEntry[] = [
     clearedTriggers: MILK_TRIGGERS,
     reducedTriggers: ['highCalcium'],
   },
-  { words: 'ei eier huehnerei egg eggs', clearedTriggers: EGG_TRIGGERS },
+  {
+    words: 'ei eier huehnerei egg eggs',
+    clearedTriggers: EGG_TRIGGERS,
+    removedAnimalSources: ['egg'],
+  },
   { words: 'nuss nuesse schalenfruechte nut nuts treenut treenuts', clearedTriggers: ['nuts'] },
   { words: 'erdnuss erdnuesse peanut peanuts', clearedTriggers: ['peanuts'] },
   { words: 'soja soy soya', clearedTriggers: ['soybeans'] },
@@ -75,7 +79,8 @@ const OTHER_QUALIFIERS: QualifierEntry[] = [
     clearedTriggers: ['rawMeat', 'liver'],
     removedAnimalSources: ['pork', 'meat'],
   },
-  { words: 'eggless', clearedTriggers: EGG_TRIGGERS },
+  { words: 'eggless', clearedTriggers: EGG_TRIGGERS, removedAnimalSources: ['egg'] },
+  { words: 'ungeschwefelt unsulphured unsulfured', clearedTriggers: ['sulphites'] },
   { words: 'entkoffeiniert decaf decaffeinated', clearedTriggers: ['caffeine'] },
   { words: 'non_alcoholic', clearedTriggers: [], reducedTriggers: ['alcohol'] },
   {
