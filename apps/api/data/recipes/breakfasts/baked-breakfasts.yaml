@@ -706,7 +706,7 @@
     - 250 g Magerquark
     - 35 g Puderzucker
     - 1 Päckchen Vanillezucker
-    - 15 g Speisestärke
+    - 15 g Maisstärke
     - 1 TL Zitronenschale
     - 30 g Rosinen
     - 275 g Blätterteig

@@ -803,7 +803,7 @@
     - 1/2 rote Zwiebel
     - 3 Zweige Dill
   steps:
-    - Am Vortag die Karotten schälen, im Ganzen fest in Backpapier wickeln und im Backofen bei 190 °C Ober-/Unterhitze 40 Minuten garen, bis ein Messer mit wenig Widerstand hineingleitet.
+    - Am Vortag die Karotten schälen, im Ganzen fest in Backpapier wickeln und im vorgeheizten Backofen bei 190 °C Ober-/Unterhitze 40 Minuten garen, bis ein Messer mit wenig Widerstand hineingleitet.
     - Das Nori fein zerbröseln und mit Rapsöl, Sojasauce, Zitronensaft, Paprikapulver und Wasser verrühren.
     - Die lauwarmen Karotten längs in hauchdünne Scheiben schneiden, in der Würzmischung wenden und zugedeckt über Nacht im Kühlschrank marinieren.
     - Das Sauerteigbrot mit dem Frischkäse bestreichen und die Karotten in lockeren Wellen auflegen. Mit der fein geschnittenen Zwiebel und dem Dill garnieren.

@@ -107,7 +107,7 @@
 - id: gebeizter-lachs-mit-dill-senf-sauce
   title: Gebeizter Lachs mit Dill-Senf-Sauce
   servings: 6
-  durationMinutes: 2200
+  durationMinutes: 45
   mealSlots: [breakfast]
   tags: []
   ingredients:
@@ -122,7 +122,7 @@
     - 1 EL Zitronensaft
     - 4 EL Rapsöl
   steps:
-    - Für dieses Rezept nur Lachsfilet verwenden, das zum Rohverzehr verkauft wird. Die Gräten ziehen, den Fisch trocken tupfen und rundum mit Salz, Zucker und Pfeffer einreiben.
+    - Für dieses Rezept nur Lachsfilet verwenden, das zum Rohverzehr verkauft wird. Zwei Tage vor dem Essen die Gräten ziehen, den Fisch trocken tupfen und rundum mit Salz, Zucker und Pfeffer einreiben.
     - Drei Viertel vom Dill hacken und auf den Lachs drücken. Fest in Folie wickeln, in einer Form beschweren und bei höchstens 4 °C im Kühlschrank 36 Stunden beizen. Alle 12 Stunden wenden, bis sich das Fleisch fest anfühlt.
     - Vor dem Servieren die Kartoffeln in der Schale 20 Minuten weich kochen.
     - Senf, Honig und Zitronensaft verrühren und das Rapsöl in dünnem Strahl unterschlagen, bis die Sauce bindet. Den übrigen Dill fein schneiden und zugeben.
@@ -431,11 +431,11 @@
 - id: akara-bohnenbaellchen-mit-tomatendip
   title: Akara – Bohnenbällchen mit Tomatendip
   servings: 2
-  durationMinutes: 50
+  durationMinutes: 60
   mealSlots: [breakfast]
   tags: [african, spicy]
   ingredients:
-    - 150 g geschälte Mungbohnen
+    - 150 g getrocknete Schwarzaugenbohnen
     - 1 Zwiebel
     - 1 rote Chilischote
     - 250 g Tomaten
@@ -444,8 +444,8 @@
     - 1/3 TL Salz
     - 30 ml Wasser
   steps:
-    - Die Mungbohnen über Nacht im Kühlschrank einweichen. Am Morgen abspülen und sehr gut abtropfen lassen, damit die Masse später nicht zerläuft.
-    - Zwiebel und Ingwer schälen und wie Chilischote und Tomaten würfeln. Je die Hälfte von Zwiebel, Chili und Salz mit Ingwer und Tomaten in 1 Teelöffel Rapsöl 12 Minuten dick einkochen.
+    - Die Schwarzaugenbohnen über Nacht im Kühlschrank einweichen. Am Morgen kräftig zwischen den Händen reiben, die gelösten Häute abschwemmen und die Bohnen sehr gut abtropfen lassen, damit die Masse später nicht zerläuft.
+    - Zwiebel und Ingwer schälen und wie Chilischote und Tomaten würfeln. Je die Hälfte von Zwiebel, Chili und Salz mit Ingwer und Tomaten in 1 TL Rapsöl 12 Minuten dick einkochen.
     - Die Bohnen mit dem abgemessenen Wasser und dem Rest von Zwiebel, Chili und Salz ganz fein pürieren. Die Masse 4 Minuten mit dem Handrührgerät luftig aufschlagen.
     - Das übrige Öl in einer kleinen Pfanne erhitzen. Esslöffelgroße Portionen in zwei Durchgängen bei mittlerer Hitze je Seite 5 Minuten ausbacken, bis sie tief goldbraun und innen locker und ganz durchgegart sind.
     - Auf Küchenpapier abtropfen lassen und heiß in die Tomaten tunken.
@@ -631,11 +631,11 @@
 - id: bissara-mit-kreuzkuemmel
   title: Bissara mit Kreuzkümmel
   servings: 2
-  durationMinutes: 55
+  durationMinutes: 60
   mealSlots: [breakfast]
   tags: [african, soup]
   ingredients:
-    - 160 g grüne Schälerbsen
+    - 160 g geschälte getrocknete Ackerbohnen
     - 3 Knoblauchzehen
     - 700 ml Wasser
     - 2 TL Kreuzkümmel
@@ -645,9 +645,9 @@
     - 1 TL Paprikapulver
     - 1 Prise Cayennepfeffer
   steps:
-    - Die Schälerbsen über Nacht kalt einweichen, abgießen und abspülen.
-    - Mit dem geschälten Knoblauch und dem abgemessenen Wasser aufkochen und abschäumen. Halb zugedeckt 40 Minuten köcheln lassen, bis die Erbsen von selbst zerfallen.
-    - Die Hälfte vom Kreuzkümmel, das Salz, den Zitronensaft und 1 Esslöffel Olivenöl zugeben und alles samtig pürieren. Noch 3 Minuten unter Rühren erhitzen, bis es dick vom Löffel fließt.
+    - Die Ackerbohnen über Nacht kalt einweichen, abgießen und abspülen.
+    - Mit dem geschälten Knoblauch und dem abgemessenen Wasser 10 Minuten sprudelnd kochen und abschäumen. Halb zugedeckt 35 Minuten köcheln lassen, bis die Bohnen von selbst zerfallen.
+    - Die Hälfte vom Kreuzkümmel, das Salz, den Zitronensaft und 1 EL Olivenöl zugeben und alles samtig pürieren. Noch 3 Minuten unter Rühren erhitzen, bis es dick vom Löffel fließt.
     - In Schalen füllen, das übrige Öl daraufgießen und mit Paprikapulver, Cayennepfeffer und dem restlichen Kreuzkümmel bestreuen.
 - id: puttu-gedaempfter-reiskuchen-mit-kokos
   title: Puttu – gedämpfter Reiskuchen mit Kokos
@@ -804,7 +804,7 @@
     - 20 g Sonnenblumenkerne
     - 30 g gepuffte Quinoa
     - 1 EL Ahornsirup
-    - 150 g Kokos-Joghurtalternative
+    - 150 g sojafreie Kokos-Joghurtalternative
   steps:
     - Die Birnen schälen, halbieren und das Kerngehäuse mit einem Teelöffel ausstechen. Den Ingwer in Scheiben schneiden.
     - Apfelsaft, Wasser und Zitronensaft mit dem Ingwer und der aufgeschlitzten Vanilleschote aufkochen. Die Birnen darin zugedeckt knapp unter dem Siedepunkt 15 Minuten ziehen lassen und einmal wenden, bis sie weich sind.

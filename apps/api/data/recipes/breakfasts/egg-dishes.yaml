@@ -290,7 +290,7 @@
   steps:
     - Den Reis abspülen, mit dem Wasser aufkochen und zugedeckt bei kleinster Hitze 15 Minuten ausquellen lassen.
     - Die Tomaten in Spalten schneiden, den Ingwer schälen und fein hacken. Die Eier mit der Hälfte vom Salz und dem Pfeffer verquirlen.
-    - Im Wok 3 Teelöffel Rapsöl stark erhitzen. Die Eier darin 1 Minute in großen Flocken stocken lassen und herausnehmen.
+    - Im Wok 3 TL Rapsöl stark erhitzen. Die Eier darin 1 Minute in großen Flocken stocken lassen und herausnehmen.
     - Ingwer und Tomaten im übrigen Öl mit dem Zucker und dem restlichen Salz 3 Minuten braten, bis reichlich Saft austritt. Die Eier unterheben und 1 Minute fertig garen.
     - Mit dem Sesamöl beträufeln, den Schnittlauch darüberschneiden und auf dem Reis servieren.
 - id: masala-omelett
@@ -735,13 +735,13 @@
     - 1 TL Zitronensaft
     - 4 Eier
     - 20 g Zucker
-    - 15 g Speisestärke
+    - 15 g Maisstärke
     - 1 Prise gemahlene Vanille
     - 10 g Butter
     - 1 TL Puderzucker
   steps:
     - Die Erdbeeren putzen, in Scheiben schneiden und mit dem Zitronensaft ziehen lassen.
-    - Die Eier trennen. Das Eiweiß steif schlagen und den Zucker dabei einrieseln lassen. Die Dotter mit Speisestärke und Vanille glatt rühren und den Schnee in zwei Portionen unterheben.
+    - Die Eier trennen. Das Eiweiß steif schlagen und den Zucker dabei einrieseln lassen. Die Dotter mit Maisstärke und Vanille glatt rühren und den Schnee in zwei Portionen unterheben.
     - Die Butter in einer beschichteten Pfanne von 28 cm zerlassen und die Masse locker hineinstreichen. Zugedeckt bei kleiner Hitze 9 Minuten backen, bis die Unterseite goldgelb ist und die Oberfläche nicht mehr am Finger klebt.
     - Die Hälfte der Beeren daraufgeben, das Omelett zusammenklappen und teilen. Mit dem Puderzucker bestäuben und gleich mit den übrigen Beeren servieren.
 - id: gruenkohlpfanne-mit-ei-und-feta

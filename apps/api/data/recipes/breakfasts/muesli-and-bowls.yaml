@@ -144,7 +144,7 @@
   ingredients:
     - 25 g Kürbiskerne
     - 50 g gepuffter Amaranth
-    - 250 g Kokos-Joghurtalternative
+    - 250 g sojafreie Kokos-Joghurtalternative
     - 1 EL Ahornsirup
     - 1/2 TL Limettenschale
     - 3 Kiwis
@@ -257,7 +257,7 @@
   ingredients:
     - 500 g Papaya
     - 1 Bio-Limette
-    - 200 g Kokos-Joghurtalternative
+    - 200 g sojafreie Kokos-Joghurtalternative
     - 1 EL Ahornsirup
     - 1 Banane
     - 20 g gepuffte Quinoa
@@ -314,7 +314,7 @@
   ingredients:
     - 150 g Heidelbeeren
     - 150 g Himbeeren
-    - 1 TL Speisestärke
+    - 1 TL Maisstärke
     - 30 g Sonnenblumenkerne
     - 80 g Hirseflocken
     - 1/2 TL Zimt
@@ -323,7 +323,7 @@
     - 20 ml Rapsöl
     - 1 EL Wasser
   steps:
-    - Den Backofen auf 180 °C Ober-/Unterhitze vorheizen. Heidelbeeren und Himbeeren in einer kleinen Auflaufform mit der Speisestärke mischen.
+    - Den Backofen auf 180 °C Ober-/Unterhitze vorheizen. Heidelbeeren und Himbeeren in einer kleinen Auflaufform mit der Maisstärke mischen.
     - Die Sonnenblumenkerne im Blitzhacker fein mahlen. Mit Hirseflocken, Zimt und Salz vermengen und mit Ahornsirup, Rapsöl und Wasser zwischen den Fingern zu feuchten Krümeln reiben.
     - Die Krümel auf den Beeren verteilen und 25 Minuten backen, bis sie goldbraun sind und der Saft am Rand blubbert.
     - Vor dem Servieren 5 Minuten stehen lassen, damit der Beerensaft andickt.
@@ -339,7 +339,7 @@
     - 30 g Rohrzucker
     - 2 Grapefruits
     - 1/4 TL Zimt
-    - 150 g Kokos-Joghurtalternative
+    - 150 g sojafreie Kokos-Joghurtalternative
   steps:
     - Den Backofengrill auf 240 °C vorheizen. Kürbiskerne und Sonnenblumenkerne in einer Pfanne 2 Minuten rösten, mit zwei Dritteln vom Rohrzucker bestreuen und rühren, bis er geschmolzen ist. Auf Backpapier hart werden lassen.
     - Die Grapefruits quer halbieren und das Fruchtfleisch mit einem kleinen Messer von der Schale und den Trennhäuten lösen. Die Schnittflächen trocken tupfen und mit dem übrigen Zucker und dem Zimt bestreuen.
@@ -563,7 +563,7 @@
     - 1 Prise gemahlene Vanille
   steps:
     - Den Backofen auf 190 °C Ober-/Unterhitze vorheizen. Von den Äpfeln einen Deckel abschneiden und das Kerngehäuse großzügig aushöhlen, ohne den Boden zu durchstechen. Die Schale rundherum einmal einritzen.
-    - Haferflocken, Rosinen, Mandelmus und Zimt mit 3 Esslöffeln Apfelsaft verkneten und bergartig in die Äpfel drücken.
+    - Haferflocken, Rosinen, Mandelmus und Zimt mit 3 EL Apfelsaft verkneten und bergartig in die Äpfel drücken.
     - Die Äpfel in eine kleine Form setzen, die Deckel auflegen und den übrigen Saft angießen. Etwa 35 Minuten backen, bis ein Messer leicht hineingleitet. Für die letzten 10 Minuten die Deckel danebenlegen, damit die Füllung bräunt.
     - Den Sojajoghurt mit der Vanille und dem Saft aus der Form verrühren und zu den heißen Äpfeln reichen.
 - id: kaesekuchen-bowl-mit-zitrone
@@ -695,7 +695,7 @@
     - 1 TL Limettensaft
     - 120 g Eiswürfel
   steps:
-    - Die Kokosmilch mit Rohrzucker und Salz verrühren, bis sich die Kristalle gelöst haben. Davon 2 Esslöffel zurückbehalten.
+    - Die Kokosmilch mit Rohrzucker und Salz verrühren, bis sich die Kristalle gelöst haben. Davon 2 EL zurückbehalten.
     - Die Avocado halbieren, entsteinen und das Fruchtfleisch in den Mixer löffeln. Mit der gesüßten Kokosmilch, dem Reisdrink und dem Limettensaft glatt pürieren.
     - Die Eiswürfel zugeben und 30 Sekunden mixen, bis nichts mehr klappert. In Gläser füllen, die restliche Kokosmilch darüberträufeln und mit einem langen Löffel servieren.
 - id: kaki-mit-cashewcreme
@@ -729,13 +729,13 @@
     - 1/2 Vanilleschote
     - 70 ml Apfelsaft
     - 30 g Zucker
-    - 1 TL Speisestärke
+    - 1 TL Maisstärke
     - 400 g Joghurt
     - 20 g Mandelblättchen
   steps:
     - Von den Stachelbeeren Stiele und Blütenansätze abknipsen. Die Vanilleschote auskratzen und das Mark beiseitestellen.
     - Die Beeren mit der leeren Schote, 50 ml Apfelsaft und 20 g Zucker 5 Minuten sanft köcheln lassen, bis die ersten aufspringen.
-    - Die Speisestärke im übrigen Saft auflösen, einrühren und 1 Minute kochen. Die Schote entfernen und das Kompott in einer flachen Schale 15 Minuten abkühlen lassen.
+    - Die Maisstärke im übrigen Saft auflösen, einrühren und 1 Minute kochen. Die Schote entfernen und das Kompott in einer flachen Schale 15 Minuten abkühlen lassen.
     - Die Mandelblättchen ohne Fett 2 Minuten rösten. Den Joghurt mit dem Vanillemark und dem restlichen Zucker verrühren und mit dem Kompott und den Mandeln anrichten.
 - id: geduenstete-quitte-mit-tahin-und-sojajoghurt
   title: Gedünstete Quitte mit Tahin und Sojajoghurt

@@ -209,13 +209,13 @@
     - 250 ml Buttermilch
     - 350 g Sauerkirschen
     - 200 ml Kirschsaft
-    - 15 g Speisestärke
+    - 15 g Maisstärke
     - 1 EL Zucker
     - 2 TL Rapsöl
     - 2 TL Puderzucker
   steps:
     - Die weiche Butter mit dem Honig cremig schlagen und die Eier einzeln unterrühren. Das Mehl mit Backpulver und Salz mischen, abwechselnd mit der Buttermilch einarbeiten und den Teig 10 Minuten ruhen lassen.
-    - Die Sauerkirschen entsteinen. Die Speisestärke mit 3 EL Kirschsaft anrühren und den übrigen Saft mit dem Zucker und den Kirschen 4 Minuten köcheln lassen.
+    - Die Sauerkirschen entsteinen. Die Maisstärke mit 3 EL Kirschsaft anrühren und den übrigen Saft mit dem Zucker und den Kirschen 4 Minuten köcheln lassen.
     - Die Stärke einrühren und 1 Minute kochen, bis der Saft klar und sämig ist.
     - Ein Herzwaffeleisen vorheizen, mit dem Rapsöl einpinseln und 8 Waffeln in je etwa 3 Minuten knusprig backen.
     - Mit dem Puderzucker bestäuben und die heißen Kirschen darüberlöffeln.

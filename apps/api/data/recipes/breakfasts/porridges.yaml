@@ -93,7 +93,7 @@
     - 1 Mango
     - 1 EL Limettensaft
   steps:
-    - Von der Kokosmilch 2 Esslöffel beiseitestellen. Den Rest mit Wasser, Rohrzucker und Salz aufkochen und den Reis einrühren.
+    - Von der Kokosmilch 2 EL beiseitestellen. Den Rest mit Wasser, Rohrzucker und Salz aufkochen und den Reis einrühren.
     - Zugedeckt bei kleinster Hitze 30 Minuten quellen lassen, bis die Körner weich sind. Alle paar Minuten am Topfboden entlangrühren, damit nichts ansetzt.
     - Die Mango schälen, das Fruchtfleisch vom Stein schneiden, würfeln und mit dem Limettensaft mischen.
     - Den Reis in Schalen füllen, mit der zurückbehaltenen Kokosmilch beträufeln und die Mango darauf verteilen.
@@ -327,14 +327,14 @@
   ingredients:
     - 250 g Kirschen
     - 100 ml Kirschsaft
-    - 2 TL Speisestärke
+    - 2 TL Maisstärke
     - 500 ml Milch
     - 1 EL Zucker
     - 1 Prise gemahlene Vanille
     - 1 Prise Salz
     - 55 g Weichweizengrieß
   steps:
-    - Die Kirschen entsteinen. Vom Kirschsaft 2 Esslöffel abnehmen und mit der Speisestärke verrühren.
+    - Die Kirschen entsteinen. Vom Kirschsaft 2 EL abnehmen und mit der Maisstärke verrühren.
     - Die Kirschen im restlichen Saft 4 Minuten köcheln lassen. Die Stärke einrühren und 1 Minute kochen, bis das Kompott klar wird, dann beiseitestellen.
     - Die Milch mit Zucker, Vanille und Salz aufkochen. Den Grieß mit dem Schneebesen einrühren, 1 Minute köcheln und neben dem Herd zugedeckt 5 Minuten quellen lassen.
     - Den Brei noch einmal luftig aufschlagen und mit dem warmen Kompott in tiefen Tellern servieren.
@@ -512,13 +512,13 @@
     - 60 g Rundkornreis
     - 200 ml Wasser
     - 550 ml Milch
-    - 12 g Speisestärke
+    - 12 g Maisstärke
     - 30 g Zucker
     - 1 Prise gemahlene Vanille
     - 1/2 TL Zimt
   steps:
     - Den Reis waschen und mit dem Wasser zugedeckt bei kleiner Hitze 15 Minuten kochen, bis er es aufgesogen hat.
-    - Von der Milch 50 ml mit der Speisestärke verrühren. Den Rest zum Reis gießen und offen 15 Minuten leise köcheln lassen, dabei häufig umrühren.
+    - Von der Milch 50 ml mit der Maisstärke verrühren. Den Rest zum Reis gießen und offen 15 Minuten leise köcheln lassen, dabei häufig umrühren.
     - Zucker, Vanille und die angerührte Stärke zugeben und 3 Minuten weiterkochen, bis die Masse den Löffelrücken überzieht. Sie ist jetzt noch recht flüssig und wird erst beim Kühlen fest.
     - In flache Schalen füllen, kurz ausdampfen lassen und über Nacht in den Kühlschrank stellen. Am Morgen mit dem Zimt bestäuben.
 - id: maronenbrei-mit-kakaonibs

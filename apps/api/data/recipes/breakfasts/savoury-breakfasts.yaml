@@ -368,7 +368,7 @@
     - 6 Curryblätter
   steps:
     - Das Reismehl mit den Kreuzkümmelsamen, zwei Dritteln vom Salz und 350 ml Wasser sehr dünnflüssig anrühren und 15 Minuten ruhen lassen.
-    - Das Kokosfruchtfleisch raspeln und mit dem geschälten Ingwer, Chilischote, Koriander, Limettensaft sowie dem übrigen Wasser und Salz fein mixen. Die Curryblätter in 1 Teelöffel Rapsöl 20 Sekunden knistern lassen und darübergeben.
+    - Das Kokosfruchtfleisch raspeln und mit dem geschälten Ingwer, Chilischote, Koriander, Limettensaft sowie dem übrigen Wasser und Salz fein mixen. Die Curryblätter in 1 TL Rapsöl 20 Sekunden knistern lassen und darübergeben.
     - Eine beschichtete Pfanne kräftig erhitzen und dünn mit Öl ausreiben. Die Reismasse aufrühren und eine Kelle davon vom Rand zur Mitte eingießen, sodass ein löchriges Netz entsteht.
     - Ohne Wenden 3 bis 4 Minuten backen, bis die Oberfläche trocken ist und der Rand sich knusprig löst. So sechs Dosas backen, falten und mit der Kokosmischung servieren.
 - id: sabudana-khichdi
@@ -450,7 +450,7 @@
     - 2 EL Zitronensaft
     - 4 Zweige Petersilie
   steps:
-    - Den Knoblauch schälen. Zwei Zehen hacken und mit dem Kreuzkümmel in 1 Esslöffel Olivenöl 1 Minute anschwitzen.
+    - Den Knoblauch schälen. Zwei Zehen hacken und mit dem Kreuzkümmel in 1 EL Olivenöl 1 Minute anschwitzen.
     - Die Kichererbsen abspülen, mit dem Wasser zugeben und 15 Minuten köcheln lassen. Ein Drittel davon im Topf zerdrücken, damit der Sud bindet.
     - Die Chilischote entkernen und mit der letzten Knoblauchzehe, Kümmel und Paprikapulver im Mörser zu einer Paste reiben. Das restliche Öl unterrühren.
     - Die Kichererbsen mit dem Zitronensaft würzen und sehr heiß in Schalen schöpfen. Die Paste und die gehackte Petersilie daraufgeben und am Tisch unterrühren.
@@ -472,7 +472,7 @@
     - 1 TL Ahornsirup
   steps:
     - Pastinaken und Kartoffeln schälen und grob raspeln. Mit Kartoffelstärke, Salz und Muskatnuss 1 Minute kräftig durchkneten, bis die Raspel feucht aneinanderhaften.
-    - In einer großen Pfanne 2 Esslöffel Rapsöl erhitzen. Sechs Häufchen hineinsetzen und fest auf 1 cm Dicke drücken.
+    - In einer großen Pfanne 2 EL Rapsöl erhitzen. Sechs Häufchen hineinsetzen und fest auf 1 cm Dicke drücken.
     - Bei mittlerer Hitze je Seite 7 Minuten goldbraun braten. Nicht heißer werden lassen, denn Pastinaken bräunen schneller, als sie garen.
     - Den Feldsalat gründlich waschen und trocken schleudern. Mit Zitronensaft, Ahornsirup und dem übrigen Öl anmachen und dazu servieren.
 - id: baked-beans-auf-toast
@@ -794,7 +794,7 @@
     - 120 g Sojajoghurt
   steps:
     - Die Kartoffeln schälen, würfeln und 15 Minuten weich kochen. Abgießen, ganz fein zerstampfen und 10 Minuten abkühlen lassen.
-    - Währenddessen 135 g Mehl mit dem Wasser, 1 Teelöffel Rapsöl und einer Prise vom Salz 5 Minuten weich kneten. Den Teig zugedeckt 20 Minuten ruhen lassen.
+    - Währenddessen 135 g Mehl mit dem Wasser, 1 TL Rapsöl und einer Prise vom Salz 5 Minuten weich kneten. Den Teig zugedeckt 20 Minuten ruhen lassen.
     - Chilischote und Koriander sehr fein hacken und mit Kreuzkümmel, Amchur und dem restlichen Salz unter die Kartoffeln mischen. Vier Kugeln formen.
     - Den Teig vierteln und handtellergroß ausrollen. Je eine Kugel darin einschließen und auf dem übrigen Mehl mit wenig Druck auf 16 cm ausrollen.
     - Nacheinander in einer heißen Pfanne je Seite 1 Minute trocken backen. Mit dem restlichen Öl bepinseln und je Seite 1 weitere Minute braten, bis braune Blasen entstehen. Mit dem Sojajoghurt servieren.
@@ -816,7 +816,7 @@
     - 250 g Gurke
     - 4 Zweige Minze
   steps:
-    - Mehl, Trockenhefe, Zucker und Salz mit dem lauwarmen Wasser und 1 Esslöffel Olivenöl 8 Minuten geschmeidig kneten. Zugedeckt an einem warmen Ort 45 Minuten auf die doppelte Größe gehen lassen.
+    - Mehl, Trockenhefe, Zucker und Salz mit dem lauwarmen Wasser und 1 EL Olivenöl 8 Minuten geschmeidig kneten. Zugedeckt an einem warmen Ort 45 Minuten auf die doppelte Größe gehen lassen.
     - Den Backofen samt Blech auf 240 °C Ober-/Unterhitze vorheizen. Das Za'atar mit dem restlichen Öl verrühren.
     - Den Teig vierteln und auf Backpapier zu 5 mm dünnen Ovalen ausrollen. Mit den Fingerspitzen Dellen eindrücken und das Würzöl aufstreichen, dabei einen schmalen Rand frei lassen.
     - Auf das heiße Blech ziehen und 8 Minuten backen, bis der Rand hellbraun und die Mitte noch weich ist.
@@ -877,7 +877,7 @@
     - 15 g Sesam
     - 10 g Ingwer
     - 2 Frühlingszwiebeln
-    - 15 g Tamari
+    - 1 EL Tamari
     - 2 TL Reisessig
     - 2 TL Sesamöl
   steps:
@@ -908,7 +908,7 @@
     - Den Backofen auf 200 °C Ober-/Unterhitze vorheizen. Das Pitabrot in kleine Quadrate schneiden, mit der Hälfte vom Olivenöl mischen und 8 Minuten knusprig backen.
     - Die Kichererbsen abspülen und mit Wasser und Kreuzkümmel 8 Minuten köcheln lassen.
     - Den Knoblauch schälen, zerdrücken und mit Joghurt, Tahin, Zitronensaft und Salz glatt rühren. Die Pinienkerne im übrigen Öl 2 Minuten goldbraun braten.
-    - Das Brot in Schalen verteilen und die heißen Kichererbsen mit je 2 Esslöffeln Sud daraufgeben. Mit dem Joghurt bedecken, die Kerne samt Öl darübergießen und mit der gezupften Minze sofort servieren.
+    - Das Brot in Schalen verteilen und die heißen Kichererbsen mit je 2 EL Sud daraufgeben. Mit dem Joghurt bedecken, die Kerne samt Öl darübergießen und mit der gezupften Minze sofort servieren.
 - id: mihlama-tuerkischer-kaese-maisbrei
   title: Mıhlama – türkischer Käse-Maisbrei
   servings: 2
@@ -952,7 +952,7 @@
 - id: gedaempfte-idli-mit-tomatenchutney
   title: Gedämpfte Idli mit Tomatenchutney
   servings: 4
-  durationMinutes: 290
+  durationMinutes: 55
   mealSlots: [breakfast]
   tags: [indian]
   ingredients:
@@ -970,7 +970,7 @@
   steps:
     - Am Vortag den Reis in einer Schüssel, die Urdbohnen mit den Bockshornkleesamen in einer zweiten 4 Stunden kalt einweichen und abgießen.
     - Die Bohnen mit der Hälfte vom abgemessenen Wasser schaumig glatt mixen, den Reis mit der anderen Hälfte feinkörnig mahlen. Beides mit zwei Dritteln vom Salz verrühren und zugedeckt an einem warmen Ort über Nacht etwa 12 Stunden gären lassen, bis die Masse aufgegangen ist und mild säuerlich riecht.
-    - Zwiebel und Knoblauch schälen und wie die Tomaten würfeln. Kreuzkümmelsamen und Chilischote in 2 Esslöffeln Rapsöl anrösten, Zwiebel und Knoblauch 4 Minuten mitbraten. Die Tomaten und das übrige Salz zugeben, 12 Minuten einkochen und pürieren.
+    - Zwiebel und Knoblauch schälen und wie die Tomaten würfeln. Kreuzkümmelsamen und Chilischote in 2 EL Rapsöl anrösten, Zwiebel und Knoblauch 4 Minuten mitbraten. Die Tomaten und das übrige Salz zugeben, 12 Minuten einkochen und pürieren.
     - Etwa 16 Dämpfmulden oder kleine Förmchen mit dem restlichen Öl fetten. Die Masse nur einmal sacht durchheben und einfüllen.
     - Zugedeckt 12 Minuten dämpfen, bis ein Holzstäbchen sauber herauskommt. Nach 3 Minuten mit einem nassen Löffel lösen und mit den pürierten Tomaten servieren.
 - id: irische-kartoffelfladen
@@ -1033,7 +1033,7 @@
     - 2 TL Zucker
     - 1/2 Bund Koriander
   steps:
-    - Den Ingwer schälen und fein reiben. Mit Kichererbsenmehl, Kurkuma, Salz, 160 ml Wasser, dem Zitronensaft und 2 Teelöffeln Rapsöl glatt schlagen und 10 Minuten ruhen lassen.
+    - Den Ingwer schälen und fein reiben. Mit Kichererbsenmehl, Kurkuma, Salz, 160 ml Wasser, dem Zitronensaft und 2 TL Rapsöl glatt schlagen und 10 Minuten ruhen lassen.
     - Eine Form von 16 cm dünn ölen und einen großen Topf mit Dämpfeinsatz zum Kochen bringen. Das Natron zügig unter die Masse rühren und sie einfüllen, sobald sie aufschäumt.
     - Zugedeckt 18 Minuten dämpfen, bis die Oberfläche zurückfedert und ein Stäbchen trocken bleibt. Nach 5 Minuten stürzen und in Rauten schneiden.
     - Die Senfkörner im restlichen Öl springen lassen und die längs geviertelte Chilischote kurz mitbraten. Neben dem Herd vorsichtig das übrige Wasser und den Zucker zugeben, 1 Minute kochen und über die Stücke löffeln.

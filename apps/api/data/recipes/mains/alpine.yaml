@@ -524,14 +524,14 @@
     - 200 g Weizenmischbrot
     - 1 Knoblauchzehe
     - 260 g Gruyère
-    - 240 g Emmentaler
+    - 240 g Freiburger Vacherin
     - 260 ml Weißwein
     - 1 EL Maisstärke
     - 1 TL Zitronensaft
     - 2 Prisen Muskat
   steps:
     - Die Kartoffeln in der Schale 18 Minuten kochen und die Röschen vom Brokkoli die letzten 4 Minuten mitgaren. Das Brot so würfeln, dass jedes Stück etwas Rinde hat.
-    - Den Fonduetopf mit dem halbierten Knoblauch ausreiben. Gruyère und Emmentaler grob hineinraffeln.
+    - Den Fonduetopf mit dem halbierten Knoblauch ausreiben. Gruyère und Vacherin grob hineinraffeln.
     - Wein, Stärke und Zitronensaft verrühren und zugießen. Bei mittlerer Hitze etwa 8 Minuten ständig rühren, bis die Masse glatt ist und Blasen wirft. Mit Muskat würzen.
     - Auf dem Rechaud heiß halten und Brot, Kartoffeln und Brokkoli eintauchen, dabei immer über den Topfboden rühren.
 - id: raclette-aus-dem-ofen
@@ -893,13 +893,12 @@
     - 160 g Hörnli
     - 1 EL Weizenmehl
     - 250 ml Milch
-    - 50 g Sauermilchkäse
+    - 40 g Schabziger
     - 30 g Bergkäse
-    - 1 TL Schabzigerklee
   steps:
     - Die Äpfel entkernen, in Schnitze schneiden und im Wasser zugedeckt 6 Minuten dünsten. Die Zwiebel schälen, in Ringe schneiden und in der Hälfte der Butter 10 Minuten bräunen.
     - Die Hörnli etwa 8 Minuten kochen.
-    - Das Mehl in der übrigen Butter anschwitzen, die Milch einrühren und 4 Minuten köcheln lassen. Den fein gewürfelten Sauermilchkäse und den geriebenen Bergkäse darin bei kleiner Hitze schmelzen und mit Schabzigerklee würzen.
+    - Das Mehl in der übrigen Butter anschwitzen, die Milch einrühren und 4 Minuten köcheln lassen. Den Schabziger und den Bergkäse fein reiben und bei kleiner Hitze darin schmelzen.
     - Die abgetropften Hörnli in der Sauce wenden, die Zwiebel darübergeben und die Äpfel dazu reichen.
 - id: grammelknoedel-mit-warmem-kraut
   title: Grammelknödel mit warmem Kraut

@@ -573,7 +573,7 @@
   steps:
     - Die geschälten, entdarmten Garnelen 2 bis 3 Minuten sieden lassen, bis sie rosa und durchgegart sind. Eiskalt abschrecken und in Stücke schneiden.
     - Die Zwiebel in hauchdünne Streifen und die Jalapeño in Würfelchen schneiden. Mit Garnelen, Limettensaft, Orangensaft und Salz mischen und 20 Minuten im Kühlschrank marinieren.
-    - Inzwischen die Tortillas mit dem Olivenöl bestreichen, vierteln und im Backofen bei 200 °C Ober-/Unterhitze 9 Minuten knusprig backen.
+    - Inzwischen die Tortillas mit dem Olivenöl bestreichen, vierteln und im vorgeheizten Backofen bei 200 °C Ober-/Unterhitze 9 Minuten knusprig backen.
     - Tomaten, Gurke und Avocado würfeln und mit dem gehackten Koriander unter die Garnelen heben. Kalt mit den Tortillas zum Aufschaufeln servieren.
 
 - id: causa-peruanische-kartoffelterrine
@@ -1042,7 +1042,7 @@
     - 4 Eier
     - 30 g Maisstärke
   steps:
-    - Die 8 Spitzpaprika im Backofen bei 250 °C Ober-/Unterhitze auf der obersten Schiene 12 bis 15 Minuten rösten und einmal wenden, bis die Haut Blasen wirft. Zugedeckt 10 Minuten schwitzen lassen und häuten.
+    - Die 8 Spitzpaprika im vorgeheizten Backofen bei 250 °C Ober-/Unterhitze auf der obersten Schiene 12 bis 15 Minuten rösten und einmal wenden, bis die Haut Blasen wirft. Zugedeckt 10 Minuten schwitzen lassen und häuten.
     - Die Schoten seitlich aufschlitzen, entkernen, mit dem Mozzarella in Stiften füllen und mit Holzspießchen schließen.
     - Tomaten, Zwiebel, Knoblauch und Jalapeño pürieren und mit Oregano und Salz in 1 EL Rapsöl 15 Minuten einköcheln lassen. Den Reis im Wasser zugedeckt 18 Minuten garen.
     - Die Eier trennen, das Eiweiß steif schlagen und das Eigelb mit 1 EL Maisstärke unterziehen. Die Schoten trocken tupfen, in der übrigen Stärke wenden und durch den Schaum ziehen.
@@ -1507,7 +1507,7 @@
     - 200 g Champignons
     - 200 ml Rinderbrühe
     - 2 TL Sojasauce
-    - 2 TL Speisestärke
+    - 2 TL Maisstärke
     - 2 Eier
     - 1 Frühlingszwiebel
   steps:

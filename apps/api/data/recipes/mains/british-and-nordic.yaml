@@ -12,7 +12,7 @@
     - 3 EL Rapsöl
     - 3 Zwiebeln
     - 300 ml Rinderbrühe
-    - 2 TL Speisestärke
+    - 2 TL Maisstärke
     - 2 EL Wasser
     - 1 TL Senf
     - 1 Prise Pfeffer
@@ -165,7 +165,7 @@
     - 1/4 TL Ingwerpulver
     - 1 Prise Zimt
     - 1/2 Mango
-    - 120 g Kokos-Joghurtalternative
+    - 120 g sojafreie Kokos-Joghurtalternative
     - 1 EL Zitronensaft
     - 2 Prisen Salz
     - 240 g Kichererbsen
@@ -771,7 +771,7 @@
   mealSlots: [lunch, dinner]
   tags: [easternEuropean]
   ingredients:
-    - 450 g getrocknete Erbsen
+    - 450 g graue Erbsen
     - 2 Lorbeerblätter
     - 4 Zwiebeln
     - 6 EL Rapsöl
@@ -782,7 +782,7 @@
     - 1/2 Bund Dill
     - 1 EL Zitronensaft
   steps:
-    - Die Erbsen, am besten ganze graue, über Nacht mindestens 12 Stunden einweichen.
+    - Die getrockneten Erbsen über Nacht mindestens 12 Stunden einweichen.
     - Abgießen, frisch aufsetzen, sodass sie gut bedeckt sind, und 10 Minuten sprudelnd kochen. Die Lorbeerblätter zugeben und zugedeckt 80 bis 90 Minuten köcheln lassen, bis die Erbsen innen mehlig weich sind.
     - Die Zwiebeln würfeln und im Rapsöl bei mittlerer Hitze 20 Minuten tief goldbraun braten. Neben dem Herd das Paprikapulver und den Pfeffer einrühren.
     - Die Erbsen abgießen und mit einer Kelle Kochsud und dem Salz 3 Minuten in den Zwiebeln schwenken.

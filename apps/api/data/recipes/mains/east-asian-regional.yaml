@@ -162,7 +162,7 @@
     - 320 ml Wasser
     - 320 g Rotbarschfilet
     - 1 EL Shaoxing-Reiswein
-    - 20 g Speisestärke
+    - 20 g Maisstärke
     - 20 g fermentierte schwarze Bohnen
     - 3 Knoblauchzehen
     - 15 g Ingwer
@@ -322,7 +322,7 @@
     - 260 g Garnelen
     - 1/4 TL Salz
     - 1 Eiweiß
-    - 30 g Speisestärke
+    - 30 g Maisstärke
     - 3 EL Rapsöl
   steps:
     - Den Reis im Wasser zugedeckt 12 Minuten garen. Den Brokkoli zerteilen und in 5 Minuten bissfest dämpfen.
@@ -345,7 +345,7 @@
     - 40 g Pinienkerne
     - 3 Frühlingszwiebeln
     - 1 EL Rapsöl
-    - 1 TL Speisestärke
+    - 1 TL Maisstärke
     - 1/3 TL Salz
     - 1/2 TL Zucker
     - 1 TL Sesamöl
@@ -506,7 +506,7 @@
   mealSlots: [lunch, dinner]
   tags: [asian, pasta, salad]
   ingredients:
-    - 40 g Sojasauce
+    - 2 1/2 EL Sojasauce
     - 3 EL Reisessig
     - 1 EL Zucker
     - 1 EL Sesamöl
@@ -566,7 +566,7 @@
     - 2 EL Sesamöl
     - 220 g Tofu
     - 100 g Sushireis
-    - 40 g Sojasauce
+    - 2 1/2 EL Sojasauce
     - 2 Frühlingszwiebeln
   steps:
     - Kombu und Shiitake 20 Minuten in 800 ml heißem Wasser ziehen lassen. Die Alge entfernen und die Pilze vierteln.
@@ -621,7 +621,7 @@
     - Zwiebeln und Champignons in Scheiben schneiden und im Öl 8 Minuten braten, bis die Flüssigkeit verdampft ist.
     - Die Butter darin schmelzen, das Mehl 1 Minute anschwitzen und die Milch nach und nach einrühren. 5 Minuten köcheln lassen, den Spinat unterheben und mit Miso und Pfeffer würzen.
     - Die Sauce auf den Reis gießen und den Gouda darüberreiben.
-    - Bei 220 °C Ober-/Unterhitze 15 Minuten überbacken, bis die Oberfläche braune Flecken hat und die Ränder blubbern.
+    - Im vorgeheizten Ofen bei 220 °C Ober-/Unterhitze 15 Minuten überbacken, bis die Oberfläche braune Flecken hat und die Ränder blubbern.
 - id: hacksteak-mit-geriebenem-rettich
   title: Hacksteak mit geriebenem Rettich
   servings: 2
@@ -663,15 +663,14 @@
     - 120 g Weißkohl
     - 120 g Kräuterseitlinge
     - 2 EL Rapsöl
-    - 2 EL Tianmianjiang
-    - 25 g Schwarze-Bohnen-Paste
+    - 60 g Chunjang
     - 330 ml Wasser
-    - 1 EL Speisestärke
+    - 1 EL Maisstärke
     - 170 g Weizennudeln ohne Ei
     - 1/4 Gurke
   steps:
     - Zwiebeln, geschälte Kartoffeln, Zucchini, Kohl und Kräuterseitlinge 1 cm groß würfeln und in 1 EL Öl 6 Minuten kräftig anbraten.
-    - In der Mitte Platz schaffen und das Tianmianjiang mit der Schwarze-Bohnen-Paste im übrigen Öl 1 Minute rösten.
+    - In der Mitte Platz schaffen und das Chunjang im übrigen Öl 1 Minute rösten.
     - Alles mischen, 300 ml Wasser zugießen und zugedeckt 10 Minuten köcheln lassen, bis die Kartoffeln weich sind. Die Stärke mit dem restlichen Wasser anrühren und die Sauce damit dick binden.
     - Die Nudeln etwa 5 Minuten kochen und abgießen. Mit der dunklen Sauce bedecken und die Gurke in feinen Stiften daraufsetzen.
 - id: bindaetteok
@@ -792,7 +791,7 @@
     - 1/2 Gurke
     - 6 Kirschtomaten
   steps:
-    - Die Sojabohnen über Nacht im Kühlschrank einweichen. Abgießen, frisch aufsetzen und 25 Minuten kochen, bis sie gar sind und nussig schmecken.
+    - Die Sojabohnen über Nacht im Kühlschrank einweichen. Abgießen, frisch aufsetzen und 10 Minuten sprudelnd, dann 15 Minuten leise kochen, bis sie gar sind und nussig schmecken.
     - Die Bohnen kalt abschrecken, zwischen den Händen reiben und die gelösten Häutchen abspülen. Den Sesam 2 Minuten trocken rösten.
     - Bohnen, Sesam und Salz mit dem eiskalten Wasser 3 Minuten ganz glatt mixen und 15 Minuten kalt stellen.
     - Dünne Nudeln 3 Minuten kochen, kalt abspülen und als Nester in Schalen setzen.

@@ -16,7 +16,7 @@
     - 2 EL Doubanjiang
     - 1 TL Chiliflocken
     - 2 TL Sojasauce
-    - 1 EL Speisestärke
+    - 1 EL Maisstärke
     - 2 Frühlingszwiebeln
   steps:
     - Den Reis in 220 ml Wasser zugedeckt 12 Minuten garen. Den Tofu 2 cm groß würfeln, kochend heiß übergießen und 5 Minuten stehen lassen, damit er später nicht zerfällt.
@@ -33,7 +33,7 @@
   ingredients:
     - 280 g Hähnchenbrust
     - 2 EL Sojasauce
-    - 3 TL Speisestärke
+    - 3 TL Maisstärke
     - 120 g Jasminreis
     - 240 ml Wasser
     - 2 EL schwarzer Reisessig
@@ -62,7 +62,7 @@
     - 250 g Schweinefilet
     - 4 TL Sojasauce
     - 1 Eiweiß
-    - 35 g Speisestärke
+    - 35 g Maisstärke
     - 100 g Jasminreis
     - 250 ml Wasser
     - 3 EL Ketchup
@@ -88,7 +88,7 @@
     - 280 g Rinderhüfte
     - 1 EL Sojasauce
     - 1 EL Shaoxing-Reiswein
-    - 3 TL Speisestärke
+    - 3 TL Maisstärke
     - 120 g Jasminreis
     - 300 ml Wasser
     - 400 g Brokkoli
@@ -215,7 +215,7 @@
     - 3 EL Sojasauce
     - 1 EL Shaoxing-Reiswein
     - 1 EL Sesamöl
-    - 2 TL Speisestärke
+    - 2 TL Maisstärke
     - 1/4 TL weißer Pfeffer
     - 280 g Wan-Tan-Teig
     - 400 g Pak Choi
@@ -241,7 +241,7 @@
     - 200 g Tofu
     - 15 g Ingwer
     - 2 EL Sojasauce
-    - 25 g Speisestärke
+    - 25 g Maisstärke
     - 2 Eier
     - 4 EL schwarzer Reisessig
     - 1 TL weißer Pfeffer
@@ -312,7 +312,7 @@
     - 2 EL schwarzer Reisessig
     - 2 TL Sojasauce
     - 1 EL Zucker
-    - 2 TL Speisestärke
+    - 2 TL Maisstärke
     - 3 EL Rapsöl
     - 4 Knoblauchzehen
     - 20 g Ingwer
@@ -343,7 +343,7 @@
     - 2 TL Sesamöl
   steps:
     - Den Schweinenacken längs in 5 cm dicke Stränge schneiden. Mit gepresstem Knoblauch, Hoisinsauce, Sojasauce, Reiswein und Fünf-Gewürze-Pulver über Nacht im Kühlschrank marinieren.
-    - Das Fleisch abstreifen und auf einem Rost über einem Blech bei 180 °C Ober-/Unterhitze 35 Minuten braten, nach der Hälfte der Zeit wenden.
+    - Das Fleisch abstreifen und auf einem Rost über einem Blech im vorgeheizten Ofen bei 180 °C Ober-/Unterhitze 35 Minuten braten, nach der Hälfte der Zeit wenden.
     - Die Marinade mit dem Honig 3 Minuten sprudelnd einkochen. Den Ofen auf 230 °C stellen und das Fleisch weitere 12 Minuten rösten, dabei zweimal glasieren, bis die Kanten dunkel sind und der Kern 72 °C hat.
     - Den Reis im Wasser zugedeckt 12 Minuten garen. Den Pak Choi halbieren, 2 Minuten blanchieren und mit dem Sesamöl beträufeln.
     - Das Fleisch 10 Minuten ruhen lassen, dünn aufschneiden und mit Reis und Gemüse servieren.
@@ -365,7 +365,7 @@
     - 5 EL Hoisinsauce
   steps:
     - Die Haut der Entenkeulen dicht an dicht einstechen und mit Fünf-Gewürze-Pulver und Salz einreiben. Offen über Nacht im Kühlschrank trocknen lassen.
-    - Die Keulen auf einem Rost über der Fettpfanne bei 160 °C Ober-/Unterhitze 100 Minuten garen, bis das Fleisch mürbe ist. Dann bei 230 °C in 15 Minuten knusprig braten.
+    - Die Keulen auf einem Rost über der Fettpfanne im vorgeheizten Ofen bei 160 °C Ober-/Unterhitze 100 Minuten garen, bis das Fleisch mürbe ist. Dann bei 230 °C in 15 Minuten knusprig braten.
     - Inzwischen das Mehl mit dem kochenden Wasser verrühren, glatt kneten und 30 Minuten ruhen lassen. In 16 Scheiben teilen, mit Sesamöl bestreichen, je zwei aufeinanderlegen und auf 15 cm ausrollen.
     - Die Doppelfladen in einer trockenen Pfanne pro Seite 1 Minute backen, auseinanderziehen und in einem Tuch warm halten.
     - Gurke und Frühlingszwiebeln in feine Stifte schneiden und die Ente samt Haut zerzupfen. Die Fladen dünn mit Hoisinsauce bestreichen, belegen und einrollen.
@@ -484,7 +484,7 @@
     - 1 TL Sichuanpfeffer
     - 1/2 TL weißer Pfeffer
     - 1/3 TL Salz
-    - 30 g Speisestärke
+    - 30 g Maisstärke
     - 3 EL Rapsöl
     - 1 rote Chilischote
     - 15 g Ingwer
@@ -506,7 +506,7 @@
   ingredients:
     - 8 Frühlingszwiebeln
     - 4 EL Rapsöl
-    - 40 g Sojasauce
+    - 2 1/2 EL Sojasauce
     - 2 TL Zucker
     - 190 g Weizennudeln ohne Ei
     - 200 g Pak Choi
@@ -530,7 +530,7 @@
     - 1 Ei
     - 4 EL Sojasauce
     - 2 EL Shaoxing-Reiswein
-    - 25 g Speisestärke
+    - 25 g Maisstärke
     - 780 ml Wasser
     - 2 EL Rapsöl
     - 700 g Chinakohl
@@ -851,7 +851,7 @@
     - 1 Paprika
     - 150 g Brokkoli
     - 130 g Weizenmehl
-    - 30 g Speisestärke
+    - 30 g Maisstärke
     - 130 ml Rapsöl
   steps:
     - Den Reis waschen und in 250 ml Wasser zugedeckt 13 Minuten garen. Für den Dip 130 ml Wasser mit Kombu, Sojasauce und Mirin einmal aufkochen, den Kombu entfernen und den Rettich hineinreiben.
@@ -1018,7 +1018,7 @@
     - 300 g Rinderhüfte
     - 1/2 Birne
     - 3 Knoblauchzehen
-    - 40 g Sojasauce
+    - 2 1/2 EL Sojasauce
     - 2 TL brauner Zucker
     - 1 EL Sesamöl
     - 1 Prise Pfeffer
@@ -1190,7 +1190,7 @@
   ingredients:
     - 600 g Blumenkohl
     - 2 EL Rapsöl
-    - 30 g Speisestärke
+    - 30 g Maisstärke
     - 120 g Sushireis
     - 210 ml Wasser
     - 2 Knoblauchzehen
@@ -1202,7 +1202,7 @@
     - 2 Frühlingszwiebeln
   steps:
     - Den Blumenkohl in Röschen teilen und erst im Öl, dann in der Stärke wenden.
-    - Mit Abstand auf einem Blech bei 230 °C Ober-/Unterhitze 28 Minuten backen und einmal wenden, bis die Ränder braun und knusprig sind.
+    - Mit Abstand auf einem Blech im vorgeheizten Ofen bei 230 °C Ober-/Unterhitze 28 Minuten backen und einmal wenden, bis die Ränder braun und knusprig sind.
     - Den Reis waschen und in 170 ml Wasser zugedeckt 13 Minuten garen.
     - Den Knoblauch reiben und mit Gochujang, Sojasauce, Ahornsirup, Essig und 40 ml Wasser in einer großen Pfanne 2 Minuten einkochen.
     - Die heißen Röschen in der Glasur schwenken, mit Sesam und Frühlingszwiebelringen bestreuen und gleich auf dem Reis servieren.

@@ -334,7 +334,7 @@
     - Die Eier mit 180 g Mehl und der Milch glatt rühren und 10 Minuten quellen lassen. Im übrigen Öl 8 dünne Palatschinken pro Seite 1 Minute backen.
     - Das Fleisch herausnehmen und fein hacken. Die saure Sahne mit dem restlichen Mehl verrühren, in den Schmorsud geben, 4 Minuten köcheln und pürieren.
     - Das Fleisch mit einer Kelle Sauce mischen und auf die Palatschinken verteilen. Die Seiten einschlagen, aufrollen und in eine Form legen.
-    - Mit der übrigen Sauce begießen und im Ofen bei 180 °C Ober-/Unterhitze 12 Minuten durchwärmen.
+    - Mit der übrigen Sauce begießen und im vorgeheizten Ofen bei 180 °C Ober-/Unterhitze 12 Minuten durchwärmen.
 - id: ungarische-fischsuppe
   title: Ungarische Fischsuppe
   servings: 4
@@ -834,7 +834,7 @@
     - 60 g Preiselbeerkompott
   steps:
     - Die Rinderschulter am Stück mit 2/3 TL Salz einreiben, im Rapsöl 8 Minuten rundum anbraten und herausnehmen. Karotten, Sellerie, Petersilienwurzeln und Zwiebel würfeln und im Bratfett 10 Minuten goldbraun rösten.
-    - Wasser, Lorbeer, Piment und das Fleisch zugeben. Zugedeckt im Ofen bei 160 °C Ober-/Unterhitze 140 Minuten weich schmoren.
+    - Wasser, Lorbeer, Piment und das Fleisch zugeben. Zugedeckt im vorgeheizten Ofen bei 160 °C Ober-/Unterhitze 140 Minuten weich schmoren.
     - Inzwischen Mehl, Hefe, die lauwarme Milch, das Ei und das übrige Salz glatt kneten und 60 Minuten gehen lassen. Zwei Rollen formen und nochmals 15 Minuten gehen lassen.
     - Die Rollen in einem weiten Topf zugedeckt 18 Minuten sieden und einmal wenden. Herausheben, sofort mehrfach einstechen und mit einem Faden in Scheiben teilen.
     - Fleisch, Lorbeer und Piment aus dem Bräter nehmen. Das Gemüse im Sud mit der Sahne sehr fein pürieren, aufkochen und mit dem Zitronensaft abschmecken.
@@ -847,14 +847,14 @@
   tags: [easternEuropean]
   ingredients:
     - 45 g Räucherspeck
-    - 100 g Schafskäse
-    - 60 g saure Sahne
+    - 125 g Brimsen
+    - 30 g saure Sahne
     - 400 g mehligkochende Kartoffeln
     - 150 g Weizenmehl
     - 1 Prise Salz
     - 1/2 Bund Schnittlauch
   steps:
-    - Den Speck klein würfeln und bei mittlerer Hitze 6 Minuten knusprig auslassen. Den Schafskäse mit der sauren Sahne zerdrücken, bis er streichfähig wie slowakischer Brimsen ist.
+    - Den Speck klein würfeln und bei mittlerer Hitze 6 Minuten knusprig auslassen. Den Brimsen mit der sauren Sahne glatt rühren.
     - Die Kartoffeln schälen, fein reiben und sofort mit Mehl und Salz zu einem zähen Teig verrühren.
     - In einem großen Topf Wasser zum Kochen bringen und den Teig portionsweise durch ein grobes Spätzlesieb hineinstreichen. Die Nocken nach dem Aufsteigen noch 3 Minuten garen.
     - Die Nocken tropfnass mit der Käsecreme mischen. Den Speck und den in Röllchen geschnittenen Schnittlauch darübergeben.
@@ -1234,7 +1234,7 @@
     - Den Buchweizen kurz trocken rösten und im übrigen Wasser zugedeckt 15 Minuten garen. Den Weißkohl fein hobeln und in 2 EL Öl 15 Minuten weich dünsten.
     - Champignons und Zwiebeln hacken und in 2 EL Öl 12 Minuten trocken braten. Den gehackten Dill, den Pfeffer und das restliche Salz auf die drei Füllungen verteilen und sie abkühlen lassen.
     - Den Teig auf Backpapier 30 × 35 cm groß ausrollen. Längs in der Mitte Buchweizen, Pilze und Kohl übereinanderschichten, den Teig darüber schließen und die Naht nach unten drehen. Drei Dampflöcher einstechen und 15 Minuten ruhen lassen.
-    - Mit dem übrigen Öl bestreichen und im Ofen bei 190 °C Ober-/Unterhitze 35 Minuten goldbraun backen. Nach 10 Minuten in dicke Scheiben schneiden.
+    - Mit dem übrigen Öl bestreichen und im vorgeheizten Ofen bei 190 °C Ober-/Unterhitze 35 Minuten goldbraun backen. Nach 10 Minuten in dicke Scheiben schneiden.
 - id: grenadiermarsch
   title: Grenadiermarsch
   servings: 2

@@ -332,18 +332,17 @@
     - 700 g ganze Dorade
     - 1 Bio-Zitrone
     - 4 Zweige Thymian
-    - 1/2 TL grobes Meersalz
+    - 1500 g grobes Meersalz
     - 2 Eiweiß
     - 400 g Drillinge
     - 3 EL Olivenöl
     - 200 g Kirschtomaten
     - 4 Zweige Petersilie
   steps:
-    - Für den Salzmantel 1,5 kg grobes Meersalz bereitstellen. Er wird nicht mitgegessen, deshalb steht bei den Zutaten nur die kleine Menge, die ungefähr am Fisch bleibt.
     - Den Backofen auf 200 °C Ober-/Unterhitze vorheizen. Die ausgenommene Dorade nicht schuppen, so dringt kaum Salz ein. Den Bauch mit dem Thymian und einer halben Zitrone in Scheiben füllen und gut zudrücken.
     - Das Meersalz mit dem leicht angeschlagenen Eiweiß mischen, bis es sich wie nasser Sand anfühlt. Ein Drittel auf ein Blech streichen, den Fisch darauflegen und mit dem Rest lückenlos einpacken.
     - Die Drillinge halbieren und in einer kleinen Form mit 1 EL Olivenöl mischen. Neben dem Fisch 30 Minuten backen.
-    - Den Fisch herausnehmen und 10 Minuten ruhen lassen, solange die Kirschtomaten mit den Drillingen weiterrösten. Das übrige Öl mit dem Saft der restlichen Zitrone und der gehackten Petersilie verrühren.
+    - Den Fisch herausnehmen und 10 Minuten ruhen lassen, während die Kirschtomaten mit den Drillingen weiterrösten. Das übrige Öl mit dem Saft der restlichen Zitrone und der gehackten Petersilie verrühren.
     - Den Salzmantel aufklopfen, abheben und wegwerfen. Die Haut abziehen, die Filets auslösen und mit dem Zitronenöl zum Gemüse servieren.
 - id: thunfischsteak-mit-mangosalsa
   title: Thunfischsteak mit Mangosalsa

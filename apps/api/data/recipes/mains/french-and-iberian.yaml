@@ -491,7 +491,7 @@
   mealSlots: [lunch, dinner]
   tags: [french]
   ingredients:
-    - 1100 g Kaninchenkeulen mit Knochen
+    - 4 Kaninchenkeulen
     - 1/2 TL Salz
     - 2 EL Rapsöl
     - 3 EL Dijonsenf
@@ -1216,8 +1216,7 @@
   tags: [french]
   ingredients:
     - 500 g mehligkochende Kartoffeln
-    - 90 g Mozzarella
-    - 70 g Comté
+    - 160 g junger Cantal
     - 1 EL Rotweinessig
     - 1 TL Dijonsenf
     - 1 EL Walnussöl
@@ -1227,10 +1226,10 @@
     - 1 Knoblauchzehe
     - 1/4 TL Salz
   steps:
-    - Die Kartoffeln schälen, vierteln und 20 Minuten weich kochen. Den Mozzarella trocken tupfen und klein schneiden, den Comté reiben.
+    - Die Kartoffeln schälen, vierteln und 20 Minuten weich kochen. Den Cantal entrinden und grob reiben.
     - Essig, Senf und Walnussöl in einer Schüssel verrühren und den gewaschenen Bataviasalat darauflegen.
     - Die Kartoffeln durch die Presse zurück in den Topf drücken und mit heißer Milch, Crème fraîche, dem geriebenen Knoblauch und dem Salz glatt rühren.
-    - Bei kleiner Hitze Mozzarella und Comté nach und nach zugeben und 5 Minuten mit dem Holzlöffel schlagen und hochziehen, bis sich lange Bänder bilden.
+    - Bei kleiner Hitze den Cantal nach und nach zugeben und 5 Minuten mit dem Holzlöffel schlagen und hochziehen, bis sich lange Bänder bilden.
     - Sofort auf warme Teller geben, den Salat durchmischen und dazu essen.
 - id: fleischschnacka
   title: Fleischschnacka

@@ -892,7 +892,7 @@
   mealSlots: [lunch, dinner]
   tags: [german]
   ingredients:
-    - 900 g Kaninchenkeulen
+    - 4 Kaninchenkeulen
     - 2/3 TL Salz
     - 3 EL Rapsöl
     - 6 Schalotten

@@ -191,7 +191,7 @@
     - 2 TL Sesamöl
     - 160 g fester Tofu
     - 2 EL Rapsöl
-    - 15 g Tamari
+    - 1 EL Tamari
     - 2 TL Ahornsirup
     - 10 g Ingwer
     - 2 TL Reisessig

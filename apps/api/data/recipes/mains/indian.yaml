@@ -16,7 +16,7 @@
     - 3 Tomaten
     - 280 g Kichererbsen
     - 400 ml Wasser
-    - 1 g Salz
+    - 3 Prisen Salz
     - 110 g Basmatireis
     - 1 TL Garam Masala
     - 1 TL Amchur
@@ -152,7 +152,7 @@
     - 1/3 TL Salz
     - 1/2 Bund Koriander
   steps:
-    - Die Auberginen mehrmals einstechen und im Ofen bei 240 °C Ober-/Unterhitze 35 bis 40 Minuten rösten, bis die Haut dunkel ist und die Früchte zusammenfallen. Einmal wenden.
+    - Die Auberginen mehrmals einstechen und im vorgeheizten Ofen bei 240 °C Ober-/Unterhitze 35 bis 40 Minuten rösten, bis die Haut dunkel ist und die Früchte zusammenfallen. Einmal wenden.
     - In der Zwischenzeit den Reis im Wasser zugedeckt 12 Minuten garen und im geschlossenen Topf warm halten.
     - Zwiebel, Knoblauch, Chili und Tomaten fein würfeln. Die Zwiebel im Öl 5 Minuten anbraten, den Rest mit Kreuzkümmel und Paprikapulver zugeben und 6 Minuten einkochen.
     - Das Innere der Auberginen aus der Haut löffeln und grob hacken. Mit den Erbsen und dem Salz in die Pfanne geben und unter Rühren 8 Minuten braten, bis ein dickes Mus entsteht.
@@ -238,7 +238,7 @@
   steps:
     - Die Hähnchenschenkel häuten, mehrmals bis zum Knochen einschneiden und mit dem Zitronensaft und dem Salz einreiben.
     - Knoblauch und Ingwer reiben und mit 150 g Joghurt, Paprikapulver, Garam Masala, Kurkuma, Cayennepfeffer und Öl verrühren. Das Fleisch darin wenden und über Nacht im Kühlschrank marinieren.
-    - Die Schenkel auf einem Rost über einem Blech bei 230 °C Ober-/Unterhitze 35 bis 40 Minuten backen und einmal wenden. Sie sind gar, wenn die Ränder dunkel sind und am Knochen klarer Saft austritt.
+    - Die Schenkel auf einem Rost über einem Blech im vorgeheizten Ofen bei 230 °C Ober-/Unterhitze 35 bis 40 Minuten backen und einmal wenden. Sie sind gar, wenn die Ränder dunkel sind und am Knochen klarer Saft austritt.
     - Unterdessen den Reis im Wasser zugedeckt 12 Minuten kochen. Die Gurke raspeln, ausdrücken und mit der gehackten Minze unter den übrigen Joghurt rühren.
     - Das Hähnchen 5 Minuten ruhen lassen und mit Reis und Gurkenjoghurt anrichten.
 - id: rogan-josh
@@ -379,7 +379,7 @@
     - 650 ml Wasser
     - 200 g Paneer
     - 20 g Rosinen
-    - 40 g Speisestärke
+    - 40 g Maisstärke
     - 2 TL Garam Masala
     - 3/4 TL Salz
     - 200 g Basmatireis
@@ -705,7 +705,7 @@
   steps:
     - Das Kichererbsenmehl in einer trockenen Pfanne 2 Minuten rösten. Knoblauch und Ingwer reiben und mit dem Mehl, der Hälfte des Joghurts, Öl, Garam Masala, Paprikapulver und Salz zu einer dicken Marinade rühren.
     - Paneer, Paprika und Zwiebel in 3 cm große Stücke schneiden, in der Marinade wenden und 15 Minuten ziehen lassen.
-    - Alles mit Abstand auf ein Blech mit Backpapier legen und bei 220 °C Ober-/Unterhitze im oberen Drittel 18 bis 20 Minuten backen, bis die Kanten bräunen.
+    - Alles mit Abstand auf ein Blech mit Backpapier legen und im vorgeheizten Ofen bei 220 °C Ober-/Unterhitze im oberen Drittel 18 bis 20 Minuten backen, bis die Kanten bräunen.
     - Solange den Reis im Wasser zugedeckt 12 Minuten garen und die Minzeblätter mit dem übrigen Joghurt mixen.
     - Das Tikka mit dem Zitronensaft beträufeln und mit Reis und Minzjoghurt servieren.
 - id: kadhi-mit-pakoras

@@ -722,11 +722,11 @@
   mealSlots: [lunch, dinner]
   tags: [italian]
   ingredients:
-    - 350 g getrocknete weiße Bohnen
+    - 350 g geschälte getrocknete Ackerbohnen
     - 1200 ml Wasser
     - 1 Lorbeerblatt
     - 250 g mehligkochende Kartoffeln
-    - 900 g Puntarelle
+    - 900 g Blattzichorie
     - 3 Knoblauchzehen
     - 6 EL Olivenöl
     - 1 Prise Chiliflocken
@@ -734,7 +734,7 @@
   steps:
     - Die Bohnen über Nacht einweichen, abgießen und abspülen.
     - Mit dem frischen Wasser und dem Lorbeerblatt 10 Minuten sprudelnd kochen, abschäumen und halb zugedeckt 50 Minuten köcheln lassen. Die Kartoffeln schälen, würfeln und weitere 30 Minuten mitgaren, bis alles zerfällt.
-    - Die Puntarelle, eine italienische Zichorie, samt Blättern in Stücke schneiden und 6 Minuten blanchieren. Abgetropft mit dem gehackten Knoblauch, den Chiliflocken und etwas Salz in 2 EL Olivenöl 3 Minuten schwenken.
+    - Die Blattzichorie waschen, in Stücke schneiden und 6 Minuten blanchieren. Abgetropft mit dem gehackten Knoblauch, den Chiliflocken und etwas Salz in 2 EL Olivenöl 3 Minuten schwenken.
     - Den Lorbeer entfernen und überstehende Flüssigkeit abschöpfen. Die Bohnen mit dem übrigen Salz und 2 EL Öl stampfen und mit dem Kochlöffel luftig schlagen.
     - Das bittere Grün daneben anrichten und beides mit dem restlichen Öl begießen.
 - id: roemische-artischocken-mit-kartoffeln

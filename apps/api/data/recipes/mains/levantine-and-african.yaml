@@ -144,7 +144,7 @@
     - 240 g Kichererbsen
     - 1/2 Bund Petersilie
   steps:
-    - Den Reis waschen und 30 Minuten einweichen. Die Auberginen in 1 cm dicke Scheiben schneiden und den Blumenkohl in Röschen teilen. Beides mit 5 EL Olivenöl im Ofen bei 220 °C Ober-/Unterhitze 25 Minuten bräunen.
+    - Den Reis waschen und 30 Minuten einweichen. Die Auberginen in 1 cm dicke Scheiben schneiden und den Blumenkohl in Röschen teilen. Beides mit 5 EL Olivenöl im vorgeheizten Ofen bei 220 °C Ober-/Unterhitze 25 Minuten bräunen.
     - Zwiebeln und Knoblauch in Streifen schneiden und im übrigen Öl 8 Minuten braten. Kurkuma, gemahlenen Piment, Zimt, Salz und das Wasser zugeben und einmal aufkochen.
     - Den Boden eines Topfs von 22 cm mit Backpapier belegen. Die Tomaten in Scheiben hineinlegen und Auberginen, Blumenkohl, die abgespülten Kichererbsen und den abgetropften Reis darüberschichten.
     - Den Zwiebelsud angießen, alles andrücken und aufkochen. Zugedeckt bei kleiner Hitze 25 Minuten garen und ungeöffnet 10 Minuten ruhen lassen.
@@ -782,7 +782,7 @@
     - 3 Eier
     - 1/4 TL Pfeffer
   steps:
-    - Die Auberginen einstechen und im Ofen bei 250 °C Ober-/Unterhitze auf der oberen Schiene 30 Minuten rösten, bis die Haut verkohlt. Das weiche Innere herauslöffeln und hacken.
+    - Die Auberginen einstechen und im vorgeheizten Ofen bei 250 °C Ober-/Unterhitze auf der oberen Schiene 30 Minuten rösten, bis die Haut verkohlt. Das weiche Innere herauslöffeln und hacken.
     - Den Reis waschen, im Wasser zugedeckt 12 Minuten garen und warm halten.
     - Den Knoblauch hacken und mit Kurkuma im Olivenöl 1 Minute anschwitzen. Die Tomaten dazureiben, Auberginen und Salz zufügen und 12 Minuten braten, bis die Flüssigkeit verdampft ist.
     - Das Gemüse an den Rand schieben, die Eier in der Mitte verrühren und 3 Minuten stocken lassen. Dann alles vermengen, mit dem Pfeffer würzen und zum Reis servieren.
@@ -1091,7 +1091,7 @@
     - 2 Lorbeerblätter
     - 1 TL Salz
     - 600 g Joghurt
-    - 20 g Speisestärke
+    - 20 g Maisstärke
     - 2 EL Zitronensaft
     - 220 g Reis
     - 15 g Ghee
@@ -1101,7 +1101,7 @@
     - 1/2 Bund Petersilie
   steps:
     - Die ausgelöste Lammkeule in 8 Stücke teilen, mit 860 ml Wasser aufkochen und abschäumen. Die halbierte Zwiebel, Kardamom, Lorbeer und die Hälfte des Salzes zugeben und zugedeckt 90 Minuten köcheln. Den Sud abseihen.
-    - Den Joghurt mit der Speisestärke kalt verquirlen und unter ständigem Rühren aufkochen. 400 ml Sud, den Zitronensaft und das Fleisch zugeben und offen 20 Minuten leise ziehen lassen.
+    - Den Joghurt mit der Maisstärke kalt verquirlen und unter ständigem Rühren aufkochen. 400 ml Sud, den Zitronensaft und das Fleisch zugeben und offen 20 Minuten leise ziehen lassen.
     - Den Reis im Ghee mit Kurkuma anschwitzen und mit dem übrigen Wasser und Salz zugedeckt 15 Minuten garen. Die Mandelblättchen trocken goldbraun rösten.
     - Das Lavash auf eine Platte legen und mit einer Kelle Sauce tränken. Reis und Fleisch daraufhäufen, mit den Mandeln und der gehackten Petersilie bestreuen und die übrige Sauce dazu reichen.
 - id: molokhia-mit-huhn
@@ -1117,15 +1117,14 @@
     - 1/2 TL Salz
     - 1200 ml Wasser
     - 250 g Reis
-    - 150 g Okraschoten
-    - 500 g Spinat
+    - 600 g tiefgekühlte Juteblätter
     - 4 EL Olivenöl
     - 8 Knoblauchzehen
     - 3 TL gemahlener Koriander
     - 4 EL Zitronensaft
   steps:
     - Das Hähnchen mit der halbierten Zwiebel, Kardamom und Salz in 700 ml Wasser zugedeckt 25 Minuten gar köcheln. Herausheben und den Sud abseihen. Den Reis im übrigen Wasser zugedeckt 15 Minuten garen.
-    - Die Okraschoten in Scheiben schneiden, 8 Minuten im Sud kochen und darin pürieren. Den Spinat sehr fein hacken und 4 Minuten mitziehen lassen. Beide zusammen ersetzen die schwer erhältlichen Blätter der Jutepflanze und binden ebenso seidig.
+    - Die fein gehackten Juteblätter im heißen Sud unter Rühren auftauen und offen 5 Minuten knapp unter dem Siedepunkt ziehen lassen, bis sie seidig binden. Kochen sie stark, setzen sie sich ab.
     - Das Fleisch trocken tupfen, in 2 EL Olivenöl 5 Minuten goldbraun braten und in Streifen schneiden.
     - Den Knoblauch zerdrücken, mit dem Koriander im übrigen Öl 1 Minute goldgelb rösten und heiß in das Grün rühren.
     - Mit dem Zitronensaft abschmecken, über den Reis schöpfen und das Fleisch darauflegen.
@@ -1344,7 +1343,7 @@
     - 350 g Weißkohl
     - 1 Aubergine
     - 280 g Jasminreis
-    - 15 g Tamarindenpaste
+    - 1 EL Tamarindenpaste
     - 1 Limette
   steps:
     - Petersilie, Knoblauch und Chilischote im Mörser zerstoßen. Den Seehecht in 4 dicke Stücke teilen, Taschen hineinschneiden und mit der Hälfte der Mischung füllen. In einem großen Topf im Rapsöl pro Seite 1 Minute anbraten und kalt stellen.

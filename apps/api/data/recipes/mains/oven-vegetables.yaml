@@ -119,7 +119,7 @@
   ingredients:
     - 900 g festkochende Kartoffeln
     - 900 g Blumenkohl
-    - 25 g Speisestärke
+    - 25 g Maisstärke
     - 550 ml Milch
     - 2 TL Dijonsenf
     - 1/2 TL Salz
@@ -129,7 +129,7 @@
     - 30 g Mandelblättchen
   steps:
     - Die Kartoffeln schälen und in 5 mm dicke Scheiben schneiden, den Blumenkohl in Röschen teilen. Die Kartoffeln 4 Minuten kochen, den Blumenkohl 5 Minuten mitkochen und alles gut ausdampfen lassen.
-    - Den Ofen auf 200 °C Ober-/Unterhitze vorheizen. Die Speisestärke in die kalte Milch rühren und unter Rühren 2 Minuten aufkochen. Senf, Salz, Muskatnuss und die Hälfte vom geriebenen Emmentaler zugeben.
+    - Den Ofen auf 200 °C Ober-/Unterhitze vorheizen. Die Maisstärke in die kalte Milch rühren und unter Rühren 2 Minuten aufkochen. Senf, Salz, Muskatnuss und die Hälfte vom geriebenen Emmentaler zugeben.
     - Eine Form mit dem Rapsöl auspinseln, das Gemüse einfüllen und mit der Sauce und dem übrigen Käse bedecken.
     - Das Gratin 15 Minuten backen, die Mandelblättchen aufstreuen und weitere 10 Minuten bräunen.
 - id: linsen-pie-mit-puereehaube
@@ -199,13 +199,13 @@
     - 180 g Räuchertofu
     - 850 g Zwiebeln
     - 250 ml Sojacuisine
-    - 20 g Speisestärke
+    - 20 g Maisstärke
     - 1 TL Kümmel
     - 1/2 TL Pfeffer
   steps:
     - Mehl, Hefe und ein Drittel des Salzes mit dem lauwarmen Wasser und 2 EL Rapsöl 8 Minuten kneten. Den Teig zugedeckt 50 Minuten gehen lassen.
     - Den Räuchertofu fein würfeln, in 1 EL Öl 5 Minuten kross braten und herausnehmen. Die Zwiebeln in Halbringe hobeln und im übrigen Öl 20 Minuten weich und hellgelb dünsten.
-    - Die Sojacuisine mit Speisestärke, Kümmel, Pfeffer und dem restlichen Salz glatt rühren und mit dem Tofu unter die Zwiebeln mischen. Den Ofen auf 200 °C Ober-/Unterhitze vorheizen.
+    - Die Sojacuisine mit Maisstärke, Kümmel, Pfeffer und dem restlichen Salz glatt rühren und mit dem Tofu unter die Zwiebeln mischen. Den Ofen auf 200 °C Ober-/Unterhitze vorheizen.
     - Den Teig ausrollen, in eine Springform von 28 cm mit Backpapier legen und einen 3 cm hohen Rand formen. Die Zwiebelmasse einfüllen.
     - Im unteren Drittel 35 bis 40 Minuten backen, bis der Belag gebräunt ist, und 10 Minuten fest werden lassen.
 - id: gemuesestrudel-mit-kraeutersauce
@@ -734,8 +734,8 @@
   tags: [asian]
   ingredients:
     - 300 g Tofu
-    - 15 g Tamari
-    - 20 g Speisestärke
+    - 1 EL Tamari
+    - 20 g Maisstärke
     - 3 EL Rapsöl
     - 400 g Brokkoli
     - 100 g Jasminreis
@@ -746,7 +746,7 @@
     - 1 EL Ahornsirup
     - 1 EL Sesam
   steps:
-    - Den Ofen auf 220 °C Ober-/Unterhitze vorheizen. Den Tofu in einem Tuch ausdrücken und in mundgerechte Stücke brechen. Erst mit einem Drittel vom Tamari, dann mit der Speisestärke und zuletzt mit 2 EL Rapsöl mischen.
+    - Den Ofen auf 220 °C Ober-/Unterhitze vorheizen. Den Tofu in einem Tuch ausdrücken und in mundgerechte Stücke brechen. Erst mit einem Drittel vom Tamari, dann mit der Maisstärke und zuletzt mit 2 EL Rapsöl mischen.
     - Auf einem Blech mit Backpapier 15 Minuten backen. Den Brokkoli in Röschen teilen, im übrigen Öl wenden, dazulegen und alles 15 Minuten weiterrösten, bis der Tofu kross ist.
     - Den Reis in 180 ml Wasser zugedeckt 12 Minuten garen.
     - Ingwer und Knoblauch reiben und mit Limettensaft, Ahornsirup und dem übrigen Tamari und Wasser 1 Minute aufkochen.

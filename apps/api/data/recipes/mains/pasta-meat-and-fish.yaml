@@ -638,14 +638,14 @@
     - 1 TL Salz
     - 200 g Erbsen
     - 1 Aubergine
-    - 420 g Hartweizennudeln
+    - 420 g Anelletti
     - 50 g Pecorino
     - 40 g Semmelbrösel
     - 120 g Provolone
   steps:
     - Die Zwiebel würfeln und mit dem Hackfleisch in 1 EL Olivenöl krümelig braten. Mit dem Rotwein ablöschen, Tomaten und Salz zugeben und 40 Minuten köcheln lassen, die letzten 10 Minuten mit den Erbsen.
     - Die Aubergine würfeln und in 2 EL Öl 10 Minuten goldbraun braten. Den Backofen auf 190 °C Ober-/Unterhitze vorheizen.
-    - Die Nudeln, klassisch sind die kleinen Ringe namens Anelletti, 4 Minuten kürzer kochen als angegeben. Mit zwei Dritteln der Sauce und dem geriebenen Pecorino vermengen.
+    - Die Anelletti 4 Minuten kürzer kochen als angegeben. Mit zwei Dritteln der Sauce und dem geriebenen Pecorino vermengen.
     - Eine Springform von 24 cm mit dem übrigen Öl auspinseln und mit der Hälfte der Semmelbrösel ausstreuen. Die halbe Nudelmenge hineindrücken, mit der restlichen Sauce, Aubergine und gewürfeltem Provolone belegen und mit den übrigen Nudeln abdecken.
     - Fest andrücken, die restlichen Brösel aufstreuen und 35 Minuten backen. Erst nach 15 Minuten Ruhezeit aus der Form lösen und in Stücke schneiden.
 - id: garganelli-mit-mortadella-und-pistazien
@@ -655,7 +655,7 @@
   mealSlots: [lunch, dinner]
   tags: [italian, pasta]
   ingredients:
-    - 170 g Eiernudeln
+    - 170 g Garganelli
     - 40 g ungesalzene Pistazien
     - 80 g Mortadella
     - 80 g Ricotta
@@ -663,7 +663,7 @@
     - 1 TL Zitronenschale
     - 1 Prise Pfeffer
   steps:
-    - Die Nudeln, am besten gerillte Garganelli, bissfest kochen. Die Pistazien in einer Pfanne 2 Minuten anrösten und ein Viertel davon hacken.
+    - Die Garganelli bissfest kochen. Die Pistazien in einer Pfanne 2 Minuten anrösten und ein Viertel davon hacken.
     - Die Mortadella würfeln und in derselben Pfanne ohne Fett 4 Minuten braten, bis die Kanten knusprig sind.
     - Die ganzen Pistazien mit Ricotta, Basilikumblättern, Zitronenschale und 100 ml Kochwasser zu einer hellgrünen Creme mixen.
     - Die Nudeln und die Creme neben dem Herd unter die Mortadella mischen. Mit den gehackten Pistazien und dem Pfeffer bestreuen.

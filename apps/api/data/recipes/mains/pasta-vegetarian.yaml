@@ -241,15 +241,15 @@
     - 1 Knoblauchzehe
     - 3 EL Olivenöl
     - 3 Zweige Thymian
-    - 180 g Hartweizennudeln ohne Ei
+    - 180 g Pappardelle ohne Ei
     - 1/3 TL Salz
     - 1 Prise Pfeffer
     - 4 Zweige Petersilie
   steps:
     - Die Steinpilze 15 Minuten im heißen Wasser einweichen. Die Waldpilze mit einem Pinsel säubern und in grobe Stücke schneiden, Schalotten und Knoblauch würfeln.
     - Die Waldpilze in 2 EL Olivenöl bei starker Hitze 8 Minuten braten, bis ihre Flüssigkeit verdampft ist und sie bräunen. Schalotten, Knoblauch und Thymianblättchen 2 Minuten mitbraten.
-    - Die Steinpilze hacken und samt Einweichwasser zugeben, den sandigen Bodensatz zurücklassen. Bei kleiner Hitze 5 Minuten schmoren.
-    - Als Nudeln breite Pappardelle wählen, bissfest kochen und tropfnass mit den Pilzen, dem restlichen Öl, Salz und Pfeffer durchschwenken. Die Petersilie hacken und darübergeben.
+    - Die Steinpilze hacken und samt Einweichwasser zugeben, den sandigen Bodensatz zurücklassen. Bei kleiner Hitze 8 Minuten schmoren, denn Waldpilze müssen ganz durchgaren.
+    - Die Pappardelle bissfest kochen und tropfnass mit den Pilzen, dem restlichen Öl, Salz und Pfeffer durchschwenken. Die Petersilie hacken und darübergeben.
 - id: rigatoni-mit-gorgonzola-und-radicchio
   title: Rigatoni mit Gorgonzola und Radicchio
   servings: 2
@@ -299,7 +299,7 @@
   ingredients:
     - 50 g blanchierte Mandeln
     - 300 g Tomaten
-    - 180 g Hartweizennudeln ohne Ei
+    - 180 g Busiate ohne Ei
     - 1 Knoblauchzehe
     - 1 Bund Basilikum
     - 1/3 TL Salz
@@ -307,7 +307,7 @@
   steps:
     - Die Mandeln ohne Fett in 4 Minuten hell anrösten und 1 EL davon zum Bestreuen hacken.
     - Einen großen Topf Wasser aufkochen. Die Tomaten einritzen, 30 Sekunden eintauchen, häuten und entkernen.
-    - Im selben Wasser die Nudeln bissfest kochen. Die korkenzieherförmigen Busiate nehmen die Sauce am besten auf.
+    - Im selben Wasser die Busiate bissfest kochen.
     - Die ganzen Mandeln mit Knoblauch, Basilikum und Salz im Blitzhacker zerkleinern. Tomaten und Olivenöl nur kurz untermixen, die Masse soll körnig bleiben.
     - Die Nudeln in einer Schüssel mit der rohen Sauce und 3 EL Kochwasser mischen und die gehackten Mandeln aufstreuen.
 - id: spaghetti-alla-nerano
@@ -699,14 +699,14 @@
     - 300 g Erbsen
     - 600 ml Wasser
     - 1/3 TL Salz
-    - 170 g Hartweizennudeln ohne Ei
+    - 170 g Ditalini ohne Ei
     - 1 EL Hefeflocken
     - 1/4 TL Pfeffer
     - 3 Zweige Basilikum
   steps:
     - Die Zwiebel fein schneiden und in 2 EL Olivenöl 5 Minuten farblos dünsten. Erbsen, Wasser und Salz zugeben und 5 Minuten kochen.
     - Zwei Kellen Erbsen mit etwas Flüssigkeit herausschöpfen, pürieren und beiseitestellen.
-    - Die Nudeln, am besten kurze Ditalini, in den Topf schütten und offen unter Rühren etwa 11 Minuten garen, bis sie das Wasser fast aufgesogen haben.
+    - Die Ditalini in den Topf schütten und offen unter Rühren etwa 11 Minuten garen, bis sie das Wasser fast aufgesogen haben.
     - Die pürierten Erbsen, die Hefeflocken und das restliche Öl kräftig einrühren. Mit Pfeffer und Basilikum bestreuen und mit dem Löffel essen.
 - id: neapolitanische-pasta-e-patate
   title: Neapolitanische Pasta e patate

@@ -753,7 +753,7 @@
     - 2 EL Rapsöl
     - 5 EL Wasser
     - 200 g Tempeh
-    - 15 g Tamari
+    - 1 EL Tamari
     - 1 EL Ahornsirup
     - 2 EL Limettensaft
     - 60 g Babyspinat

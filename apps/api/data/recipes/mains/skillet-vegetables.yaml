@@ -128,13 +128,13 @@
     - 1/2 Chilischote
     - 1 EL Knoblauchöl
     - 2 EL Coconut Aminos
-    - 1 TL Speisestärke
+    - 1 TL Maisstärke
     - 1 EL Limettensaft
   steps:
     - Den Ingwer fein hacken und zwei Drittel davon in 1 EL Rapsöl 1 Minute anbraten. Den gewaschenen Reis und 270 ml Wasser zugeben und zugedeckt 12 Minuten sanft garen.
     - Die Kürbiskerne im Wok trocken rösten und herausnehmen. Vom Pak Choi Stiele und Blätter getrennt in Streifen schneiden, die Karotten in dünne Stifte und die Chilischote in Ringe.
     - Karotten und Stiele im übrigen Rapsöl bei starker Hitze 4 Minuten unter Rühren braten. Blätter, Chili, den restlichen Ingwer und das Knoblauchöl 1 Minute mitbraten.
-    - Die Coconut Aminos mit der Speisestärke und dem übrigen kalten Wasser verrühren, angießen und aufkochen. Mit dem Limettensaft abschmecken und mit den Kernen auf dem Reis servieren.
+    - Die Coconut Aminos mit der Maisstärke und dem übrigen kalten Wasser verrühren, angießen und aufkochen. Mit dem Limettensaft abschmecken und mit den Kernen auf dem Reis servieren.
 - id: drillinge-mit-gruenen-bohnen-und-zitrone
   title: Drillinge mit grünen Bohnen und Zitrone
   servings: 2
@@ -243,7 +243,7 @@
     - 4 Eier
     - 2 EL Rapsöl
     - 150 g Erbsen
-    - 12 g Tamari
+    - 2 TL Tamari
     - 2 TL Sesamöl
     - 1 EL Limettensaft
   steps:
@@ -268,10 +268,10 @@
     - 120 g Spinat
     - 1 EL Zitronensaft
   steps:
-    - Die Süßkartoffeln längs halbieren und im Ofen bei 200 °C Ober-/Unterhitze 40 Minuten weich backen. Das Innere herauslösen, zerdrücken und 15 Minuten ausdampfen lassen.
+    - Die Süßkartoffeln längs halbieren und im vorgeheizten Ofen bei 200 °C Ober-/Unterhitze 40 Minuten weich backen. Das Innere herauslösen, zerdrücken und 15 Minuten ausdampfen lassen.
     - Mit 100 g Mehl, Salz und Muskatnuss nur so lange vermengen, bis die Masse zusammenhält. Auf dem übrigen Mehl fingerdicke Rollen formen und in 2 cm lange Stücke schneiden.
-    - Die Klößchen in einem weiten Topf sieden, bis sie aufsteigen, nach 1 weiteren Minute herausheben und abtropfen lassen.
-    - Das Olivenöl erhitzen, den Salbei darin 1 Minute knusprig braten und herausnehmen. Die Klößchen im selben Öl 5 Minuten bräunen.
+    - Die Gnocchi in einem weiten Topf sieden, bis sie aufsteigen, nach 1 weiteren Minute herausheben und abtropfen lassen.
+    - Das Olivenöl erhitzen, den Salbei darin 1 Minute knusprig braten und herausnehmen. Die Gnocchi im selben Öl 5 Minuten bräunen.
     - Den gehackten Knoblauch und den Spinat 1 Minute mitschwenken. Mit dem Zitronensaft beträufeln und den Salbei darüberbröseln.
 - id: tofufrikadellen-mit-rahmwirsing
   title: Tofufrikadellen mit Rahmwirsing
@@ -537,7 +537,7 @@
     - 15 g Ingwer
     - 55 g Erdnussmus
     - 3 EL Limettensaft
-    - 12 g Tamari
+    - 2 TL Tamari
     - 2 TL Ahornsirup
     - 1/4 TL Chiliflocken
     - 90 ml Wasser

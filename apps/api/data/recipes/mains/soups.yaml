@@ -68,7 +68,7 @@
     - 1/2 Bund Basilikum
   steps:
     - Die Tomaten halbieren und mit der Schnittfläche nach oben in eine Form setzen. Die Karotten in dünnen Scheiben und den Thymian dazwischenstecken, Olivenöl und Salz darübergeben.
-    - Bei 200 °C Ober-/Unterhitze 40 Minuten rösten, bis die Tomaten einsinken und an den Rändern bräunen.
+    - Im vorgeheizten Ofen bei 200 °C Ober-/Unterhitze 40 Minuten rösten, bis die Tomaten einsinken und an den Rändern bräunen.
     - Den Reis in 220 ml Wasser zugedeckt 18 Minuten garen.
     - Den Thymian entfernen und den Röstsatz mit 300 ml heißem Wasser lösen. Alles in einem Topf mit dem Knoblauchöl pürieren, kurz aufkochen und mit Pfeffer würzen.
     - Den Reis in die Tellermitte setzen, die Suppe ringsum einfüllen und das Basilikum darüberzupfen.
@@ -206,7 +206,7 @@
     - 1/2 TL geräuchertes Paprikapulver
   steps:
     - Den Blumenkohl in Röschen und die Zwiebel in Spalten schneiden und mit dem ungeschälten Knoblauch auf ein Blech legen. Die Kichererbsen abspülen, trocken reiben und daneben verteilen.
-    - Alles mit dem Öl und dem Kreuzkümmel würzen und bei 220 °C Ober-/Unterhitze 28 Minuten rösten, bis der Kohl tiefbraune Spitzen hat.
+    - Alles mit dem Öl und dem Kreuzkümmel würzen und im vorgeheizten Ofen bei 220 °C Ober-/Unterhitze 28 Minuten rösten, bis der Kohl tiefbraune Spitzen hat.
     - Die Kartoffeln schälen, würfeln und im Wasser mit dem Salz 15 Minuten kochen.
     - Blumenkohl, Zwiebel und den aus der Schale gedrückten Knoblauch 5 Minuten mitköcheln lassen und mit dem Zitronensaft pürieren.
     - Die knusprigen Kichererbsen im Paprikapulver wenden und auf die Suppe streuen.
@@ -430,7 +430,7 @@
     - Das Mehl darüberstäuben, mit dem Wein ablöschen und den Bodensatz losschaben.
     - Brühe, Wasser, Thymian und Lorbeer zugeben und 20 Minuten köcheln lassen. Die Kräuter entfernen und mit Pfeffer würzen.
     - Das Baguette in Scheiben rösten und mit dem Knoblauch abreiben. Die Suppe in ofenfeste Schalen füllen, mit Brot bedecken und den Gruyère daraufreiben.
-    - Bei 230 °C Ober-/Unterhitze 8 Minuten überbacken, bis der Käse bräunt. Übrige Brotscheiben dazu reichen.
+    - Im vorgeheizten Ofen bei 230 °C Ober-/Unterhitze 8 Minuten überbacken, bis der Käse bräunt. Übrige Brotscheiben dazu reichen.
 - id: maronensuppe
   title: Maronensuppe
   servings: 2

@@ -338,7 +338,7 @@
     - 120 g Jasminreis
     - 260 ml Wasser
     - 260 g Hähnchenbrust
-    - 1 EL Speisestärke
+    - 1 EL Maisstärke
     - 1 Zwiebel
     - 1 rote Paprika
     - 3 Frühlingszwiebeln
@@ -609,7 +609,7 @@
     - 2 Schalotten
     - 2 Knoblauchzehen
     - 4 Tomaten
-    - 15 g Tamari
+    - 1 EL Tamari
     - 1 TL Zucker
     - 3 Frühlingszwiebeln
     - 1 Prise Pfeffer
@@ -662,7 +662,7 @@
     - 120 g Okraschoten
     - 2 EL Tamarindenpaste
     - 2 TL Zucker
-    - 2,5 g Salz
+    - 1/3 TL Salz
     - 120 g Mungobohnensprossen
     - 1 rote Chilischote
     - 1/2 Bund Thai-Basilikum
@@ -757,7 +757,7 @@
   mealSlots: [lunch, dinner]
   tags: [asian, pasta]
   ingredients:
-    - 170 g Weizennudeln ohne Ei
+    - 170 g Mie-Nudeln ohne Ei
     - 3 Schalotten
     - 3 Knoblauchzehen
     - 1 Karotte
@@ -1250,7 +1250,7 @@
     - 1 TL Chiliflocken
     - 2 TL Paprikapulver
     - 15 g Kokosraspel
-    - 1 EL Speisestärke
+    - 1 EL Maisstärke
     - 3 EL Rapsöl
     - 2 Schalotten
     - 1 Bund Minze
@@ -1357,7 +1357,7 @@
     - 4 Schalotten
     - 3 EL Rapsöl
     - 300 g Champignons
-    - 2,5 g Salz
+    - 1/3 TL Salz
     - 1/4 TL Pfeffer
     - 3 EL Limettensaft
     - 1 EL Zucker
@@ -1549,7 +1549,7 @@
     - 1/2 TL Fünf-Gewürze-Pulver
     - 4 Tomaten
     - 100 ml Wasser
-    - 15 g Tamari
+    - 1 EL Tamari
     - 150 g Reisbandnudeln
     - 100 g Zuckerschoten
     - 25 g geröstete Erdnüsse

@@ -938,7 +938,7 @@
     - 1700 ml Wasser
     - 1/2 TL Salz
     - 2 Maiskolben
-    - 2 TL getrockneter Oregano
+    - 3 EL getrocknete Guascas
     - 1 Avocado
     - 20 g Kapern
     - 1/2 Bund Koriander
@@ -946,7 +946,7 @@
     - Alle Kartoffeln schälen, die mehligen in dünne und die festen in dicke Scheiben schneiden. Frühlingszwiebeln und Knoblauch fein hacken.
     - Die dünnen Scheiben mit Zwiebeln, Knoblauch, Hähnchenbrust, Wasser und Salz aufkochen und 20 Minuten sieden. Das durchgegarte Fleisch herausnehmen.
     - Die dicken Scheiben und die halbierten Maiskolben zugeben und offen 35 Minuten köcheln lassen. Öfter rühren, bis die mehligen Kartoffeln zerfallen sind und die Suppe dick ist.
-    - Das Fleisch zerzupfen und mit dem Oregano 5 Minuten darin erhitzen.
+    - Das Fleisch zerzupfen und mit den Guascas 5 Minuten darin erhitzen.
     - Mit je einem Stück Mais anrichten und Avocado in Spalten, Kapern und Koriander daraufgeben.
 - id: cachupa-mit-mais-und-bohnen
   title: Cachupa mit Mais und Bohnen

@@ -316,7 +316,7 @@
   steps:
     - Die ausgelöste Lammkeule 2 cm groß würfeln und im Olivenöl 8 Minuten anbraten. Zwiebeln und Knoblauch hacken und 4 Minuten mitbraten.
     - Die Tomaten würfeln und mit Tomatenmark, Thymian, 1/2 TL Salz und dem Wasser zugeben. Zugedeckt 80 Minuten sanft schmoren, bis das Fleisch mürbe ist.
-    - Inzwischen die Auberginen einstechen und im Ofen bei 250 °C Ober-/Unterhitze 35 Minuten rösten, bis die Haut schwarz ist. Das Fruchtfleisch herauslösen, abtropfen lassen und fein hacken.
+    - Inzwischen die Auberginen einstechen und im vorgeheizten Ofen bei 250 °C Ober-/Unterhitze 35 Minuten rösten, bis die Haut schwarz ist. Das Fruchtfleisch herauslösen, abtropfen lassen und fein hacken.
     - Die Butter zerlassen und das Mehl darin 2 Minuten anschwitzen. Die Milch einrühren, die Auberginen zugeben und 5 Minuten köcheln. Den geriebenen Kaschkawal darin schmelzen und mit Muskatnuss und dem übrigen Salz würzen.
     - Das Auberginenpüree auf Teller streichen und das Lamm mit seinem Schmorsaft in die Mitte geben.
 - id: tavuk-sis-mit-hirtensalat
@@ -551,7 +551,7 @@
     - 1 EL Zitronensaft
   steps:
     - Den Schweinerücken und die Zwiebel in dünne Streifen schneiden. Mit 1 gepressten Knoblauchzehe, 2 EL Olivenöl, Oregano, Paprikapulver, Kreuzkümmel und der Hälfte des Salzes mischen und 30 Minuten marinieren.
-    - Die Kartoffeln in Spalten schneiden, im übrigen Öl wenden und im Ofen bei 220 °C Ober-/Unterhitze 30 bis 35 Minuten goldbraun backen.
+    - Die Kartoffeln in Spalten schneiden, im übrigen Öl wenden und im vorgeheizten Ofen bei 220 °C Ober-/Unterhitze 30 bis 35 Minuten goldbraun backen.
     - Die Gurke raspeln und fest ausdrücken. Mit dem Joghurt, der zweiten gepressten Knoblauchzehe, dem Zitronensaft und dem restlichen Salz verrühren.
     - Das Fleisch in einer sehr heißen Pfanne in zwei Portionen je 4 bis 5 Minuten braten, bis es gar und kräftig gebräunt ist. Mit dem Zaziki und den Kartoffeln anrichten.
 - id: moussaka
@@ -763,7 +763,7 @@
   mealSlots: [lunch, dinner]
   tags: [mediterranean, casserole]
   ingredients:
-    - 200 g große getrocknete weiße Bohnen
+    - 200 g getrocknete Riesenbohnen
     - 1 Zwiebel
     - 1 Karotte
     - 1 Stange Staudensellerie
@@ -803,7 +803,7 @@
     - 40 g Pecorino
   steps:
     - Die Rinderschulter in große Würfel schneiden und in einem Bräter in 3 EL Olivenöl 8 Minuten rundum bräunen. Zwiebeln und Karotten fein würfeln und 5 Minuten mitbraten.
-    - Das Tomatenmark einrühren, mit dem Rotwein ablöschen und Tomaten, Zimtstange, Piment, Salz und die Hälfte des Wassers zugeben. Zugedeckt im Ofen bei 180 °C Ober-/Unterhitze 100 Minuten schmoren.
+    - Das Tomatenmark einrühren, mit dem Rotwein ablöschen und Tomaten, Zimtstange, Piment, Salz und die Hälfte des Wassers zugeben. Zugedeckt im vorgeheizten Ofen bei 180 °C Ober-/Unterhitze 100 Minuten schmoren.
     - Die Kritharaki im übrigen Öl 3 Minuten goldgelb rösten. Zimt und Piment aus dem Bräter nehmen, dann die Nudeln mit dem restlichen, kochend heißen Wasser einrühren.
     - Offen 20 Minuten weiterbacken und einmal umrühren, bis die Nudeln weich und noch saftig sind. Mit dem geriebenen Pecorino servieren.
 - id: garnelen-saganaki
@@ -1074,7 +1074,7 @@
     - 200 g fettarmer griechischer Joghurt
     - 10 g Butter
   steps:
-    - Die Auberginen mehrmals einstechen und im oberen Drittel des Ofens bei 250 °C Ober-/Unterhitze 35 Minuten rösten, bis sie verkohlt und eingefallen sind. Den Reis in 180 ml Wasser zugedeckt 15 Minuten garen.
+    - Die Auberginen mehrmals einstechen und im oberen Drittel des vorgeheizten Ofens bei 250 °C Ober-/Unterhitze 35 Minuten rösten, bis sie verkohlt und eingefallen sind. Den Reis in 180 ml Wasser zugedeckt 15 Minuten garen.
     - Den Lammlachs und die Spitzpaprika klein würfeln. Das Fleisch im Olivenöl 3 Minuten scharf anbraten und herausnehmen. Die Paprika 4 Minuten braten, Tomatenmark, Pul Biber, die Hälfte des Salzes und das übrige Wasser einrühren und das Fleisch darin 2 Minuten fertig garen.
     - Die Auberginen häuten, abtropfen lassen und hacken. Mit dem gepressten Knoblauch in der Butter 2 Minuten dünsten, vom Herd nehmen und den Joghurt und das restliche Salz unterrühren.
     - Die warme Creme auf Teller streichen, das Lamm daraufgeben und den Reis dazu reichen.
@@ -1113,7 +1113,7 @@
   tags: [middleEastern]
   ingredients:
     - 350 g festkochende Kartoffeln
-    - 350 g kleine Sardinen
+    - 350 g frische Sardellen
     - 1/4 TL Salz
     - 50 g Maismehl
     - 4 EL Olivenöl
@@ -1121,7 +1121,7 @@
     - 6 Radieschen
     - 1 Zitrone
   steps:
-    - Die Kartoffeln in der Schale 20 Minuten kochen. Inzwischen die Sardinen, die hier für die selten frisch erhältlichen Sardellen stehen, schuppen, köpfen, ausnehmen, abspülen und abtropfen lassen.
+    - Die Kartoffeln in der Schale 20 Minuten kochen. Inzwischen die Sardellen köpfen, ausnehmen, abspülen und abtropfen lassen.
     - Die Fische mit dem Salz würzen und im Maismehl wenden. Eine beschichtete Pfanne mit 2 EL Olivenöl ausstreichen und sie sternförmig dicht an dicht hineinlegen, die Schwänze zur Mitte.
     - Bei mittlerer Hitze 5 bis 6 Minuten braten, bis sie als goldene Scheibe zusammenhalten. Vorsichtig auf einen Teller stürzen, 1 EL Öl in die Pfanne geben und die zweite Seite 4 Minuten braten.
     - Die Kartoffeln pellen und wie die Radieschen in Scheiben schneiden. Mit dem Rucola, dem übrigen Öl und dem Saft der halben Zitrone mischen. Die andere Hälfte in Spalten zum Fisch legen.

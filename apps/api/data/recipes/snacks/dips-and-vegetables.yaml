@@ -352,7 +352,7 @@
   ingredients:
     - 2 Maiskolben
     - 1 EL Rapsöl
-    - 1 Limette
+    - 1 Bio-Limette
     - 1/2 TL geräuchertes Paprikapulver
     - 1/4 TL Salz
     - 3 Zweige Koriander

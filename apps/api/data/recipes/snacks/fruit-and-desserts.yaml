@@ -51,7 +51,7 @@
   tags: [latinAmerican, sweet, spicy]
   ingredients:
     - 400 g Mango
-    - 1/2 Limette
+    - 1/2 Bio-Limette
     - 1/4 TL Chiliflocken
     - 1 Prise Salz
   steps:
@@ -115,12 +115,12 @@
     - 200 g Sauerkirschen
     - 150 g rote Johannisbeeren
     - 200 g Himbeeren
-    - 25 g Speisestärke
+    - 25 g Maisstärke
     - 250 ml Kirschsaft
     - 45 g Zucker
     - 1/2 Vanilleschote
   steps:
-    - Die Sauerkirschen entsteinen, die Johannisbeeren von den Rispen streifen und die Himbeeren verlesen. Die Speisestärke mit 4 EL Kirschsaft glatt rühren.
+    - Die Sauerkirschen entsteinen, die Johannisbeeren von den Rispen streifen und die Himbeeren verlesen. Die Maisstärke mit 4 EL Kirschsaft glatt rühren.
     - Den übrigen Saft mit dem Zucker, der aufgeschlitzten Vanilleschote und den Kirschen 3 Minuten köcheln lassen.
     - Die Stärke einrühren, die Johannisbeeren zugeben und 1 bis 2 Minuten kochen, bis die Flüssigkeit klar und dicklich ist. Die Schote entfernen und die Himbeeren unterheben.
     - Die Grütze auf flache Schälchen verteilen, kurz ausdampfen lassen und mindestens 30 Minuten kalt stellen.
@@ -179,14 +179,14 @@
   mealSlots: [snack]
   tags: [german, sweet]
   ingredients:
-    - 35 g Speisestärke
+    - 35 g Maisstärke
     - 15 g Kakaopulver
     - 30 g Zucker
     - 1 Prise Salz
     - 500 ml Milch
     - 40 g Zartbitterschokolade
   steps:
-    - Die Speisestärke mit Kakaopulver, Zucker und Salz mischen und mit 100 ml kalter Milch klümpchenfrei anrühren.
+    - Die Maisstärke mit Kakaopulver, Zucker und Salz mischen und mit 100 ml kalter Milch klümpchenfrei anrühren.
     - Die übrige Milch aufkochen, vom Herd ziehen und die Mischung mit dem Schneebesen einrühren. Dann unter Rühren 1 bis 2 Minuten blubbern lassen, bis der Pudding dick wird.
     - Die Schokolade hacken und neben dem Herd im heißen Pudding schmelzen lassen.
     - In vier Schälchen füllen und 20 Minuten lauwarm abkühlen lassen. Direkt aufgelegte Folie verhindert, dass sich eine Haut bildet.
@@ -370,13 +370,13 @@
   tags: [middleEastern, sweet]
   ingredients:
     - 25 g Reismehl
-    - 20 g Speisestärke
+    - 20 g Maisstärke
     - 45 g Zucker
     - 500 ml Milch
     - 2 TL Rosenwasser
     - 20 g Pistazien
   steps:
-    - Das Reismehl, die Speisestärke und den Zucker in einem Topf mit der kalten Milch glatt rühren.
+    - Das Reismehl, die Maisstärke und den Zucker in einem Topf mit der kalten Milch glatt rühren.
     - Bei mittlerer Hitze unter ständigem Rühren aufkochen und 5 Minuten leise köcheln lassen, bis der Schneebesen Spuren zieht und nichts mehr mehlig schmeckt.
     - Neben dem Herd das Rosenwasser einrühren. Die Creme in vier flache Schälchen gießen, kurz ausdampfen lassen und 40 Minuten kalt stellen.
     - Die Pistazien fein hacken und auf die fest gewordene Oberfläche streuen.
@@ -532,7 +532,7 @@
   tags: [sweet]
   ingredients:
     - 400 g kernlose Weintrauben
-    - 1 Limette
+    - 1 Bio-Limette
     - 15 g Zucker
   steps:
     - Die Weintrauben waschen, abzupfen, trocknen und längs halbieren.
@@ -581,7 +581,7 @@
   mealSlots: [snack]
   tags: [german, sweet]
   ingredients:
-    - 10 g Speisestärke
+    - 10 g Maisstärke
     - 120 ml Kirschsaft
     - 250 g Sauerkirschen
     - 30 g Zucker
@@ -592,7 +592,7 @@
     - 1 EL Kirschwasser
     - 15 g Zartbitterschokolade
   steps:
-    - Die Speisestärke in einem Topf mit 90 ml Kirschsaft anrühren. Die entsteinten Sauerkirschen und die Hälfte des Zuckers zugeben, unter Rühren 2 Minuten kochen und im kalten Wasserbad 15 Minuten abkühlen lassen.
+    - Die Maisstärke in einem Topf mit 90 ml Kirschsaft anrühren. Die entsteinten Sauerkirschen und die Hälfte des Zuckers zugeben, unter Rühren 2 Minuten kochen und im kalten Wasserbad 15 Minuten abkühlen lassen.
     - Den Quark mit dem übrigen Zucker glatt rühren. Die Sahne steif schlagen und unterheben.
     - Die Löffelbiskuits zerbröseln, mit dem Kakaopulver mischen und auf vier Gläser verteilen. Mit dem restlichen Saft und dem Kirschwasser tränken.
     - Die Kirschen und die Creme abwechselnd daraufschichten, die Schokolade darüberraspeln und die Becher 15 Minuten im Kühlschrank durchziehen lassen.
@@ -607,14 +607,14 @@
     - 80 g Zucker
     - 80 ml Orangensaft
     - 2 Eigelb
-    - 20 g Speisestärke
+    - 20 g Maisstärke
     - 350 ml Milch
     - 1/2 Vanilleschote
     - 90 g Löffelbiskuits
     - 100 ml Schlagsahne
   steps:
     - Den Rhabarber putzen, in 2 cm lange Stücke schneiden und mit 60 g Zucker und dem Orangensaft zugedeckt 6 Minuten dünsten, bis er gerade weich ist. In einer flachen Schale abkühlen lassen.
-    - Das Eigelb mit der Speisestärke, dem übrigen Zucker und 50 ml Milch verrühren. Die restliche Milch mit dem Mark der Vanilleschote aufkochen und unter Rühren dazugießen.
+    - Das Eigelb mit der Maisstärke, dem übrigen Zucker und 50 ml Milch verrühren. Die restliche Milch mit dem Mark der Vanilleschote aufkochen und unter Rühren dazugießen.
     - Alles im Topf 1 Minute unter Rühren kochen, bis eine dicke Creme entsteht, und diese im kalten Wasserbad 10 Minuten kalt rühren.
     - Die Löffelbiskuits in sechs Gläser brechen, den Rhabarber samt Saft und dann die Creme daraufgeben. Mindestens 25 Minuten kühlen.
     - Die Sahne locker aufschlagen und vor dem Servieren auf die Gläser verteilen.

@@ -163,7 +163,7 @@
   mealSlots: [snack]
   tags: [german]
   ingredients:
-    - 500 g Maronen
+    - 500 g ungeschälte Maronen
   steps:
     - Die Schale der Maronen auf der gewölbten Seite kreuzweise einschneiden, damit sie in der Hitze nicht platzen. Früchte mit Wurmlöchern aussortieren und die übrigen 20 Minuten lauwarm wässern.
     - Den Backofen auf 210 °C Ober-/Unterhitze vorheizen. Die Maronen tropfnass mit dem Schnitt nach oben auf ein Blech legen.
@@ -716,13 +716,13 @@
     - 10 g Ingwer
     - 4 TL Tamari
     - 2 TL Ahornsirup
-    - 25 g Speisestärke
+    - 25 g Maisstärke
     - 2 EL Wasser
     - 40 g Sesam
     - 2 EL Rapsöl
   steps:
     - Den Tofu in einem Küchentuch kräftig ausdrücken und in 2 cm große Würfel schneiden. Den Ingwer schälen, fein reiben und mit dem Tamari und dem Ahornsirup verrühren. Die Würfel darin 10 Minuten marinieren.
-    - Die Speisestärke mit dem Wasser glatt rühren und unter den Tofu mischen, bis er klebrig überzogen ist. Die Würfel im Sesam wälzen.
+    - Die Maisstärke mit dem Wasser glatt rühren und unter den Tofu mischen, bis er klebrig überzogen ist. Die Würfel im Sesam wälzen.
     - Das Rapsöl in einer beschichteten Pfanne erhitzen und den Tofu bei mittlerer Hitze 8 bis 10 Minuten braten. Immer erst wenden, wenn die Unterseite goldgelb und fest ist.
 - id: pumpernickeltuermchen
   title: Pumpernickeltürmchen

@@ -214,11 +214,11 @@
     - 2 TL Zitronenschale
     - 2 EL Zitronensaft
     - 80 g Reismehl
-    - 30 g Speisestärke
+    - 30 g Maisstärke
     - 1 TL glutenfreies Backpulver
   steps:
     - Den feinen Maisgrieß mit den Flohsamenschalen mischen, mit dem kochenden Wasser befeuchten und zugedeckt 10 Minuten quellen lassen. Den Backofen auf 175 °C Ober-/Unterhitze vorheizen.
-    - Das Olivenöl, 60 g Puderzucker, die Zitronenschale und den Zitronensaft bis auf 1 TL einrühren. Das Reismehl mit der Speisestärke und dem Backpulver unterkneten.
+    - Das Olivenöl, 60 g Puderzucker, die Zitronenschale und den Zitronensaft bis auf 1 TL einrühren. Das Reismehl mit der Maisstärke und dem Backpulver unterkneten.
     - Daraus 24 Kugeln formen, auf ein Blech mit Backpapier setzen und mit einer Gabel flach drücken.
     - Etwa 15 Minuten backen, bis die Ränder Farbe annehmen, und auf dem Blech 15 Minuten abkühlen lassen.
     - Den übrigen Puderzucker mit dem restlichen Saft zu einem dicken Guss rühren und in Fäden darüberziehen.
@@ -318,11 +318,11 @@
     - 25 g Zucker
     - 1 EL Zitronensaft
     - 1/2 TL Zimt
-    - 1 TL Speisestärke
+    - 1 TL Maisstärke
     - 275 g veganer Blätterteig
     - 2 EL Haferdrink
   steps:
-    - Die Äpfel schälen, entkernen und klein würfeln. Mit 15 g Zucker, dem Zitronensaft, dem Zimt und der Speisestärke mischen, 4 Minuten unter Rühren dünsten und auf einem Teller 10 Minuten abkühlen lassen.
+    - Die Äpfel schälen, entkernen und klein würfeln. Mit 15 g Zucker, dem Zitronensaft, dem Zimt und der Maisstärke mischen, 4 Minuten unter Rühren dünsten und auf einem Teller 10 Minuten abkühlen lassen.
     - Den Backofen auf 200 °C Ober-/Unterhitze vorheizen. Den Blätterteig in 6 Quadrate schneiden und die Füllung jeweils in die Mitte geben.
     - Die Ränder mit etwas Haferdrink befeuchten, die Quadrate zu Dreiecken falten und mit einer Gabel zudrücken. Oben zweimal einschneiden, damit der Dampf entweicht.
     - Mit dem übrigen Haferdrink bestreichen, mit dem restlichen Zucker bestreuen und auf einem Blech 20 bis 22 Minuten goldbraun backen. Vor dem Anbeißen kurz abkühlen lassen.
@@ -396,12 +396,12 @@
     - 70 g Zucker
     - 2 Eier
     - 400 g Magerquark
-    - 25 g Speisestärke
+    - 25 g Maisstärke
     - 1 TL Zitronenschale
     - 1 Prise gemahlene Vanille
   steps:
     - Den Backofen auf 170 °C Ober-/Unterhitze vorheizen und 12 Silikonförmchen in ein Muffinblech stellen.
-    - Den Frischkäse mit dem Zucker glatt rühren. Die Eier, den Quark, die Speisestärke, die Zitronenschale und die Vanille mit dem Schneebesen einrühren, ohne viel Luft einzuschlagen.
+    - Den Frischkäse mit dem Zucker glatt rühren. Die Eier, den Quark, die Maisstärke, die Zitronenschale und die Vanille mit dem Schneebesen einrühren, ohne viel Luft einzuschlagen.
     - Die Masse auf die Förmchen verteilen und 22 bis 25 Minuten backen, bis sie gestockt und am Rand zartgelb ist.
     - Die Küchlein 5 Minuten im ausgeschalteten Ofen bei geöffneter Tür und weitere 20 Minuten auf einem Gitter abkühlen lassen. Dabei sinken sie etwas ein und lassen sich dann herauslösen.
 - id: elisenlebkuchen
@@ -594,12 +594,12 @@
     - 1 Prise Salz
     - 2 TL Backpulver
     - 250 g rote Johannisbeeren
-    - 2 TL Speisestärke
+    - 2 TL Maisstärke
   steps:
     - Für die Streusel 120 g Mehl mit 55 g Zucker und der Butter zwischen den Fingern zerkrümeln und kalt stellen. Den Backofen auf 190 °C Ober-/Unterhitze vorheizen.
     - Den Quark mit der Milch, dem Rapsöl, 40 g Zucker und dem Salz verrühren. Das übrige Mehl mit dem Backpulver kurz unterkneten.
     - Den Teig in 10 Stücke teilen und auf einem Blech mit Backpapier zu Talern von 9 cm mit einem kleinen Rand drücken.
-    - Die Johannisbeeren abstreifen, mit der Speisestärke und dem restlichen Zucker mischen und auf die Taler verteilen. Die Streusel darübergeben.
+    - Die Johannisbeeren abstreifen, mit der Maisstärke und dem restlichen Zucker mischen und auf die Taler verteilen. Die Streusel darübergeben.
     - Etwa 20 Minuten backen, bis die Streusel goldgelb sind und der Saft brodelt, und 10 Minuten auf dem Blech abkühlen lassen.
 - id: besan-ladoo
   title: Besan Ladoo
