@@ -15,7 +15,9 @@ import { createRandomSource, drawValues } from './seeded-random.ts';
 export const KCAL_TOLERANCE_RATIO = 0.04;
 
 // The best of a random sample, because the best of all recipes would be the same every week.
-const SAMPLE_SIZE = 12;
+const SAMPLE_SIZE = 16;
+
+const USUAL_MINUTES: Record<MealSlot, number> = { breakfast: 25, lunch: 45, dinner: 45, snack: 20 };
 
 const LEVEL_COSTS: Record<CheckLevel, number> = {
   unremarkable: 0,
@@ -28,6 +30,7 @@ const COSTS = {
   perRepeat: 100,
   missedTolerance: 10,
   avoidedRecipe: 6,
+  longPreparation: 1.5,
   perServingFromOne: 1,
   perTraitOfDay: 1,
   perKcalTolerance: 0.5,
@@ -99,8 +102,10 @@ export function createPortionChooser(input: PlannerInput): PortionChooser {
 
   function getCost(option: PortionOption, request: SlotRequest): number {
     const kcalError = getKcalError(option, request);
+    const isLong = (option.recipe.durationMinutes ?? 0) > USUAL_MINUTES[toMealSlot(request.slot)];
     return (
       LEVEL_COSTS[option.level] +
+      (isLong ? COSTS.longPreparation : 0) +
       kcalError * (kcalError > 1 ? COSTS.missedTolerance : COSTS.perKcalTolerance) +
       Math.abs(option.portion - 1) * COSTS.perServingFromOne +
       (avoidedRecipeIds.includes(option.recipe.id) ? COSTS.avoidedRecipe : 0) +
@@ -108,7 +113,7 @@ export function createPortionChooser(input: PlannerInput): PortionChooser {
     );
   }
 
-  /** Draws recipes until `SAMPLE_SIZE` of them have a portion within the tolerance. */
+  /** Draws recipes until `SAMPLE_SIZE` for each requested one have a portion within the tolerance. */
   function sampleOptions(request: SlotRequest): PortionOption[] {
     const candidates = getCandidates(toMealSlot(request.slot));
     const options: PortionOption[] = [];
@@ -123,7 +128,7 @@ export function createPortionChooser(input: PlannerInput): PortionChooser {
       }
       options.push(option);
       if (getKcalError(option, request) <= 1) onTargetCount += 1;
-      if (onTargetCount === SAMPLE_SIZE) break;
+      if (onTargetCount === SAMPLE_SIZE * request.maxCount) break;
     }
     return options;
   }

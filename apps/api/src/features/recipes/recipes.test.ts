@@ -36,7 +36,7 @@ async function fillRecipeLimit(api, member) {
 
 describe('the recipe search', () => {
   it('continues on the next page without a repeat', async ({ api }) => {
-    const member = await api.createMember({ profile: { allergens: ['milk'] } });
+    const member = await api.createMember({ profile: { allergens: ['eggs'] } });
 
     const first = await searchPage(api, member, { fitsProfile: 'true' });
     const second = await searchPage(api, member, { fitsProfile: 'true', cursor: first.nextCursor });
@@ -49,14 +49,14 @@ describe('the recipe search', () => {
   it.for([{ fitsProfile: 'true' }, { maxMinutes: '30' }, { slot: 'lunch' }, { text: 'tomatoes' }])(
     'applies the filter %j',
     async (filters, { api }) => {
-      const member = await api.createMember({ profile: { allergens: ['milk'] } });
+      const member = await api.createMember({ profile: { allergens: ['eggs'] } });
       await saveRecipe(api, member, buildImportedRecipe());
       await saveRecipe(
         api,
         member,
         buildImportedRecipe({
-          title: 'Pudding',
-          ingredients: ['1 l Milch'],
+          title: 'Omelett',
+          ingredients: ['4 Eier'],
           durationMinutes: 31,
           mealSlots: ['snack'],
         }),

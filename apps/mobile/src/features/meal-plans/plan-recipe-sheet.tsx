@@ -1,9 +1,11 @@
 import {
   isSamePosition,
+  MAIN_SLOTS,
   PLAN_SLOTS,
   type PlanPosition,
   type PlanSlot,
   type Recipe,
+  toMealSlot,
 } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +22,8 @@ import { useMealPlanQuery, useSavePlannedMealMutation } from './meal-plan-querie
 import { PlanWeekGrid } from './plan-week-grid.tsx';
 import { usePlanDate } from './use-plan-date.ts';
 import { WeekControl } from './week-control.tsx';
+
+const SNACK_SLOTS = PLAN_SLOTS.filter((slot) => toMealSlot(slot) === 'snack');
 
 function getDefaultSlot({ mealSlots }: Recipe): PlanSlot {
   const [slot = 'dinner'] = mealSlots;
@@ -65,14 +69,17 @@ export function PlanRecipeSheet({ choice, position, onClose }: PlanRecipeSheetPr
         label={t('slot')}
         hint={replacedRecipe && t('add.replaces', { title: replacedRecipe.title })}
       >
-        <SegmentedControl
-          isCompact
-          label={t('slot')}
-          values={PLAN_SLOTS}
-          selectedValue={slot}
-          getLabel={(value) => t(`slots.${value}`)}
-          onSelect={setSlot}
-        />
+        {[MAIN_SLOTS, SNACK_SLOTS].map((slots) => (
+          <SegmentedControl
+            key={slots.join()}
+            isCompact
+            label={t('slot')}
+            values={slots}
+            selectedValue={slot}
+            getLabel={(value) => t(`slots.${value}`)}
+            onSelect={setSlot}
+          />
+        ))}
       </Field>
       <ErrorNotice error={saveMutation.error} />
       <Button

@@ -23,36 +23,40 @@ import { Icon, type IconSource } from '../../components/icon.tsx';
 import { Column } from '../../components/layout.tsx';
 import { RADIUS, useColors } from '../../theme/theme.ts';
 
-/** The first rule that matches a tag or the title wins. The icon is decoration and states nothing. */
-const ICON_RULES: { icon: IconSource; tags?: RecipeTag[]; titlePattern?: RegExp }[] = [
+/** The first rule that matches wins. The icon is decoration and states nothing. */
+const ICON_RULES: { icon: IconSource; tags?: RecipeTag[]; pattern?: RegExp }[] = [
   { icon: CupSoda, tags: ['drink'] },
   { icon: Soup, tags: ['soup', 'porridge'] },
   { icon: Salad, tags: ['salad'] },
   { icon: Shell, tags: ['pasta'] },
-  { icon: Pizza, titlePattern: /pizza|flammkuchen|quiche/i },
-  { icon: Hamburger, titlePattern: /burger(?: mit|$)/i },
+  { icon: Pizza, pattern: /pizza|flammkuchen|quiche/i },
+  { icon: Hamburger, pattern: /burger(?: mit|$)/i },
   { icon: Sandwich, tags: ['sandwich'] },
-  { icon: Cherry, titlePattern: /müsli|granola|kompott|grütze/i },
+  { icon: Cherry, pattern: /müsli|granola|kompott|grütze/i },
   { icon: CakeSlice, tags: ['sweet'] },
-  { icon: Fish, titlePattern: /fisch|lachs|forelle|kabeljau|zander|barsch|dorade|hering|matjes/i },
-  { icon: Drumstick, titlePattern: /hähnchen|huhn|hühner|chicken|pute/i },
-  { icon: Beef, titlePattern: /rinder|rindfleisch|schweine|\blamm|kalb/i },
-  { icon: EggFried, titlePattern: /\beier|\bei\b|rührei|spiegelei|omelett|frittata/i },
-  { icon: CookingPot, tags: ['casserole', 'curry'], titlePattern: /topf|ragout|gulasch|risotto/i },
-  { icon: Bean, titlePattern: /bohne|linse|erbse|tofu|tempeh/i },
-  { icon: Carrot, titlePattern: /gemüse|möhre|karotte|kürbis|kohl|zucchini|aubergine|spinat/i },
+  { icon: Fish, pattern: /fisch|lachs|forelle|kabeljau|zander|barsch|dorade|hering|matjes/i },
+  { icon: Drumstick, pattern: /hähnchen|huhn|hühner|chicken|pute/i },
+  { icon: Beef, pattern: /rinder|rindfleisch|schweine|\blamm|kalb/i },
+  { icon: EggFried, pattern: /\beier|\bei\b|rührei|spiegelei|omelett|frittata/i },
+  { icon: CookingPot, tags: ['casserole', 'curry'], pattern: /topf|ragout|gulasch|risotto/i },
+  { icon: Bean, pattern: /bohne|linse|erbse|tofu|tempeh/i },
+  { icon: Carrot, pattern: /gemüse|möhre|karotte|kürbis|kohl|zucchini|aubergine|spinat/i },
 ];
 
+const AT_LEAST_100_GRAMS = /^\d{3,} g /;
 const RIM_RATIO = 0.11;
 const ICON_RATIO = 0.46;
 
-export function getRecipeIcon({ title, tags, mealSlots }: Recipe): IconSource {
+export function getRecipeIcon({ title, tags, mealSlots, ingredients }: Recipe): IconSource {
   const matchingRule = ICON_RULES.find(
-    (rule) => tags.some((tag) => rule.tags?.includes(tag)) || rule.titlePattern?.test(title),
+    (rule) => tags.some((tag) => rule.tags?.includes(tag)) || rule.pattern?.test(title),
   );
   if (matchingRule) return matchingRule.icon;
   if (mealSlots[0] === 'breakfast') return Croissant;
-  return mealSlots[0] === 'snack' ? Apple : Utensils;
+  if (mealSlots[0] === 'snack') return Apple;
+
+  const mainIngredients = ingredients.filter((line) => AT_LEAST_100_GRAMS.test(line)).join(' ');
+  return ICON_RULES.find(({ pattern }) => pattern?.test(mainIngredients))?.icon ?? Utensils;
 }
 
 export function RecipePlate({ recipe, size = 56 }: { recipe: Recipe; size?: number }): ReactNode {

@@ -36,7 +36,7 @@ export const recipes = {
   },
   substitution: {
     apply: 'Use {{food}}',
-    applied: '{{food}} instead of {{replacedFood}}',
+    applied: 'With {{food}} instead of {{replacedFood}}',
     sameWeight: 'At the same weight. Adjust it as you cook.',
     stepNote: 'Use {{food}} wherever the steps say {{replacedFood}}.',
   },
