@@ -35,8 +35,8 @@ export function normalizeNotation(text: string): string {
     .toLowerCase()
     .replace(/[‐‑–—−]/g, '-')
     .replace(/[’`´]/g, "'")
-    .replace(/≤|=</g, '<=')
-    .replace(/≥|=>/g, '>=')
+    .replace(/≤|=<|< ?or ?=/g, '<=')
+    .replace(/≥|=>|> ?or ?=/g, '>=')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -2,8 +2,22 @@ import type { LabMarker } from './lab-markers.ts';
 
 /** Other notations of the same quantity. "G/l" is giga here only for markers that count cells. */
 const ALIASES_BY_UNIT: Record<string, string[]> = {
-  '10^12/L': ['Mio/µl', 'Mill/µl', 'M/µl', '/pl', 'T/l', 'Tpt/l', '10^6/µl'],
-  '10^9/L': ['/nl', 'Tsd/µl', 'K/µl', 'G/l', 'Gpt/l', '10^3/µl', '1000/µl'],
+  '10^12/L': ['Mio/µl', 'Mill/µl', 'Million/µl', 'M/µl', '/pl', 'T/l', 'Tpt/l', '10^6/µl'],
+  '10^9/L': [
+    '/nl',
+    'Tsd/µl',
+    'Tausend/µl',
+    'Thousand/µl',
+    'K/µl',
+    'G/l',
+    'Gpt/l',
+    '10^3/µl',
+    '1000/µl',
+  ],
+  '/µL': ['Zellen/µl', 'cells/µl'],
+  '': ['Ratio', 'INR'],
+  'mg/dL': ['mg%', 'mg/100 ml'],
+  'g/dL': ['g%', 'g/100 ml'],
   '%': ['Vol%'],
   fL: ['µm³'],
   'mmol/mol': ['mmol/mol Hb'],

@@ -20,13 +20,17 @@ function listWords(text: string): string[] {
 const NEUTRAL_WORDS = new Set(
   listWords(
     `i im in s p serum plasma blut vollblut blood edta naf fluorid venös nüchtern fasting gesamt ges
-    total basal wert nach berechnet calculated calc geschätzt estimated enzymatisch enzym jaffe jaffé ifcc dcct ngsp
-    hplc eclia clia ckd epi mdrd formel friedewald sampson nih martin hopkins quantitativ quant`,
+    total basal wert nach berechnet calculated calc geschätzt estimated enzymatisch enzym jaffe jaffé
+    ifcc dcct ngsp hplc eclia clia ckd epi mdrd formel friedewald sampson nih martin hopkins
+    quantitativ quant`,
   ),
 );
 
+/** An assay's temperature or generation, and the year of a formula. */
+const METHOD_DETAILS = /\b37 ?° ?C|\b\d\. ?Gen(?:eration)?|\b20[0-2]\d\b/gi;
+
 function toNameKey(text: string): string {
-  return listWords(text)
+  return listWords(text.replace(METHOD_DETAILS, ''))
     .filter((word) => !NEUTRAL_WORDS.has(word))
     .sort()
     .join(' ');

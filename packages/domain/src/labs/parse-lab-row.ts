@@ -33,7 +33,7 @@ type ParsedValue = Pick<ParsedLabRow, 'value' | 'comparator' | 'issue'>;
 
 const MAX_ABBREVIATION_LENGTH = 2;
 const COMPARATORS: LabComparator[] = ['<', '<=', '>', '>='];
-const FLAGS = String.raw`[ +\-*!↑↓▲▼()[\]hl]*`;
+const FLAGS = String.raw`(?:high|low|[ +\-*!↑↓▲▼()[\]hl])*`;
 const VALUE_CELL = new RegExp(`^(${FLAGS})([<>]=?)? ?(${NUMBER_PATTERN})${FLAGS}$`);
 const TRAILING_UNIT = /\d\s*(%|fl|[a-zµμ]*\/[a-zµμ]\S*)$/i;
 

@@ -2,6 +2,7 @@ import type { LabValue } from '@photo-calorie/api-contract';
 import { getLabMarkerLabel, listLabSeries } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { ListCard } from '../../components/card.tsx';
 import { Column } from '../../components/layout.tsx';
@@ -11,7 +12,7 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { LabChart } from './lab-chart.tsx';
 import { LabValueRow } from './lab-value-row.tsx';
 
-interface LabMarkerHistoryProps {
+interface LabMarkerHistoryProps extends Pick<ScrollViewProps, 'refreshControl'> {
   markerName: string;
   /** The values of any markers, the newest first. */
   labValues: readonly LabValue[];
@@ -24,6 +25,7 @@ export function LabMarkerHistory({
   markerName,
   labValues,
   onSelectValue,
+  refreshControl,
 }: LabMarkerHistoryProps): ReactNode {
   const { t } = useTranslation('labs');
   const { language, formatDate } = useFormatters();
@@ -31,6 +33,7 @@ export function LabMarkerHistory({
 
   return (
     <ListScreen
+      refreshControl={refreshControl}
       data={markerValues}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={

@@ -5,13 +5,14 @@ import {
 } from '@photo-calorie/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
 import { ListCard } from '../../components/card.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { ListScreen } from '../../components/screen.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { LabValueRow } from './lab-value-row.tsx';
 
-interface LabMarkerListProps {
+interface LabMarkerListProps extends Pick<ScrollViewProps, 'refreshControl'> {
   labValues: readonly LabMeasurement[];
   onOpenMarker: (markerName: string) => void;
   emptyView: ReactElement;
@@ -24,6 +25,7 @@ export function LabMarkerList({
   onOpenMarker,
   emptyView,
   footer,
+  refreshControl,
 }: LabMarkerListProps): ReactNode {
   const { t } = useTranslation('labs');
   const { language, formatDate } = useFormatters();
@@ -33,6 +35,7 @@ export function LabMarkerList({
 
   return (
     <ListScreen
+      refreshControl={refreshControl}
       data={markers}
       keyExtractor={({ latest }) => latest.markerName}
       renderItem={({ item: { latest, label } }) => (

@@ -23,11 +23,7 @@ interface SuggestionsProps {
 function Suggestions({ labels, onSelect }: SuggestionsProps): ReactNode {
   if (labels.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-    >
+    <ScrollView horizontal keyboardShouldPersistTaps="handled">
       <Row>
         {labels.map((label) => (
           <Chip key={label} label={label} onPress={() => onSelect(label)} />
