@@ -78,8 +78,8 @@ describe('findStructuredRecipe', () => {
   });
 
   it.each([
-    ['malformed JSON', '{"a":'],
-    ['deeply nested JSON', '['.repeat(50_000) + ']'.repeat(50_000)],
+    ['malformed JSON', '{"ingredients":'],
+    ['deeply nested JSON', `${'['.repeat(50_000)}"ingredients"${']'.repeat(50_000)}`],
   ])('skips a block of %s', (_, json) => {
     const html = `<script type="application/ld+json">${json}</script>${buildRecipePage()}`;
 
@@ -121,6 +121,12 @@ describe('findStructuredRecipe', () => {
     [undefined, null],
   ])('reads the yield %j as %j servings', (recipeYield, expectedServings) => {
     expect(findStructuredRecipe(buildRecipePage({ recipeYield })).servings).toBe(expectedServings);
+  });
+
+  it('tolerates a raw line break in a string', () => {
+    const html = buildRecipePage().replace('Quick dinner', 'Quick\ndinner');
+
+    expect(findStructuredRecipe(html).title).toBe('Quick dinner');
   });
 
   it('reads the total time', () => {

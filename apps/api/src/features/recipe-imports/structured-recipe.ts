@@ -4,9 +4,12 @@ import { convertHtmlToText } from './clean-text.ts';
 import { parseJson } from './parse-json.ts';
 import { listStatedServings } from './stated-servings.ts';
 
+const MAX_BLOCK_COUNT = 3;
+const MAX_BLOCK_LENGTH = 300_000;
 const MAX_NESTING_DEPTH = 8;
 const MAX_PROPERTY_LENGTH = 20_000;
 const JSON_LD_START_TAG = /<script\b[^<>]{0,300}ld(?:\+|&#x2B;)json[^<>]{0,300}>/i;
+const INGREDIENTS_KEY = /"(?:recipeIngredient|ingredients)"/;
 const ISO_DURATION = /^P(?:(\d)D)?T(?:(\d{1,2})H)?(?:(\d{1,4})M)?/;
 const RECIPE_TYPE = /(?:^|[/:])Recipe$/;
 
@@ -19,10 +22,13 @@ export interface StructuredRecipe extends ParsedRecipe {
 
 /** Builds no DOM: any host can serve this page, and deep nesting takes a parser quadratic time. */
 function listJsonLdBlocks(html: string): unknown[] {
-  return html.split(/<\/script>/i).flatMap((part) => {
-    const [, json] = part.split(JSON_LD_START_TAG, 2);
-    return json === undefined ? [] : [parseJson(json)];
-  });
+  const blocks = html
+    .split(/<\/script>/i)
+    .map((part) => part.split(JSON_LD_START_TAG, 2)[1] ?? '')
+    .filter((json) => json.length <= MAX_BLOCK_LENGTH && INGREDIENTS_KEY.test(json))
+    .slice(0, MAX_BLOCK_COUNT);
+  // Templates often leave raw line breaks in strings, which JSON forbids.
+  return blocks.map((json) => parseJson(json.replace(/[\n\r\t]+/g, ' ')));
 }
 
 function listNodes(value: unknown, depth = 0): JsonLdNode[] {
