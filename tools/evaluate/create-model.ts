@@ -20,5 +20,10 @@ export function createModel(caseId: string, recordedItems?: { name: string }[]):
   const dish = recordedItems[0]?.name;
   const items = recordedItems.map((item) => ({ ...item, confidence: RECORDED_CONFIDENCE_PERCENT }));
   const reply = JSON.stringify({ status: items.length > 0 ? 'done' : 'noFood', dish, items });
-  return createVisionModel({ requestCompletion: () => Promise.resolve(reply) });
+  return createVisionModel({
+    requestCompletion: () => Promise.resolve(reply),
+    streamCompletion: () => {
+      throw new Error('Recorded replies cannot be streamed');
+    },
+  });
 }
