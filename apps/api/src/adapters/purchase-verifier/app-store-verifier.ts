@@ -5,6 +5,7 @@ import {
   Environment,
   type JWSRenewalInfoDecodedPayload,
   type JWSTransactionDecodedPayload,
+  type LastTransactionsItem,
   SignedDataVerifier,
   Status,
   VerificationException,
@@ -38,7 +39,7 @@ interface Connection {
 }
 
 function toStoreStatus(
-  status: Status | undefined,
+  { status }: LastTransactionsItem,
   { expiresDate, revocationDate }: JWSTransactionDecodedPayload,
   { autoRenewStatus, gracePeriodExpiresDate }: JWSRenewalInfoDecodedPayload,
 ): StoreStatus {
@@ -121,7 +122,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifi
     return {
       reference: referencePrefix + originalTransactionId,
       accountId: appAccountToken,
-      ...toStoreStatus(item.status, transaction, renewalInfo),
+      ...toStoreStatus(item, transaction, renewalInfo),
     };
   }
 

@@ -80,7 +80,7 @@ describe('the welcome screen', () => {
     await pressControl('radio', label);
     await pressButton('Apple (fake)');
 
-    await waitFor(() => expect(screen.queryByText('Apple (fake)')).toBeNull());
+    await waitFor(() => expect(phone.secret).not.toBeNull());
     const { body } = await api.callRoute(JSON.parse(phone.secret), getAccountRoute);
     expect(body.role).toBe(role);
   });

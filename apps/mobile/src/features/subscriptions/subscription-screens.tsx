@@ -4,5 +4,11 @@ import { RootStack } from '../../navigation/root-stack.ts';
 import { PaywallScreen } from './paywall-screen.tsx';
 
 export function renderSubscriptionScreens(t: TFunction<'subscriptions'>): ReactNode {
-  return <RootStack.Screen name="Paywall" component={PaywallScreen} options={{ title: '' }} />;
+  return (
+    <RootStack.Screen
+      name="Paywall"
+      component={PaywallScreen}
+      options={{ title: t('subscription') }}
+    />
+  );
 }
