@@ -66,9 +66,15 @@ async function expectLoggedItems(callRoute, items) {
   });
 }
 
-async function expectNoText(text, options) {
-  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), options);
+async function expectNoText(text) {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
+
+// The API's first plan reads the recipe library, which can outlast a request on a busy machine.
+beforeAll(async () => {
+  const { api, member } = await createMemberPhone();
+  await api.callRouteAs(member, generateMealPlanRoute, { ...WEEK, body: GENERATION });
+});
 
 describe('the Plan tab', () => {
   it('fills the empty slots of the week', async () => {
@@ -76,8 +82,7 @@ describe('the Plan tab', () => {
 
     await pressButton('Plan my week');
 
-    // The API's first plan also reads the recipe library.
-    await expectNoText('Nothing planned', { timeout: 45_000 });
+    await expectNoText('Nothing planned');
   });
 
   it('replaces the week after a confirmation', async () => {

@@ -33,6 +33,7 @@ export function PlanDayCard<Entry extends PlanEntry>(props: PlanDayCardProps<Ent
     isComplete: dayEntries.every(({ kcal }) => kcal.isComplete),
   };
   const kcalText = formatTotal(total, 'kcal');
+  const hasPortions = dayEntries.every(({ portion }) => portion !== undefined);
 
   function renderSlot(slot: PlanSlot): ReactNode {
     const entry = dayEntries.find((dayEntry) => dayEntry.slot === slot);
@@ -71,11 +72,13 @@ export function PlanDayCard<Entry extends PlanEntry>(props: PlanDayCardProps<Ent
     <Section
       title={formatDate(date, 'full')}
       trailing={
-        <AppText variant="caption" color="textMuted">
-          {targetKcal
-            ? t('kcalOfTarget', { kcal: kcalText, target: formatNumber(targetKcal) })
-            : kcalText}
-        </AppText>
+        hasPortions && (
+          <AppText variant="caption" color="textMuted">
+            {targetKcal
+              ? t('kcalOfTarget', { kcal: kcalText, target: formatNumber(targetKcal) })
+              : kcalText}
+          </AppText>
+        )
       }
     >
       <ListCard>{PLAN_SLOTS.map(renderSlot)}</ListCard>
