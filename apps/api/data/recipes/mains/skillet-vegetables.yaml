@@ -549,28 +549,6 @@
     - Den Ingwer reiben und mit Erdnussmus, Limettensaft, Tamari, Ahornsirup, Chiliflocken und dem warmen Wasser glatt rühren.
     - Den Tofu trocken tupfen, würfeln und im Rapsöl 7 Minuten rundum knusprig braten. Herausnehmen und die Möhren in derselben Pfanne 4 Minuten schwenken, bis sie biegsam sind.
     - Die Sauce und den Tofu untermischen, nur kurz erwärmen und mit dem gezupften Koriander servieren.
-- id: amaranttaler-auf-fenchelgemuese
-  title: Amaranttaler auf Fenchelgemüse
-  servings: 2
-  durationMinutes: 60
-  mealSlots: [lunch, dinner]
-  tags: []
-  ingredients:
-    - 120 g Amarant
-    - 280 ml Wasser
-    - 200 g mehligkochende Kartoffeln
-    - 25 g Kartoffelstärke
-    - 1/2 Bund Schnittlauch
-    - 1/3 TL Salz
-    - 350 g Fenchel
-    - 1 Karotte
-    - 4 EL Olivenöl
-    - 100 ml Orangensaft
-  steps:
-    - Den Amarant im Wasser zugedeckt 25 Minuten bei kleiner Hitze garen, bis es ganz aufgesogen ist. Die Kartoffeln schälen, würfeln, 15 Minuten kochen und zerdrücken.
-    - Beides mit der Kartoffelstärke, dem fein geschnittenen Schnittlauch und zwei Dritteln des Salzes mischen und ausgebreitet 15 Minuten abkühlen lassen.
-    - Fenchel und Karotte in dünne Streifen schneiden und in 1 EL Olivenöl 4 Minuten anbraten. Mit dem Orangensaft und dem übrigen Salz zugedeckt 8 Minuten dünsten.
-    - Mit nassen Händen 8 Taler formen und in einer beschichteten Pfanne im restlichen Öl pro Seite 5 Minuten knusprig braten. Auf dem Fenchel anrichten.
 - id: quinoapfanne-mit-mangold-und-cranberrys
   title: Quinoapfanne mit Mangold und Cranberrys
   servings: 2
@@ -639,30 +617,6 @@
     - Paprika und Tomaten würfeln und im Knoblauchöl 5 Minuten anbraten. Mit dem Paprikapulver und dem übrigen Wasser und Salz zugedeckt 15 Minuten köcheln, dann fein pürieren.
     - Die Karotte fein raspeln, die Petersilie hacken und beides mit der Kartoffelstärke unter den Reis kneten. Mit nassen Händen 12 feste Bällchen formen und im Maisgrieß rollen.
     - Die Bällchen im Olivenöl 10 Minuten rundum goldbraun braten und erst zum Servieren in die heiße Sauce setzen.
-- id: kartoffelnudeln-mit-radicchio-und-kapern
-  title: Kartoffelnudeln mit Radicchio und Kapern
-  servings: 2
-  durationMinutes: 55
-  mealSlots: [lunch, dinner]
-  tags: [italian]
-  ingredients:
-    - 550 g mehligkochende Kartoffeln
-    - 50 g Kartoffelstärke
-    - 40 g Reismehl
-    - 1/4 TL Salz
-    - 1 Prise Muskatnuss
-    - 4 EL Olivenöl
-    - 250 g Radicchio
-    - 20 g Kapern
-    - 60 ml Orangensaft
-    - 2 TL Ahornsirup
-    - 4 Zweige Petersilie
-  steps:
-    - Die Kartoffeln schälen, vierteln und 18 Minuten kochen. Gut ausdampfen lassen, durchpressen und noch warm mit Kartoffelstärke, Reismehl, Salz und Muskatnuss verkneten.
-    - Walnussgroße Stücke abnehmen und zwischen den Händen zu fingerlangen, spitz zulaufenden Röllchen formen.
-    - Die Röllchen in einer großen beschichteten Pfanne in 3 EL Olivenöl bei mittlerer Hitze 12 Minuten rundum goldbraun braten und herausnehmen.
-    - Den Radicchio in breite Streifen schneiden. Die abgespülten Kapern im übrigen Öl 1 Minute anbraten, dann Radicchio, Orangensaft und Ahornsirup 2 Minuten mitschwenken.
-    - Die Röllchen wieder untermischen und mit der gehackten Petersilie bestreuen.
 - id: gebratene-schwarzwurzeln-mit-orangenlinsen
   title: Gebratene Schwarzwurzeln mit Orangenlinsen
   servings: 2
