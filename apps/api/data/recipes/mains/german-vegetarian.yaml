@@ -1021,29 +1021,6 @@
     - Die Zwiebeln schälen, in Ringe schneiden und in 2 EL Öl 12 Minuten braun braten. Ein Viertel davon hacken und unter die Masse kneten.
     - Mit feuchten Händen 6 flache Taler formen und im übrigen Öl bei mittlerer Hitze pro Seite 5 Minuten braten, bis sie fest und knusprig sind.
     - Die Tomaten in Scheiben auf Teller legen und mit Essig beträufeln. Die Taler danebensetzen und mit den Zwiebeln bedecken.
-- id: buttermilchgetzen-aus-dem-erzgebirge
-  title: Buttermilchgetzen aus dem Erzgebirge
-  servings: 4
-  durationMinutes: 80
-  mealSlots: [lunch, dinner]
-  tags: [german, casserole]
-  ingredients:
-    - 1300 g mehligkochende Kartoffeln
-    - 2 Zwiebeln
-    - 400 ml Buttermilch
-    - 2 Eier
-    - 1 TL Kümmel
-    - 2/3 TL Salz
-    - 4 EL Rapsöl
-    - 4 Karotten
-    - 1 Apfel
-    - 1 EL Zitronensaft
-    - 1 EL Leinöl
-  steps:
-    - Eine große, flache Form im Ofen auf 220 °C Ober-/Unterhitze vorheizen. Kartoffeln und Zwiebeln schälen, fein reiben und gut ausdrücken.
-    - Buttermilch, Eier, Kümmel und Salz unterrühren, sodass ein dickflüssiger Brei entsteht.
-    - 3 EL Rapsöl in die heiße Form geben, die Masse 2 cm hoch einfüllen und mit dem übrigen Rapsöl beträufeln. 50 bis 55 Minuten backen, bis sie oben und am Rand kräftig gebräunt ist.
-    - Karotten und Apfel raspeln und mit Zitronensaft und Leinöl anmachen. Den Getzen in Stücke schneiden und mit der Rohkost servieren.
 - id: saure-bohnen-mit-stampfkartoffeln
   title: Saure Bohnen mit Stampfkartoffeln
   servings: 2

@@ -51,29 +51,6 @@
     - Die ungesalzenen Pistazien, die Frühlingszwiebeln und die Minze hacken und mit dem Limettensaft und dem restlichen Öl unter die Hirse mischen.
     - Die Hirse mit dem Rucola auf Teller verteilen und die Melone darauflegen.
 
-- id: lachs-von-der-zedernplanke
-  title: Lachs von der Zedernplanke
-  servings: 4
-  durationMinutes: 55
-  mealSlots: [lunch, dinner]
-  tags: [american]
-  ingredients:
-    - 600 g Lachsfilet
-    - 900 g Frühkartoffeln
-    - 1 EL Ahornsirup
-    - 1 Bio-Zitrone
-    - 1/2 TL Pfeffer
-    - 2/3 TL Salz
-    - 300 g Gurke
-    - 1/2 Bund Dill
-    - 2 EL Olivenöl
-  steps:
-    - Eine unbehandelte Grillplanke aus Zedernholz über Nacht wässern und dabei beschweren.
-    - Die Zitronenschale abreiben und mit dem Ahornsirup, dem Pfeffer und der Hälfte des Salzes auf dem Lachs verreiben. Die Kartoffeln bürsten und 20 Minuten kochen.
-    - Den Grill auf 200 °C vorheizen. Die Planke etwa 5 Minuten über die direkte Hitze legen, bis sie raucht und knackt, dann umdrehen und in die indirekte Zone ziehen.
-    - Den Lachs mit der Hautseite auf das Holz legen und bei geschlossenem Deckel 18 bis 22 Minuten garen, bis er sich in Lamellen teilen lässt.
-    - Die Gurke hobeln und mit 2 EL Saft der Zitrone, 1 EL Olivenöl und dem gehackten Dill anmachen. Die Kartoffeln im übrigen Öl und Salz schwenken und beides zum Lachs servieren.
-
 - id: steckerlfisch-mit-kraeuterfuellung
   title: Steckerlfisch mit Kräuterfüllung
   servings: 2
@@ -98,30 +75,6 @@
     - Eine Hälfte der Zitrone in Scheiben schneiden, mit Petersilie, Thymian und Dill in die Bauchhöhlen füllen und diese zustecken.
     - Die Kartoffeln in der Schale 20 bis 25 Minuten kochen. Währenddessen die Fische mit etwa 15 cm Abstand über den durchgeglühten Kohlen 18 bis 20 Minuten grillen und öfter drehen, bis die Haut kross ist und sich die Rückenflosse leicht herausziehen lässt.
     - Mit den Kartoffeln, den Radieschen und der übrigen Zitrone in Spalten servieren.
-
-- id: flanksteak-mit-kaffeekruste
-  title: Flanksteak mit Kaffeekruste
-  servings: 4
-  durationMinutes: 55
-  mealSlots: [lunch, dinner]
-  tags: [american]
-  ingredients:
-    - 1 kg festkochende Kartoffeln
-    - 4 EL Olivenöl
-    - 2/3 TL Salz
-    - 1 EL gemahlener Kaffee
-    - 1 EL brauner Zucker
-    - 2 TL geräuchertes Paprikapulver
-    - 1/2 TL Kreuzkümmel
-    - 1/2 TL Pfeffer
-    - 650 g Flanksteak
-    - 300 g grüne Bohnen
-  steps:
-    - Den Backofen auf 220 °C Ober-/Unterhitze vorheizen. Die Kartoffeln in Spalten schneiden, mit 2 EL Olivenöl und der Hälfte des Salzes mischen und auf einem Blech 35 Minuten knusprig backen.
-    - Den sehr fein gemahlenen Kaffee mit Zucker, Paprikapulver, Kreuzkümmel, Pfeffer und dem übrigen Salz mischen. Das Steak mit 1 EL Öl einreiben, die Gewürze fest andrücken und 15 Minuten einziehen lassen.
-    - Die Bohnen putzen, 12 Minuten kochen, abgießen und im restlichen Öl schwenken.
-    - Das Steak bei kräftiger direkter Hitze pro Seite 2 bis 3 Minuten grillen und am Rand des Rosts in etwa 5 Minuten auf 55 °C Kerntemperatur ziehen lassen.
-    - Nach 5 Minuten Ruhe quer zur Faser dünn aufschneiden und mit den Kartoffeln und den Bohnen anrichten.
 
 - id: lammburger-mit-minzjoghurt
   title: Lammburger mit Minzjoghurt
@@ -279,33 +232,6 @@
     - Das Fleisch abtupfen und im Olivenöl pro Seite 2 bis 3 Minuten durchbraten. Den Würzsaft zugießen, sprudelnd einkochen und das Fleisch in Streifen schneiden.
     - Die Brötchen aufschneiden und mit dem Senf bestreichen. Mit Schinken, Fleisch, längs geschnittenen Gewürzgurken und dem Emmentaler in Scheiben füllen.
     - Außen mit der Butter bestreichen und in einer sauberen Pfanne bei mittlerer Hitze pro Seite 3 Minuten rösten. Dabei mit einem schweren Topf flach pressen, bis der Käse herausquillt, und zum Servieren schräg halbieren.
-
-- id: muffuletta-mit-olivensalat
-  title: Muffuletta mit Olivensalat
-  servings: 4
-  durationMinutes: 60
-  mealSlots: [lunch, dinner]
-  tags: [american, sandwich]
-  ingredients:
-    - 1 Aubergine
-    - 1 Zucchini
-    - 2 rote Paprika
-    - 4 EL Olivenöl
-    - 80 g grüne Oliven
-    - 1 Stange Staudensellerie
-    - 1 EL Kapern
-    - 1 Knoblauchzehe
-    - 1 EL Rotweinessig
-    - 1 TL Oregano
-    - 400 g Fladenbrot
-    - 125 g Mozzarella
-    - 60 g Provolone
-  steps:
-    - Die Aubergine und die Zucchini in dünne Scheiben, die Paprika in breite Streifen schneiden. Mit 2 EL Olivenöl bepinseln und portionsweise pro Seite 4 Minuten weich grillen.
-    - Die entsteinten Oliven mit Sellerie, Kapern und Knoblauch hacken und mit dem Essig, dem Oregano und dem restlichen Öl vermengen.
-    - Das runde Fladenbrot waagerecht durchschneiden und beide Schnittflächen mit den Oliven samt Öl bedecken.
-    - Mozzarella und Provolone in Scheiben abwechselnd mit dem Gemüse auf die untere Hälfte schichten und den Deckel auflegen.
-    - Stramm einwickeln, 25 Minuten mit einem schweren Topf pressen und in Viertel schneiden.
 
 - id: kimchi-kaese-toast
   title: Kimchi-Käse-Toast
@@ -525,32 +451,6 @@
     - Die Salsiccia im Ganzen bei mittlerer Hitze 12 Minuten rundum grillen. Längs ein-, aber nicht durchschneiden, aufklappen und auf der Schnittfläche 3 Minuten rösten, bis sie kross und ganz durchgegart ist.
     - Die Tomaten und die Zwiebel würfeln und mit einem Drittel der Kräuter mischen. Die aufgeschnittenen Brötchen kurz auf den Rost legen.
     - Die Wurst in die Brötchen klemmen, die übrigen Kräuter darüberlöffeln und die Tomaten dazu servieren.
-
-- id: bifana
-  title: Bifana
-  servings: 2
-  durationMinutes: 55
-  mealSlots: [lunch, dinner]
-  tags: [mediterranean, sandwich]
-  ingredients:
-    - 280 g Schweineschnitzel
-    - 3 Knoblauchzehen
-    - 120 ml Weißwein
-    - 2 TL Paprikapulver
-    - 1 Lorbeerblatt
-    - 1 Prise Cayennepfeffer
-    - 1/4 TL Salz
-    - 2 EL Olivenöl
-    - 2 Brötchen
-    - 2 TL Senf
-    - 300 g Tomaten
-    - 2 TL Weißweinessig
-  steps:
-    - Die Schnitzel 3 mm dünn klopfen und in handgroße Stücke teilen. Mit dem blättrig geschnittenen Knoblauch, Weißwein, Paprikapulver, Lorbeerblatt, Cayennepfeffer und Salz 30 Minuten kalt stellen.
-    - Das Fleisch abtropfen lassen und in 1 EL Olivenöl portionsweise pro Seite 1 Minute scharf anbraten.
-    - Den Würzwein in die Pfanne gießen, aufkochen und das gesamte Fleisch darin 8 Minuten leise köcheln lassen, bis der Sud sämig wird.
-    - Die Tomaten in Spalten schneiden und mit dem Essig und dem restlichen Öl anmachen.
-    - Die Brötchen aufschneiden, mit den Schnittflächen in den Sud tunken und mit dem Fleisch und dem Senf füllen. Die Tomaten dazu reichen.
 
 - id: garnelenbroetchen-mit-zitronenmayonnaise
   title: Garnelenbrötchen mit Zitronenmayonnaise
