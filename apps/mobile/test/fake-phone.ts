@@ -37,6 +37,7 @@ export function createFakePhone(api, { user, language = 'en' } = {}) {
     photoBase64: '',
     storedValues: new Map(),
     secret: user ? JSON.stringify({ accountId: user.account.id, tokens: user.tokens }) : null,
+    sharedFiles: [],
     confirmations: [],
     confirmationAnswer: true,
     /** How the store's payment dialog ends. */
@@ -70,6 +71,7 @@ export function createFakePhone(api, { user, language = 'en' } = {}) {
     loadFoodCatalog: async () => catalog,
     pickPhoto: async () => 'file:///cache/picked.jpg',
     readPhoto: async () => phone.photoBase64,
+    shareFile: async (file) => void phone.sharedFiles.push(file),
     async showConfirmation(confirmation) {
       phone.confirmations.push(confirmation);
       return phone.confirmationAnswer;

@@ -28,6 +28,12 @@ export interface Confirmation {
   cancelLabel: string;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
 export interface DatePickerProps {
   title: string;
   initialDate: CalendarDate;
@@ -66,6 +72,8 @@ export interface Services {
   pickPhoto: () => Promise<string | null>;
   /** Returns the photo as a base64 JPEG of at most `maxSidePx`, and deletes the cache file. */
   readPhoto: (uri: string, maxSidePx: number) => Promise<string>;
+  /** Opens the share sheet, and deletes the file when the sheet has closed. */
+  shareFile: (file: SharedFile) => Promise<void>;
   /** Asks before a destructive action. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   playHaptic: (feedback: 'success' | 'warning') => void;

@@ -5,6 +5,7 @@ import { Button } from '../../components/button.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
 import { Column } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';
+import { AccountOptionsButton } from '../account-data/account-options-button.tsx';
 import { useConsentsMutation } from './consent-mutations.ts';
 import { ConsentSwitches } from './consent-switches.tsx';
 
@@ -46,6 +47,7 @@ export function ConsentScreen(): ReactNode {
         isDisabled={consentsMutation.isPending}
         onChange={(kind, isGranted) => setConsents({ ...consents, [kind]: isGranted })}
       />
+      <AccountOptionsButton />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/card.tsx';
@@ -19,10 +21,10 @@ import { SubscriptionRow } from '../subscriptions/subscription-row.tsx';
 import { SignOutButton } from './sign-out-button.tsx';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'coaches', 'accountData']);
   const { language } = useFormatters();
   const navigation = useNavigation();
-  const { role, email, displayName, country, timeZone, profile } = useAccount();
+  const { role, email, displayName, country, timeZone, consents, profile } = useAccount();
   const [isEditingName, setIsEditingName] = useState(false);
 
   return (
@@ -72,6 +74,18 @@ export function SettingsScreen(): ReactNode {
               onPress={() => navigation.navigate('Consents')}
             />
           )}
+          {consents.health && (
+            <ListRow
+              icon={UsersRound}
+              title={t('coaches:access.title')}
+              onPress={() => navigation.navigate('CoachAccess')}
+            />
+          )}
+          <ListRow
+            icon={FolderLock}
+            title={t('accountData:settingsRow')}
+            onPress={() => navigation.navigate('AccountData')}
+          />
           <ListRow
             icon={BookOpen}
             title={t('sources')}

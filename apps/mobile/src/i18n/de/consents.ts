@@ -8,7 +8,7 @@ export const consents: typeof english = {
     title: 'Meine Gesundheitsdaten verarbeiten',
     text: 'Ich willige ein, dass meine Körperdaten, Allergien, Erkrankungen, Medikamente, mein Tagebuch und meine Laborwerte für persönliche Checks, Pläne und den Chat verarbeitet werden.',
     withdrawal:
-      'Deine persönlichen Checks enden, auch der Allergie-Check. Es bleiben nur Schnellscans.',
+      'Deine persönlichen Checks enden, auch der Allergie-Check. Es bleiben nur Schnellscans, und Coaches verlieren ihren Zugriff. Deine Gesundheitsdaten werden von diesem Handy entfernt, dein Chat endgültig. Was in deinem Konto liegt, kannst du danach exportieren oder löschen.',
   },
   coachSharing: {
     title: 'Teilen mit einem Coach erlauben',
@@ -23,4 +23,10 @@ export const consents: typeof english = {
   quickScansOnly: 'Nur Schnellscans nutzen',
   withdrawTitle: 'Einwilligung widerrufen?',
   withdraw: 'Widerrufen',
+  unsentTitle: 'Nicht alles ist synchronisiert',
+  unsent_one:
+    '{{count}} Änderung ließ sich nicht synchronisieren. Wenn du jetzt widerrufst, geht sie verloren.',
+  unsent_other:
+    '{{count}} Änderungen ließen sich nicht synchronisieren. Wenn du jetzt widerrufst, gehen sie verloren.',
+  withdrawAnyway: 'Trotzdem widerrufen',
 };

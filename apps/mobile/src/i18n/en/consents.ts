@@ -5,7 +5,8 @@ export const consents = {
   health: {
     title: 'Process my health data',
     text: 'I consent to the processing of my body data, allergies, conditions, medication, diary and lab values for my personal checks, plans and chat.',
-    withdrawal: 'Your personal checks stop, the allergy check included. Only quick scans remain.',
+    withdrawal:
+      'Your personal checks stop, the allergy check included. Only quick scans remain, and coaches lose their access. Your health data is removed from this phone, your chat for good. You can then export or delete what is in your account.',
   },
   coachSharing: {
     title: 'Allow sharing with a coach',
@@ -20,4 +21,8 @@ export const consents = {
   quickScansOnly: 'Use quick scans only',
   withdrawTitle: 'Withdraw your consent?',
   withdraw: 'Withdraw',
+  unsentTitle: 'Not everything is synced',
+  unsent_one: '{{count}} change could not be synced. It will be lost if you withdraw now.',
+  unsent_other: '{{count}} changes could not be synced. They will be lost if you withdraw now.',
+  withdrawAnyway: 'Withdraw anyway',
 };

@@ -9,6 +9,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Alert } from 'react-native';
 import type { Confirmation, DeviceLocale, Services, TokenStore } from '../services.ts';
 import { NativeDatePicker } from './native-date-picker.tsx';
+import { shareFile } from './share-file.ts';
 
 const CREDENTIALS_KEY = 'credentials';
 
@@ -79,6 +80,7 @@ export const expoServices = {
   tokenStore: secureTokenStore,
   loadFoodCatalog: async () => (await import('@photo-calorie/domain/catalog')).loadFoodCatalog(),
   pickPhoto,
+  shareFile,
   showConfirmation,
   playHaptic: (feedback) => void notificationAsync(HAPTIC_TYPES[feedback]),
   DatePicker: NativeDatePicker,

@@ -3,6 +3,7 @@ import type { Services } from '../services.ts';
 import { expoServices } from './expo-services.ts';
 import { nativeAppleSignIn } from './native-apple-sign-in.tsx';
 import { readPhoto } from './read-photo.ts';
+import { deleteSharedFiles } from './share-file.ts';
 import { createStoreBilling } from './store-billing.ts';
 
 function getApiUrl(): string {
@@ -14,6 +15,9 @@ function getApiUrl(): string {
   }
   return apiUrl.replace(/\/$/, '');
 }
+
+// The system may have ended the app while the share sheet was open.
+deleteSharedFiles();
 
 export const nativeServices: Services = {
   ...expoServices,

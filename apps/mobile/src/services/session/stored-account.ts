@@ -1,6 +1,9 @@
 import { type Account, accountSchema } from '@photo-calorie/api-contract';
 import { parseJson } from '../parse-json.ts';
-import type { AccountStorage } from './account-storage.ts';
+import type { KeyValueStorage } from '../services.ts';
+import { type AccountStorage, createAccountStorage } from './account-storage.ts';
+
+export const ACCOUNT_QUERY_KEY = ['account'];
 
 // Kept outside the query cache, which may be discarded: an offline start needs the account.
 const ACCOUNT_KEY = 'account';
@@ -16,4 +19,14 @@ export async function storeAccount(storage: AccountStorage, account: Account): P
     // An outdated copy could lack a new allergy, so having none is safer.
     await storage.removeItem(ACCOUNT_KEY);
   }
+}
+
+/** Stores `account` for a new session. Without the health consent, no earlier value is kept. */
+export async function prepareAccountStorage(
+  phoneStorage: KeyValueStorage,
+  account: Account,
+): Promise<void> {
+  const storage = createAccountStorage(phoneStorage, account.id);
+  if (!account.consents.health) await storage.removeItems(await storage.listKeys());
+  await storeAccount(storage, account);
 }

@@ -1,0 +1,3 @@
+export type AccountDataParamList = {
+  AccountData: undefined;
+};

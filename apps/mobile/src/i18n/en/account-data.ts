@@ -1,0 +1,42 @@
+export const accountData = {
+  title: 'Your data',
+  settingsRow: 'Export data or delete account',
+  accountOptions: 'Sign out or delete account',
+  account: 'Your account',
+  export: {
+    title: 'Export',
+    description: 'The files are not encrypted, so take care where you send them.',
+    json: 'Export all data',
+    jsonHint: 'JSON file with everything in your account',
+    csv: 'Export diary',
+    csvHint: 'CSV file for Excel, Numbers and the like',
+    fileNames: { json: 'photo-calorie-data', csv: 'photo-calorie-diary' },
+    unsent_one: '{{count}} change is not synced yet and is missing from the export.',
+    unsent_other: '{{count}} changes are not synced yet and are missing from the export.',
+  },
+  delete: 'Delete',
+  deleteForGood: 'Delete for good',
+  healthData: {
+    title: 'Health data only',
+    text: 'Deletes your profile, diary, favourites, scans, meal plans and lab values. Your account, subscription, recipes and shopping list stay.',
+    delete: 'Delete health data',
+    confirmTitle: 'Delete your health data for good?',
+    deleted: 'Your health data has been deleted.',
+  },
+  wholeAccount: {
+    title: 'Whole account',
+    text: 'Deletes your account and all its data, on the server and on this phone. This cannot be undone.',
+    subscription:
+      'A subscription does not end with your account. Cancel it separately in the store where you bought it.',
+    delete: 'Delete account',
+    confirmTitle: 'Delete your account?',
+    deleted: 'Your account has been deleted.',
+    signInAgain: 'You were signed out. Sign in again to check whether your account still exists.',
+  },
+  withdrawal: {
+    title: 'Consent withdrawn',
+    text: 'Your health data has been removed from this phone. What you do not delete stays unused in your account and returns if you consent again.',
+    discarded_one: '{{count}} change that was not synced has been discarded.',
+    discarded_other: '{{count}} changes that were not synced have been discarded.',
+  },
+};
