@@ -59,6 +59,7 @@ async function createDevDependencies({ serverUrl, model }: DevConfig): Promise<D
       photoDirectory: join(tmpdir(), 'photo-calorie-dev-photos'),
       modelTimeoutMs: DEV_MODEL_TIMEOUT_MS,
       trustedProxies: [],
+      requestsPerMinute: 100_000,
       signInCodesPerIpPerHour: 10_000,
       modelCallsPerUserPerHour: 1000,
       appConfig: DEV_APP_CONFIG,
@@ -87,5 +88,6 @@ export async function startDevApi(config: DevConfig): Promise<void> {
   // The browser preview runs on another origin.
   await app.register(cors, { methods: '*' });
   await startServer(app, dependencies, config.port);
+  void dependencies.recipeLibrary.preloadIndex();
   printSummary(config);
 }

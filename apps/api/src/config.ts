@@ -30,6 +30,7 @@ export const configSchema = type({
   VISION_MODEL_CONCURRENCY: positiveIntegerSchema.default('32'),
   PHOTO_DIRECTORY: type('string').default(join(tmpdir(), 'photo-calorie-photos')),
   TRUSTED_PROXIES: listSchema.default(''),
+  REQUESTS_PER_MINUTE: positiveIntegerSchema.default('1200'),
   REPORT_MAIL_TO: type(/@/).describe('an e-mail address'),
   PRIVACY_URL: webUrlSchema,
   TERMS_URL: webUrlSchema,

@@ -23,6 +23,8 @@ interface Settings {
   modelTimeoutMs: number;
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
+  /** For each user, and on public routes for each IP address, in one process. */
+  requestsPerMinute: number;
   signInCodesPerIpPerHour: number;
   modelCallsPerUserPerHour: number;
   appConfig: AppConfig;

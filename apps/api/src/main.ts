@@ -55,6 +55,7 @@ async function startProductionApi(): Promise<void> {
       photoDirectory: config.PHOTO_DIRECTORY,
       modelTimeoutMs: MODEL_TIMEOUT_MS,
       trustedProxies: config.TRUSTED_PROXIES,
+      requestsPerMinute: config.REQUESTS_PER_MINUTE,
       signInCodesPerIpPerHour: 100,
       modelCallsPerUserPerHour: 120,
       appConfig: {
@@ -74,6 +75,7 @@ async function startProductionApi(): Promise<void> {
     },
   };
   await startServer(await createApp(dependencies), dependencies, config.PORT);
+  void dependencies.recipeLibrary.preloadIndex();
 }
 
 await runEntryPoint(startProductionApi);

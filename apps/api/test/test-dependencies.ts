@@ -47,6 +47,7 @@ export async function createTestDependencies(pool) {
       photoDirectory: await mkdtemp(join(tmpdir(), 'photo-calorie-test-')),
       modelTimeoutMs: 20_000,
       trustedProxies: [],
+      requestsPerMinute: 100_000,
       signInCodesPerIpPerHour: 1000,
       modelCallsPerUserPerHour: 120,
       appConfig: structuredClone(DEV_APP_CONFIG),

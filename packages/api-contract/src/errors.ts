@@ -14,6 +14,7 @@ export const ERROR_STATUSES = {
   payloadTooLarge: 413,
   invalidCode: 422,
   expiredCode: 422,
+  invalidInvite: 422,
   invalidAge: 422,
   invalidPhoto: 422,
   unreadableLink: 422,

@@ -1,5 +1,6 @@
 import type { UserTables } from '../features/accounts/user-tables.ts';
 import type { AuthTables } from '../features/auth/auth-tables.ts';
+import type { CoachTables } from '../features/coaches/coach-tables.ts';
 import type { DiaryTables } from '../features/diary/diary-tables.ts';
 import type { LabTables } from '../features/labs/lab-tables.ts';
 import type { MealPlanTables } from '../features/meal-plans/meal-plan-tables.ts';
@@ -19,4 +20,5 @@ export type Tables = UserTables &
   MealPlanTables &
   ShoppingTables &
   LabTables &
-  SubscriptionTables;
+  SubscriptionTables &
+  CoachTables;

@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../components/query-fallback.tsx';
 import { ScreenErrorBoundary } from '../components/screen-error-boundary.tsx';
 import { Screen } from '../components/screen.tsx';
+import { renderAccountDataScreens } from '../features/account-data/account-data-screens.tsx';
+import { WithdrawalSheet } from '../features/account-data/withdrawal-sheet.tsx';
 import { useAccountQuery } from '../features/accounts/account-queries.ts';
+import { renderCoachScreens } from '../features/coaches/coach-screens.tsx';
 import { ConsentScreen } from '../features/consents/consent-screen.tsx';
 import { renderDiaryScreens } from '../features/diary/diary-screens.tsx';
 import { renderLabScreens } from '../features/labs/lab-screens.tsx';
@@ -51,6 +54,8 @@ function renderScreens({ role, consents, profile }: Account, i18n: I18n): ReactN
       {renderRecipeImportScreens(i18n.getFixedT(null, 'recipeImports'))}
       {renderLabScreens(i18n.getFixedT(null, 'labs'))}
       {renderSubscriptionScreens(i18n.getFixedT(null, 'subscriptions'))}
+      {renderCoachScreens(i18n.getFixedT(null, 'coaches'))}
+      {renderAccountDataScreens(i18n.getFixedT(null, 'accountData'))}
       {renderSettingsScreens(i18n.getFixedT(null, 'settings'))}
     </>
   );
@@ -77,6 +82,7 @@ export function RootNavigator(): ReactNode {
         {renderScreens(accountQuery.data, i18n)}
       </RootStack.Navigator>
       {accountQuery.data.role === 'member' && <PurchaseSync />}
+      <WithdrawalSheet />
     </ThemedNavigation>
   );
 }

@@ -3,6 +3,8 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AccountDataParamList } from '../features/account-data/account-data-params.ts';
+import type { CoachParamList } from '../features/coaches/coach-params.ts';
 import type { DiaryParamList } from '../features/diary/diary-params.ts';
 import type { LabParamList } from '../features/labs/lab-params.ts';
 import type { MealParamList } from '../features/meals/meal-params.ts';
@@ -36,6 +38,8 @@ type RootStackParamList = EntryParamList &
   RecipeImportParamList &
   LabParamList &
   SubscriptionParamList &
+  CoachParamList &
+  AccountDataParamList &
   SettingsParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

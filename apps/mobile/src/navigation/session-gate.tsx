@@ -6,7 +6,6 @@ import { diaryCollection } from '../features/diary/diary-collection.ts';
 import { favoriteCollection } from '../features/diary/favorite-collection.ts';
 import { shoppingCollection } from '../features/shopping/shopping-collection.ts';
 import { useServices } from '../services/services.ts';
-import { createAccountStorage } from '../services/session/account-storage.ts';
 import {
   type Credentials,
   readCredentials,
@@ -14,7 +13,7 @@ import {
 } from '../services/session/credentials.ts';
 import { createQueryClient } from '../services/session/query-cache.ts';
 import { openSession, type Session, SessionContext } from '../services/session/session.ts';
-import { storeAccount } from '../services/session/stored-account.ts';
+import { prepareAccountStorage } from '../services/session/stored-account.ts';
 import { RootNavigator } from './root-navigator.tsx';
 
 const SYNCED_COLLECTIONS = [diaryCollection, favoriteCollection, shoppingCollection];
@@ -31,6 +30,7 @@ export function SessionGate(): ReactNode {
         credentials,
         collections: SYNCED_COLLECTIONS,
         onEnded: () => setSession('signedOut'),
+        onReplaced: setSession,
       }).then(setSession),
     [services],
   );
@@ -44,7 +44,7 @@ export function SessionGate(): ReactNode {
 
   async function completeSignIn({ tokens, account }: SignInResult): Promise<void> {
     const credentials = { accountId: account.id, tokens };
-    await storeAccount(createAccountStorage(services.storage, account.id), account);
+    await prepareAccountStorage(services.storage, account);
     await writeCredentials(services.tokenStore, credentials);
     await startSession(credentials);
   }
@@ -58,7 +58,7 @@ export function SessionGate(): ReactNode {
     );
   }
   return (
-    <SessionContext value={session}>
+    <SessionContext key={session.id} value={session}>
       <QueryClientProvider client={session.queryClient}>
         <RootNavigator />
       </QueryClientProvider>

@@ -5,15 +5,10 @@ import { registerRoute } from '../../http/register-route.ts';
 import { getAccount } from './account-service.ts';
 import { updateUser } from './user-repository.ts';
 
-export function registerAccountRoutes(
-  app: FastifyInstance,
-  { database, clock }: Dependencies,
-): void {
-  registerRoute(app, getAccountRoute, ({ caller }) =>
-    getAccount(database, caller, clock.getTime()),
-  );
+export function registerAccountRoutes(app: FastifyInstance, dependencies: Dependencies): void {
+  registerRoute(app, getAccountRoute, ({ caller }) => getAccount(dependencies, caller));
 
   registerRoute(app, updateAccountRoute, async ({ caller, body }) =>
-    getAccount(database, await updateUser(database, caller, body), clock.getTime()),
+    getAccount(dependencies, await updateUser(dependencies.database, caller, body)),
   );
 }

@@ -1,14 +1,10 @@
 import type { Account } from '@photo-calorie/api-contract';
-import type { Database } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import { findProfile } from '../profiles/profile-repository.ts';
 import { getEntitlement } from '../subscriptions/subscription-repository.ts';
 import type { User } from './user-tables.ts';
 
-export async function getAccount(
-  database: Database,
-  user: User,
-  now = new Date(),
-): Promise<Account> {
+export async function getAccount({ database, clock }: Dependencies, user: User): Promise<Account> {
   const { id, role, email, displayName, country, timeZone } = user;
   return {
     id,
@@ -19,6 +15,6 @@ export async function getAccount(
     timeZone,
     consents: { health: user.healthConsent, coachSharing: user.coachSharingConsent },
     profile: await findProfile(database, user),
-    entitlement: await getEntitlement(database, id, now),
+    entitlement: await getEntitlement(database, id, clock.getTime()),
   };
 }

@@ -1,5 +1,6 @@
 import type { SignInResult, Tokens } from '@photo-calorie/api-contract';
 import { addDays } from 'date-fns/addDays';
+import { CompiledQuery } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -8,6 +9,14 @@ import type { User } from '../accounts/user-tables.ts';
 import { issueTokens, verifyToken } from './session-tokens.ts';
 
 const SESSION_LIFETIME_DAYS = 180;
+
+const FIND_CALLER_SQL = `
+  -- name: findCaller
+  SELECT users.id, role, email, display_name, country, time_zone, health_consent,
+    coach_sharing_consent, users.created_at, sessions.id AS session_id
+  FROM sessions JOIN users ON users.id = sessions.user_id
+  WHERE sessions.id = $1
+`;
 
 /** The signed-in user of a request. */
 export interface Caller extends User {
@@ -23,7 +32,7 @@ export async function startSession(dependencies: Dependencies, user: User): Prom
     .executeTakeFirstOrThrow();
   return {
     tokens: await issueTokens(dependencies, session),
-    account: await getAccount(database, user, clock.getTime()),
+    account: await getAccount(dependencies, user),
   };
 }
 
@@ -37,13 +46,8 @@ export async function authenticateCaller(
   accessToken: string,
 ): Promise<Caller> {
   const { sessionId } = await verifyToken(dependencies, accessToken, 'access');
-  const caller = await dependencies.database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select('sessions.id as sessionId')
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+  const query = CompiledQuery.raw(FIND_CALLER_SQL, [sessionId]);
+  const [caller] = (await dependencies.database.executeQuery<Caller>(query)).rows;
   if (!caller) throw new ApiError('unauthenticated', 'The session has ended');
   return caller;
 }

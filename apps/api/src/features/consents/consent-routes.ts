@@ -7,6 +7,6 @@ import { recordConsents } from './consent-service.ts';
 
 export function registerConsentRoutes(app: FastifyInstance, dependencies: Dependencies): void {
   registerRoute(app, recordConsentsRoute, async ({ caller, body }) =>
-    getAccount(dependencies.database, await recordConsents(dependencies, caller.id, body)),
+    getAccount(dependencies, await recordConsents(dependencies, caller.id, body)),
   );
 }

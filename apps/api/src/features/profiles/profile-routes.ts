@@ -8,6 +8,6 @@ import { saveProfile } from './profile-service.ts';
 export function registerProfileRoutes(app: FastifyInstance, dependencies: Dependencies): void {
   registerRoute(app, saveProfileRoute, async ({ caller, body }) => {
     await saveProfile(dependencies, caller, body);
-    return getAccount(dependencies.database, caller);
+    return getAccount(dependencies, caller);
   });
 }

@@ -13,6 +13,6 @@ export function registerSubscriptionRoutes(app: FastifyInstance, dependencies: D
 
   registerRoute(app, verifyPurchaseRoute, async ({ caller, body }) => {
     await verifyPurchase(dependencies, caller.id, body);
-    return getAccount(dependencies.database, caller, dependencies.clock.getTime());
+    return getAccount(dependencies, caller);
   });
 }

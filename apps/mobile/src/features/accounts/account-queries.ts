@@ -11,19 +11,17 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useSession } from '../../services/session/session.ts';
-import { storeAccount } from '../../services/session/stored-account.ts';
-
-const ACCOUNT_QUERY_KEY = ['account'];
+import { ACCOUNT_QUERY_KEY } from '../../services/session/stored-account.ts';
 
 export type AccountMutation<Input> = UseMutationResult<Account, Error, Input>;
 
 export function useAccountQuery(): UseQueryResult<Account> {
-  const { callApi, storage, storedAccount } = useSession();
+  const { callApi, saveAccount, storedAccount } = useSession();
   return useQuery({
     queryKey: ACCOUNT_QUERY_KEY,
     queryFn: async ({ signal }) => {
       const account = await callApi(getAccountRoute, {});
-      if (!signal.aborted) await storeAccount(storage, account);
+      if (!signal.aborted) await saveAccount(account);
       return account;
     },
     initialData: storedAccount ?? undefined,
@@ -42,12 +40,12 @@ export function useAccount(): Account {
 export function useAccountMutation<Input>(
   mutationFn: (input: Input) => Promise<Account>,
 ): AccountMutation<Input> {
-  const { queryClient, storage } = useSession();
+  const { queryClient, saveAccount } = useSession();
   return useMutation({
     mutationFn,
     onSuccess: async (account) => {
       await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
-      await storeAccount(storage, account);
+      await saveAccount(account);
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
       void queryClient.invalidateQueries();
     },

@@ -11,12 +11,12 @@ import {
   type RecordChange,
   type SyncedCollection,
 } from '../../services/outbox/synced-collection.ts';
+import { ACCOUNT_QUERY_KEY } from '../../services/session/stored-account.ts';
 
 export const DIARY_DAY_QUERY_KEY = ['diary', 'day'];
 export const WEIGHTS_QUERY_KEY = ['diary', 'weights'];
 export const INTAKES_QUERY_KEY = ['diary', 'intakes'];
 export const RECENT_MEALS_QUERY_KEY = ['diary', 'recentMeals'];
-const ACCOUNT_QUERY_KEY = ['account'];
 
 /** What a change makes stale besides the days. A deletion does not tell the entry's type. */
 const STALE_QUERY_KEYS: Record<DiaryEntry['type'] | 'deletion', QueryKey[]> = {

@@ -9,6 +9,7 @@ import { ErrorNotice } from '../../components/error-notice.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { ProgressBar } from '../../components/progress-bar.tsx';
 import { Screen } from '../../components/screen.tsx';
+import { AccountOptionsButton } from '../account-data/account-options-button.tsx';
 import { useConsentsMutation } from '../consents/consent-mutations.ts';
 import { LiveTarget } from './live-target.tsx';
 import { PROFILE_TOPICS, type ProfileTopic } from './profile-form.ts';
@@ -93,6 +94,7 @@ export function ProfileSetupScreen(): ReactNode {
           onPress={() => consentsMutation.mutate({ health: false })}
         />
       )}
+      {!previousTopic && <AccountOptionsButton />}
     </Screen>
   );
 }

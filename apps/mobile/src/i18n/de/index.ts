@@ -1,7 +1,9 @@
 import type { en } from '../en/index.ts';
+import { accountData } from './account-data.ts';
 import { auth } from './auth.ts';
 import { chat } from './chat.ts';
 import { checks } from './checks.ts';
+import { coaches } from './coaches.ts';
 import { common } from './common.ts';
 import { consents } from './consents.ts';
 import { diary } from './diary.ts';
@@ -22,9 +24,11 @@ import { subscriptions } from './subscriptions.ts';
 
 /** Has the English type, so that the keys of both languages are equal. */
 export const de: typeof en = {
+  accountData,
   auth,
   chat,
   checks,
+  coaches,
   common,
   consents,
   diary,

@@ -45,7 +45,7 @@ export const recipes: typeof english = {
   disclaimer:
     'Dieses Rezept hat ein KI-Modell geschrieben, probegekocht wurde es nicht. Nährwerte und Checks sind aus den Zutaten für deine Portion berechnet.',
   importDisclaimer:
-    'Ein KI-Modell hat dieses Rezept aus dem Text zum Video gelesen. Vergleiche es mit dem Original. Nährwerte und Checks gelten für deine Portion.',
+    'Dieses Rezept wurde automatisch importiert. Vergleiche es mit dem Original. Nährwerte und Checks gelten für deine Portion.',
   openSource: 'Original öffnen',
   delete: {
     label: 'Rezept löschen',

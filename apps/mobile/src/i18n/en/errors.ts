@@ -6,6 +6,7 @@ export const errors = {
   internalError: 'Something went wrong on our side. Please try again.',
   invalidAge: 'Check your date of birth. You must be at least 16.',
   invalidCode: 'That is not the code we sent. Check the digits.',
+  invalidInvite: 'This invite code is wrong, expired or already used. Ask for a new one.',
   invalidPhoto: 'This file is not a photo that we can read. Choose another one.',
   invalidRequest:
     'The server did not accept this input. Check it for unusual characters or values.',

@@ -1,6 +1,8 @@
+import { accountData } from './account-data.ts';
 import { auth } from './auth.ts';
 import { chat } from './chat.ts';
 import { checks } from './checks.ts';
+import { coaches } from './coaches.ts';
 import { common } from './common.ts';
 import { consents } from './consents.ts';
 import { diary } from './diary.ts';
@@ -21,9 +23,11 @@ import { subscriptions } from './subscriptions.ts';
 
 /** One namespace a feature. */
 export const en = {
+  accountData,
   auth,
   chat,
   checks,
+  coaches,
   common,
   consents,
   diary,

@@ -43,7 +43,7 @@ export const recipes = {
   disclaimer:
     'An AI model wrote this recipe, and nobody has test-cooked it. Nutrients and checks are calculated from the ingredients, for your portion.',
   importDisclaimer:
-    'An AI model read this recipe from the video’s text. Compare it with the original. Nutrients and checks are for your portion.',
+    'This recipe was imported automatically. Compare it with the original. Nutrients and checks are for your portion.',
   openSource: 'Open the original',
   delete: {
     label: 'Delete the recipe',
