@@ -29,8 +29,14 @@ export async function writePhoto(
   await utimes(path, now, now);
 }
 
-export function readPhoto(dependencies: Dependencies, scan: ScanKey): Promise<Buffer> {
-  return readFile(getPhotoPath(dependencies, scan));
+/** Returns null if the file is unreadable, as after a restart that emptied the directory. */
+export async function readPhoto(dependencies: Dependencies, scan: ScanKey): Promise<Buffer | null> {
+  try {
+    return await readFile(getPhotoPath(dependencies, scan));
+  } catch (error) {
+    dependencies.logger.warn({ err: error }, 'stored photo is unreadable');
+    return null;
+  }
 }
 
 export function deletePhoto(dependencies: Dependencies, scan: ScanKey): Promise<void> {

@@ -1,7 +1,8 @@
-import { getScanQuotaRoute } from '@photo-calorie/api-contract';
+import { answerScanRoute, getScanQuotaRoute } from '@photo-calorie/api-contract';
 import { describe, expect } from 'vitest';
 import { buildClarifyReply, buildDoneReply } from '../../../test/builders.ts';
 import { it } from '../../../test/fixtures.ts';
+import { deletePhoto } from './photo-store.ts';
 
 const THREE_ITEM_REPLY = JSON.stringify(
   buildDoneReply([{}, { name: 'peanuts' }, { name: 'tofu' }]),
@@ -32,6 +33,25 @@ describe.each([
     await api.scanPhoto(member, scanOptions);
 
     expect(await api.listPhotoFiles()).toEqual([]);
+  });
+});
+
+describe('an answer whose stored photo is missing', () => {
+  async function answerWithoutPhoto(api, member) {
+    const { id } = (await api.scanPhoto(member, { reply: buildClarifyReply() })).body;
+    await deletePhoto(api.dependencies, { userId: member.account.id, id });
+    const body = { questionIndex: 0, answer: 'Cream sauce' };
+    return (await api.callRoute(member, answerScanRoute, { params: { id }, body })).body;
+  }
+
+  it('fails the scan as expired', async ({ api, member }) => {
+    expect((await answerWithoutPhoto(api, member)).failure).toBe('expired');
+  });
+
+  it('uses no quota', async ({ api, member }) => {
+    await answerWithoutPhoto(api, member);
+
+    expect((await api.callRoute(member, getScanQuotaRoute)).body.remainingCount).toBe(6);
   });
 });
 

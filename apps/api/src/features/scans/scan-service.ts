@@ -157,7 +157,11 @@ export async function answerQuestion(
   });
   if (!pendingScan) return getScan(dependencies, key);
 
-  return runAnalysis(dependencies, user, pendingScan, await readPhoto(dependencies, pendingScan));
+  const photo = await readPhoto(dependencies, pendingScan);
+  if (photo) return runAnalysis(dependencies, user, pendingScan, photo);
+
+  await storeOutcome(dependencies, pendingScan, { status: 'failed', failure: 'expired' });
+  return getScan(dependencies, key);
 }
 
 /** Also works for a deleted scan, whose meal may live on in the diary. */
