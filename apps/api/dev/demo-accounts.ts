@@ -2,6 +2,7 @@ import type { Profile } from '@photo-calorie/domain';
 import type { Dependencies } from '../src/dependencies.ts';
 import { findOrCreateUser } from '../src/features/accounts/user-repository.ts';
 import { recordConsents } from '../src/features/consents/consent-service.ts';
+import { DEMO_COACH_EMAIL, seedDemoCoach } from './demo-coach.ts';
 import { seedDemoDiary } from './demo-diary.ts';
 
 const DEMO_MEMBER_EMAIL = 'member@example.com';
@@ -10,6 +11,10 @@ export const DEMO_ACCOUNTS = [
   {
     email: DEMO_MEMBER_EMAIL,
     description: 'a member with a wheat allergy, high blood pressure and three months of diary',
+  },
+  {
+    email: DEMO_COACH_EMAIL,
+    description: "a coach who may read that member's diary, weight and conditions",
   },
 ];
 
@@ -31,6 +36,7 @@ const DEMO_PROFILE: Profile = {
 async function seedDemoMember(dependencies: Dependencies): Promise<void> {
   const user = await findOrCreateUser(dependencies.database, {
     email: DEMO_MEMBER_EMAIL,
+    displayName: 'Demo Member',
     role: 'member',
     country: 'DE',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -46,6 +52,7 @@ async function seedDemoMember(dependencies: Dependencies): Promise<void> {
     language: 'en',
   });
   await seedDemoDiary(dependencies, member, DEMO_PROFILE);
+  await seedDemoCoach(dependencies, member);
 }
 
 /** Creates the demo accounts once; later starts keep what was changed in them. */

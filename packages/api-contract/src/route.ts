@@ -1,7 +1,27 @@
 import { type Type, type } from 'arktype';
 
-/** Who may call a route. `consentingMember` is a member who gave the health consent. */
-export type Access = 'public' | 'user' | 'member' | 'consentingMember';
+/** The categories of data that a member can open to a coach. */
+export const GRANTS = [
+  'diary',
+  'weight',
+  'scans',
+  'labs',
+  'mealPlan',
+  'profileConditions',
+] as const;
+
+export type Grant = (typeof GRANTS)[number];
+
+/** A `consentingMember` gave the health consent, a `sharingMember` the coach sharing consent too. */
+export type AccountAccess = 'user' | 'member' | 'consentingMember' | 'sharingMember' | 'coach';
+
+/** Admits a coach to whom the member in the path parameter `clientId` has given `grant`. */
+export interface GrantAccess {
+  grant: Grant;
+}
+
+/** Who may call a route. */
+type Access = 'public' | AccountAccess | GrantAccess;
 
 /** One operation. It gives the API its validation, the app its types, and the OpenAPI document. */
 export interface Route {

@@ -1,6 +1,7 @@
 import { finished, Readable } from 'node:stream';
 import {
   EVENT_STREAM_CONTENT_TYPE,
+  type GrantAccess,
   type Route,
   type RouteEvent,
   type RouteInput,
@@ -8,6 +9,7 @@ import {
 } from '@photo-calorie/api-contract';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { Caller } from '../features/auth/session-service.ts';
+import type { LinkedClient } from '../features/coaches/coach-tables.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -15,12 +17,14 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     caller: Caller | null;
+    client: LinkedClient | null;
   }
 }
 
 type RouteRequest<R extends Route> = RouteInput<R> & {
   ip: string;
   caller: R['access'] extends 'public' ? null : Caller;
+  client: R['access'] extends GrantAccess ? LinkedClient : null;
 };
 
 function createRouteOptions(route: Route): Omit<RouteOptions, 'handler'> {

@@ -7,6 +7,7 @@ import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ import { Icon, type IconSource } from '../components/icon.tsx';
 import { ScreenErrorBoundary } from '../components/screen-error-boundary.tsx';
 import { useAccount } from '../features/accounts/account-queries.ts';
 import { ChatScreen } from '../features/chat/chat-screen.tsx';
+import { CoachHomeScreen } from '../features/coaches/coach-home-screen.tsx';
 import { DiaryScreen } from '../features/diary/diary-screen.tsx';
 import { HomeScreen } from '../features/home/home-screen.tsx';
 import { QuickScanHomeScreen } from '../features/home/quick-scan-home-screen.tsx';
@@ -35,7 +37,7 @@ function createTabOptions(title: string, icon: IconSource): BottomTabNavigationO
 }
 
 export function TabNavigator(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'coaches']);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { role, consents } = useAccount();
@@ -50,6 +52,13 @@ export function TabNavigator(): ReactNode {
       }}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
+      {role === 'coach' && (
+        <Tab.Screen
+          name="Home"
+          component={CoachHomeScreen}
+          options={createTabOptions(t('coaches:home.title'), UsersRound)}
+        />
+      )}
       {role === 'member' && (
         <Tab.Screen
           name="Home"

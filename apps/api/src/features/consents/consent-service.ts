@@ -2,6 +2,7 @@ import { CONSENT_KINDS, type ConsentRequest } from '@photo-calorie/api-contract'
 import type { Dependencies } from '../../dependencies.ts';
 import { runWithUserLock } from '../accounts/user-repository.ts';
 import type { User } from '../accounts/user-tables.ts';
+import { revokeLinks } from '../coaches/coach-link-repository.ts';
 
 /** Appends each decision to the consent log and returns the user with the new state. */
 export function recordConsents(
@@ -23,6 +24,8 @@ export function recordConsents(
         .set(`${kind}Consent`, isGranted)
         .where('id', '=', userId)
         .execute();
+      // Coach access needs both consents, and consenting again does not restore it.
+      if (!isGranted) await revokeLinks(transaction, { userId });
     }
     return transaction
       .selectFrom('users')

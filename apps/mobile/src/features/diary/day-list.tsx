@@ -26,7 +26,10 @@ function formatGroupTotal(
 ): string | null {
   if (entries.length === 0 || group === 'weight') return null;
   if (group === 'water') return formatAmount(sumWaterMl(entries), 'ml');
-  if (group === 'exercise') return formatAmount(sumBurnedKcal(entries), 'kcal');
+  if (group === 'exercise') {
+    const burnedKcal = sumBurnedKcal(entries);
+    return burnedKcal > 0 ? formatAmount(burnedKcal, 'kcal') : null;
+  }
   return formatTotal(sumEatenNutrients(entries).kcal, 'kcal');
 }
 

@@ -23,11 +23,11 @@ export function useEntryTexts(entry: DiaryEntry): { title: string; subtitle?: st
       };
     case 'water':
       return { title: formatAmount(entry.ml, 'ml') };
-    case 'exercise':
-      return {
-        title: t(`activities.${entry.activity}`),
-        subtitle: `${formatAmount(entry.minutes, 'min', 1)} · ${formatAmount(entry.kcalBurned, 'kcal')}`,
-      };
+    case 'exercise': {
+      const amounts = [formatAmount(entry.minutes, 'min', 1)];
+      if (entry.kcalBurned > 0) amounts.push(formatAmount(entry.kcalBurned, 'kcal'));
+      return { title: t(`activities.${entry.activity}`), subtitle: amounts.join(' · ') };
+    }
     case 'weight':
       return { title: formatAmount(entry.kg, 'kg', 2) };
   }

@@ -18,6 +18,7 @@ interface LabMarkerHistoryProps extends Pick<ScrollViewProps, 'refreshControl'> 
   labValues: readonly LabValue[];
   /** Without it the history is read-only. */
   onSelectValue?: (labValue: LabValue) => void;
+  footer?: ReactNode;
 }
 
 /** A whole screen with one marker's charts and values. */
@@ -25,6 +26,7 @@ export function LabMarkerHistory({
   markerName,
   labValues,
   onSelectValue,
+  footer,
   refreshControl,
 }: LabMarkerHistoryProps): ReactNode {
   const { t } = useTranslation('labs');
@@ -34,6 +36,7 @@ export function LabMarkerHistory({
   return (
     <ListScreen
       refreshControl={refreshControl}
+      footer={footer}
       data={markerValues}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={

@@ -1,0 +1,77 @@
+import {
+  type Client,
+  getClientDayRoute,
+  listClientIntakesRoute,
+} from '@photo-calorie/api-contract';
+import { type CalendarDate, getTrendRange, sumEatenNutrients } from '@photo-calorie/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
+import { Row } from '../../components/layout.tsx';
+import { Notice } from '../../components/notice.tsx';
+import { QueryFallback } from '../../components/query-fallback.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { DayList } from '../diary/day-list.tsx';
+import { EntryRow } from '../diary/entry-row.tsx';
+import { CalorieChart } from '../diary/trend-charts.tsx';
+import { WeekStrip } from '../diary/week-strip.tsx';
+import type { ClientViewProps } from './client-gate.tsx';
+import { ClientMealSheet } from './client-meal-sheet.tsx';
+import { useClientDataQuery } from './client-queries.ts';
+import { RefreshableScreen } from './refreshable-screen.tsx';
+import { StaleNotice } from './stale-notice.tsx';
+
+function ClientDay({ client, date }: { client: Client; date: CalendarDate }): ReactNode {
+  const { t } = useTranslation(['coaches', 'diary']);
+  const { formatTotal } = useFormatters();
+  const query = useClientDataQuery(client, getClientDayRoute, {
+    params: { clientId: client.id, date },
+  });
+  const [openEntryId, setOpenEntryId] = useState<string | null>(null);
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const { entries, checksById } = query.data;
+  if (entries.length === 0) return <Notice message={t('client.noEntries')} />;
+
+  const openEntry = entries.find(({ id }) => id === openEntryId);
+  return (
+    <>
+      <StaleNotice query={query} />
+      <Row accessible align="baseline" justify="space-between" wraps>
+        <AppText color="textMuted">{t('diary:eaten')}</AppText>
+        <AppText variant="title">{formatTotal(sumEatenNutrients(entries).kcal, 'kcal')}</AppText>
+      </Row>
+      <DayList
+        entries={entries}
+        renderEntry={(entry) => (
+          <EntryRow
+            entry={entry}
+            checkResults={checksById[entry.id]}
+            onPress={entry.type === 'meal' ? () => setOpenEntryId(entry.id) : undefined}
+          />
+        )}
+      />
+      {openEntry?.type === 'meal' && (
+        <ClientMealSheet
+          meal={openEntry.meal}
+          checks={checksById[openEntry.id]}
+          onClose={() => setOpenEntryId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ClientDiary({ client, refreshControl }: ClientViewProps): ReactNode {
+  const [date, setDate] = useState(client.today);
+  const { data: intakes } = useClientDataQuery(client, listClientIntakesRoute, {
+    params: { clientId: client.id },
+  });
+  return (
+    <RefreshableScreen refreshControl={refreshControl}>
+      <WeekStrip selectedDate={date} today={client.today} onSelect={setDate} />
+      <ClientDay client={client} date={date} />
+      {intakes && <CalorieChart days={intakes.days} range={getTrendRange('month', client.today)} />}
+    </RefreshableScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { type Client, listClientWeightsRoute } from '@photo-calorie/api-contract';
+import { getTrendRange, TREND_PERIODS, type TrendPeriod } from '@photo-calorie/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/notice.tsx';
+import { QueryFallback } from '../../components/query-fallback.tsx';
+import { SegmentedControl } from '../../components/segmented-control.tsx';
+import { WeightChart } from '../diary/trend-charts.tsx';
+import type { ClientViewProps } from './client-gate.tsx';
+import { useClientDataQuery } from './client-queries.ts';
+import { RefreshableScreen } from './refreshable-screen.tsx';
+import { StaleNotice } from './stale-notice.tsx';
+
+export function ClientWeightChart({
+  client,
+  period,
+}: {
+  client: Client;
+  period: TrendPeriod;
+}): ReactNode {
+  const { t } = useTranslation('coaches');
+  const query = useClientDataQuery(client, listClientWeightsRoute, {
+    params: { clientId: client.id },
+  });
+  if (!query.data) return <QueryFallback query={query} />;
+
+  return (
+    <>
+      <StaleNotice query={query} />
+      <WeightChart
+        weights={query.data.entries}
+        range={getTrendRange(period, client.today)}
+        fallback={<Notice message={t('client.noWeights')} />}
+      />
+    </>
+  );
+}
+
+export function ClientWeight({ client, refreshControl }: ClientViewProps): ReactNode {
+  const { t } = useTranslation('diary');
+  const [period, setPeriod] = useState<TrendPeriod>('year');
+  return (
+    <RefreshableScreen refreshControl={refreshControl}>
+      <SegmentedControl
+        label={t('trends.period')}
+        values={TREND_PERIODS}
+        selectedValue={period}
+        getLabel={(value) => t(`trends.periods.${value}`)}
+        onSelect={setPeriod}
+      />
+      <ClientWeightChart client={client} period={period} />
+    </RefreshableScreen>
+  );
+}

@@ -1,0 +1,298 @@
+import { randomUUID } from 'node:crypto';
+import { generateMealPlanRoute, saveLabValuesRoute } from '@photo-calorie/api-contract';
+import {
+  buildExerciseEntry,
+  buildMealEntry,
+  buildWaterEntry,
+  buildWeightEntry,
+} from '@photo-calorie/api/test/builders.ts';
+import {
+  createCoach,
+  createInvite,
+  createSharingMember,
+  listClients,
+  redeemInvite,
+  revokeLink,
+  setGrant,
+} from '@photo-calorie/api/test/coach-requests.ts';
+import { saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
+import { buildLabValue } from '@photo-calorie/api/test/lab-builders.ts';
+import { buildMeal } from '@photo-calorie/domain/test';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import {
+  launchAs,
+  openClient,
+  openCoachAccess,
+  pullToRefresh,
+  startWithLink,
+} from '../../../test/coach-actions.ts';
+import { startTestApi } from '../../../test/test-api.ts';
+import {
+  enterText,
+  expectHeading,
+  expectText,
+  pressButton,
+  pressControl,
+  setConnection,
+} from '../../../test/user-actions.ts';
+
+const CODE_PATTERN = /^[A-Z]{4}-\d{3}-\d{3}$/;
+const WITHDRAWN = { isGranted: false, version: 2 };
+
+describe('Coach access', () => {
+  it('asks for the consent and a name before the first invite', async () => {
+    const api = await startTestApi();
+    await openCoachAccess(api, await api.createMember());
+
+    await pressControl('switch', /^Allow sharing/);
+    await pressButton('Add your name');
+    await enterText('Name', 'Test Member');
+    await pressButton('Save');
+    await pressButton('Invite a coach');
+
+    await expectText(CODE_PATTERN);
+  });
+
+  it('shares a message that a coach can redeem', async () => {
+    const api = await startTestApi();
+    const shareText = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await openCoachAccess(api, await createSharingMember(api));
+
+    await pressButton('Invite a coach');
+    await pressButton('Share the code');
+
+    const [{ message }] = shareText.mock.lastCall;
+    expect((await redeemInvite(api, await createCoach(api), message)).status).toBe(200);
+  });
+
+  it("shows the coach's name and e-mail address", async () => {
+    const { api, member, coach } = await startWithLink([]);
+
+    await openCoachAccess(api, member);
+
+    await expectHeading('Test Coach');
+    await expectText(coach.account.email);
+  });
+
+  it('keeps a grant off when the request that switched it on arrives last', async () => {
+    const { api, member, coach } = await startWithLink([]);
+    const phone = await openCoachAccess(api, member);
+    const { sendRequest } = phone;
+    const delayedRequests = [];
+    phone.sendRequest = (url, init) =>
+      init.method === 'PUT'
+        ? new Promise((resolve) => delayedRequests.push(() => sendRequest(url, init).then(resolve)))
+        : sendRequest(url, init);
+
+    await pressControl('switch', /^Diary/);
+    await screen.findByRole('switch', { name: /^Diary/, checked: true });
+    await pressControl('switch', /^Diary/);
+    await waitFor(() => expect(delayedRequests).toHaveLength(2));
+    for (const sendDelayedRequest of delayedRequests.reverse()) await sendDelayedRequest();
+
+    expect(await listClients(api, coach)).toMatchObject([{ grants: [] }]);
+    expect(screen.getByRole('switch', { name: /^Diary/, checked: false })).toBeOnTheScreen();
+  });
+
+  it('shows a grant as on again when withdrawing it fails', async () => {
+    const { api, member } = await startWithLink(['diary']);
+    const phone = await openCoachAccess(api, member);
+    await expectHeading('Test Coach');
+    await setConnection(phone, false);
+
+    await pressControl('switch', /^Diary/);
+
+    await expectText(/may be out of date/);
+    expect(await screen.findByRole('switch', { name: /^Diary/, checked: true })).toBeOnTheScreen();
+  });
+
+  it('revokes a coach', async () => {
+    const { api, member, coach } = await startWithLink(['diary']);
+    await openCoachAccess(api, member);
+
+    await pressButton('Revoke access');
+
+    await expectHeading('Work with a coach');
+    expect(await listClients(api, coach)).toEqual([]);
+  });
+});
+
+describe('Coach Home', () => {
+  async function enterCode(code) {
+    await pressButton('Add a client');
+    await enterText('Invite code', code);
+    await pressButton('Redeem the code');
+  }
+
+  it('opens a new client with every category locked', async () => {
+    const api = await startTestApi();
+    const { code } = await createInvite(api, await createSharingMember(api));
+    await launchAs(api, await createCoach(api));
+
+    await enterCode(code.toLowerCase());
+
+    expect(await screen.findAllByLabelText(/: Locked$/)).toHaveLength(6);
+  });
+
+  it('explains a wrong code', async () => {
+    const api = await startTestApi();
+    await launchAs(api, await createCoach(api));
+
+    await enterCode('KMRW-000-000');
+
+    await expectText(/wrong, expired or already used/);
+  });
+
+  it('finds one of 30 clients by name', async () => {
+    const api = await startTestApi();
+    const coach = await createCoach(api);
+    for (let index = 10; index < 40; index += 1) {
+      const member = await createSharingMember(api, { displayName: `Member ${index}` });
+      await redeemInvite(api, coach, (await createInvite(api, member)).code);
+    }
+    await launchAs(api, coach);
+
+    await enterText('Search by name', '39 mem');
+
+    expect(await screen.findByText(/^Member/)).toHaveTextContent('Member 39');
+  });
+});
+
+describe('the client view', () => {
+  it("opens the diary on the client's date", async () => {
+    const { api, member, coach } = await startWithLink(['diary'], {
+      timeZone: 'Pacific/Pago_Pago',
+    });
+    await saveEntries(api, member, [buildWaterEntry({ date: '2027-07-09' })]);
+    await openClient(api, coach);
+
+    await pressButton('Diary');
+
+    await expectHeading('250 ml');
+    expect(screen.getByRole('radio', { name: /^Friday/, checked: true })).toBeOnTheScreen();
+  });
+
+  it('shows exercise without calories unless the weight is shared', async () => {
+    const { api, member, coach } = await startWithLink(['diary']);
+    await saveEntries(api, member, [buildExerciseEntry()]);
+    await openClient(api, coach);
+
+    await pressButton('Diary');
+
+    await expectText('30 min');
+  });
+
+  it("rates a meal for the client's profile", async () => {
+    const { api, member, coach } = await startWithLink(['diary', 'profileConditions'], {
+      profile: { allergens: ['milk'] },
+    });
+    await saveEntries(api, member, [
+      buildMealEntry({ meal: buildMeal([{ name: 'Milch' }], { name: 'Milchreis' }) }),
+    ]);
+    await openClient(api, coach);
+
+    await pressButton('Diary');
+    await pressButton(/^Milchreis/);
+
+    await expectHeading(/^Allerg.*: Critical/);
+  });
+
+  it('says why a scan has no check results', async () => {
+    const { api, member, coach } = await startWithLink(['scans']);
+    await api.scanPhoto(member);
+    await openClient(api, coach);
+
+    await pressButton('Scans');
+    await pressButton(/^Boiled rice/);
+
+    await expectText(/^You see no check results/);
+  });
+
+  it("opens a lab marker's history", async () => {
+    const { api, member, coach } = await startWithLink(['labs']);
+    await api.callRouteAs(member, saveLabValuesRoute, { body: { values: [buildLabValue()] } });
+    await openClient(api, coach);
+
+    await pressButton('Lab values');
+    await pressButton(/^Glucose/);
+
+    await expectHeading('Glucose');
+  });
+
+  it('says why the plan has no portions', async () => {
+    const { api, member, coach } = await startWithLink(['mealPlan']);
+    await api.callRouteAs(member, generateMealPlanRoute, {
+      params: { weekStart: '2027-07-05' },
+      body: { generationId: randomUUID(), keptSlots: [] },
+    });
+    await openClient(api, coach);
+
+    await pressButton('Meal plan');
+
+    await expectText(/^Calories are for one serving/);
+  });
+
+  it('lists the conditions', async () => {
+    const { api, coach } = await startWithLink(['profileConditions'], {
+      profile: { conditions: ['hypertension'] },
+    });
+    await openClient(api, coach);
+
+    await pressButton('Conditions and allergies');
+
+    await expectText('High blood pressure');
+  });
+
+  it('locks an open category as soon as the API refuses it', async () => {
+    const { api, coach, link } = await startWithLink(['diary']);
+    await openClient(api, coach);
+    await pressButton('Diary');
+    await expectText('Nothing was logged on this day.');
+
+    await setGrant(api, link, 'diary', WITHDRAWN);
+    await pressControl('radio', /^Monday/);
+
+    await expectHeading('Locked');
+  });
+
+  it('drops refused data even if the client list cannot be loaded', async () => {
+    const { api, member, coach, link } = await startWithLink(['weight']);
+    await saveEntries(api, member, [buildWeightEntry({ kg: 68 })]);
+    const phone = await openClient(api, coach);
+    await expectText('68 kg');
+    const { sendRequest } = phone;
+    phone.sendRequest = (url, init) =>
+      url.endsWith('/v1/clients')
+        ? Promise.reject(new TypeError('Network request failed'))
+        : sendRequest(url, init);
+
+    await revokeLink(api, link);
+    await pullToRefresh();
+
+    await expectHeading('This could not be loaded');
+    expect(screen.queryByText('68 kg', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  it('persists no client data', async () => {
+    const { api, member, coach } = await startWithLink(['weight']);
+    await saveEntries(api, member, [buildWeightEntry({ kg: 68 })]);
+    const phone = await openClient(api, coach);
+    await expectText('68 kg');
+    phone.storedValues.clear();
+
+    await pullToRefresh();
+
+    await waitFor(() => expect([...phone.storedValues.keys()].join()).toContain('query-cache'));
+    expect([...phone.storedValues.values()].join()).not.toContain(member.account.id);
+  });
+
+  it('removes the client', async () => {
+    const { api, coach } = await startWithLink(['diary']);
+    await openClient(api, coach);
+
+    await pressButton('Remove client');
+
+    await expectHeading('No clients yet');
+  });
+});

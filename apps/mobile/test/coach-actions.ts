@@ -1,0 +1,39 @@
+import { createSharingMember, linkCoach } from '@photo-calorie/api/test/coach-requests.ts';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { createFakePhone } from './fake-phone.ts';
+import { launchApp } from './launch-app.tsx';
+import { startTestApi } from './test-api.ts';
+import { openTab, pressButton } from './user-actions.ts';
+
+/** Starts an API in which "Test Member" has given `grants` to "Test Coach". */
+export async function startWithLink(grants, memberOverrides) {
+  const api = await startTestApi();
+  const member = await createSharingMember(api, memberOverrides);
+  const link = await linkCoach(api, member, grants);
+  return { api, member, link, coach: link.coach };
+}
+
+export async function launchAs(api, user) {
+  const phone = createFakePhone(api, { user });
+  await launchApp(phone);
+  return phone;
+}
+
+export async function openCoachAccess(api, member) {
+  const phone = await launchAs(api, member);
+  await openTab('Settings');
+  await pressButton(/^Coach access/);
+  return phone;
+}
+
+export async function openClient(api, coach) {
+  const phone = await launchAs(api, coach);
+  await pressButton(/^Test Member/);
+  return phone;
+}
+
+/** The gesture has no role or label by which to find it. */
+export async function pullToRefresh() {
+  await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+}
