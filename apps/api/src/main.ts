@@ -1,4 +1,3 @@
-import { loadFoodCatalog } from '@photo-calorie/domain/catalog';
 import {
   APPLE_ISSUER,
   createHttpAppleTokenVerifier,
@@ -22,6 +21,7 @@ import { type Dependencies, systemClock } from './dependencies.ts';
 import { createSigningKeys } from './features/auth/signing-keys.ts';
 import { loadRecipeLibrary } from './features/recipes/recipe-library.ts';
 import { createLogger } from './logger.ts';
+import { readFoodCatalog } from './read-food-catalog.ts';
 import { startServer } from './server.ts';
 
 const MODEL_TIMEOUT_MS = 20_000;
@@ -35,7 +35,7 @@ async function startProductionApi(): Promise<void> {
   const database = createDatabase(pool);
   await migrateDatabase(database);
 
-  const catalog = loadFoodCatalog();
+  const catalog = readFoodCatalog();
   const dependencies: Dependencies = {
     pool,
     database,
