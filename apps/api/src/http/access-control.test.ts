@@ -43,6 +43,8 @@ const ALLOWED_CALLERS = {
   'PATCH /v1/account': USERS,
   'DELETE /v1/account': USERS,
   'GET /v1/account/export': USERS,
+  'GET /v1/account/export/diary': MEMBERS,
+  'DELETE /v1/account/health-data': MEMBERS,
   'POST /v1/consents': MEMBERS,
   'POST /v1/purchases': MEMBERS,
   'PUT /v1/profile': CONSENTING_MEMBERS,
