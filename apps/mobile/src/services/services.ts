@@ -72,7 +72,7 @@ export interface Services {
   pickPhoto: () => Promise<string | null>;
   /** Returns the photo as a base64 JPEG of at most `maxSidePx`, and deletes the cache file. */
   readPhoto: (uri: string, maxSidePx: number) => Promise<string>;
-  /** Opens the share sheet, and deletes the file when the sheet has closed. */
+  /** Opens the share sheet for a file that is deleted at the next start at the latest. */
   shareFile: (file: SharedFile) => Promise<void>;
   /** Asks before a destructive action. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;

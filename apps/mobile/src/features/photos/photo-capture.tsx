@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { CameraView } from 'expo-camera';
 import Images from 'lucide-react-native/icons/images';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/button.tsx';
@@ -29,11 +29,15 @@ export function PhotoCapture({ maxSidePx, onPhoto, children }: PhotoCaptureProps
   const { t } = useTranslation('photos');
   const colors = useColors();
   const { pickPhoto, readPhoto } = useServices();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const cameraRef = useRef<CameraView>(null);
-  const [isCameraReady, setIsCameraReady] = useState(false);
-  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const isCameraReady = cameraStatus === 'ready';
+
+  // Another screen unmounts the camera, and the next one has to start anew.
+  useEffect(() => navigation.addListener('blur', () => setCameraStatus('starting')), [navigation]);
 
   const photoMutation = useMutation({
     mutationFn: async (source: 'camera' | 'gallery') => {
@@ -89,14 +93,14 @@ export function PhotoCapture({ maxSidePx, onPhoto, children }: PhotoCaptureProps
             <CameraView
               ref={cameraRef}
               enableTorch={isTorchOn}
-              onCameraReady={() => setIsCameraReady(true)}
-              onMountError={() => setHasCameraFailed(true)}
+              onCameraReady={() => setCameraStatus('ready')}
+              onMountError={() => setCameraStatus('failed')}
               style={StyleSheet.absoluteFill}
             />
           )}
         </PhotoFrame>
       </CameraPermissionGate>
-      {hasCameraFailed && <Notice isError message={t('cameraFailed')} />}
+      {cameraStatus === 'failed' && <Notice isError message={t('cameraFailed')} />}
       {photoMutation.isError && <Notice isError message={t('readFailed')} />}
       {children}
     </Screen>

@@ -7,6 +7,7 @@ import {
   type RouteInput,
   type RouteOutput,
 } from '@photo-calorie/api-contract';
+import { type } from 'arktype';
 import { AppError } from '../app-error.ts';
 import { parseJson } from '../parse-json.ts';
 import type { Services } from '../services.ts';
@@ -114,8 +115,10 @@ export function createApiClient({ apiUrl, fetch }: Pick<Services, 'apiUrl' | 'fe
 
     const output = route.response && parseJson(response.text, route.response);
     if (output === null) {
+      // On Android, expo/fetch returns the partial body of a broken connection without an error.
+      const isCompleteJson = parseJson(response.text, type.object) !== null;
       throw new AppError(
-        'unexpectedError',
+        isCompleteJson ? 'unexpectedError' : 'networkError',
         `The response of ${route.path} does not match its schema`,
       );
     }

@@ -1,6 +1,5 @@
 import { LANGUAGES } from '@photo-calorie/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -8,6 +7,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { Alert } from 'react-native';
 import type { Confirmation, DeviceLocale, Services, TokenStore } from '../services.ts';
+import { subscribeToConnectivity } from './connectivity.ts';
 import { NativeDatePicker } from './native-date-picker.tsx';
 import { shareFile } from './share-file.ts';
 
@@ -73,9 +73,7 @@ export const expoServices = {
   getTime: () => new Date(),
   createId: randomUUID,
   getDeviceLocale,
-  // An unknown state counts as online, so that a request is at least tried.
-  subscribeToConnectivity: (listener) =>
-    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  subscribeToConnectivity,
   storage: AsyncStorage,
   tokenStore: secureTokenStore,
   loadFoodCatalog: async () => (await import('@photo-calorie/domain/catalog')).loadFoodCatalog(),

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { shareFile } from './share-file.ts';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -20,12 +21,12 @@ describe('shareFile', () => {
     expect([...sharedBytes]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa4]);
   });
 
-  it('deletes the file after sharing', async () => {
+  it('keeps the file after sharing on Android only', async () => {
     shareAsync.mockResolvedValue();
 
     await shareFile(CSV_FILE);
 
-    expect(getSharedFile().exists).toBe(false);
+    expect(getSharedFile().exists).toBe({ android: true, ios: false }[Platform.OS]);
   });
 
   it('deletes the file when sharing fails', async () => {

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { SharedFile } from '../services.ts';
 
 const DIRECTORY_NAME = 'shared-files';
@@ -16,7 +17,10 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
     // Written as bytes, so that no native string conversion can drop a byte order mark.
     file.write(new TextEncoder().encode(content));
     await shareAsync(file.uri, { mimeType });
-  } finally {
+  } catch (error) {
     deleteSharedFiles();
+    throw error;
   }
+  // On Android the receiving app may read the file later, so it stays until the next start.
+  if (Platform.OS === 'ios') deleteSharedFiles();
 }
