@@ -1,5 +1,6 @@
 import type { SignInResult } from '@photo-calorie/api-contract';
 import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { SignInFlow } from '../features/auth/sign-in-flow.tsx';
 import { diaryCollection } from '../features/diary/diary-collection.ts';
@@ -41,6 +42,10 @@ export function SessionGate(): ReactNode {
       // An unreadable keystore is cured by signing in again; the outbox stays.
       .catch(() => setSession('signedOut'));
   }, [services, startSession]);
+
+  useEffect(() => {
+    if (session !== 'loading') SplashScreen.hide();
+  }, [session]);
 
   async function completeSignIn({ tokens, account }: SignInResult): Promise<void> {
     const credentials = { accountId: account.id, tokens };
