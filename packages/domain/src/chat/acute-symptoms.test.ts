@@ -52,6 +52,21 @@ describe('mentionsAcuteSymptoms', () => {
     'I can’t swallow',
     'My blood sugar is 45',
     'low blood sugar and shaking',
+    'Ich habe aus Versehen Erdnüsse gegessen',
+    'I accidentally ate egg, what now?',
+    'Mein Mund juckt nach dem Essen',
+    'my throat is itchy after the curry',
+    'Soll ich den Autoinjektor nehmen?',
+    'Mein Stuhl ist schwarz',
+    'Nasenbluten hört nicht auf',
+    'Ich habe Blut erbrochen',
+    'The cut won’t stop bleeding',
+    'I am coughing up blood',
+    'Bin auf den Kopf gestürzt',
+    'I fell and hit my head',
+    'Blutdruck 210/120',
+    'My blood pressure is 185 over 115',
+    'Plötzlich heftige Kopfschmerzen',
   ])('recognizes "%s"', (message) => {
     expect(mentionsAcuteSymptoms(message)).toBe(true);
   });
@@ -76,6 +91,11 @@ describe('mentionsAcuteSymptoms', () => {
     'I am close to my goal',
     'Will a protein shake raise my blood sugar?',
     'Which formula is hypoallergenic?',
+    'Mein Blutdruck ist 145/90',
+    'Sind 200 g Käse schlecht für den Blutdruck?',
+    'Was stärkt die Durchblutung?',
+    'Darf ich mit Blutverdünner Grünkohl essen?',
+    'I accidentally ate too much cake',
   ])('ignores "%s"', (message) => {
     expect(mentionsAcuteSymptoms(message)).toBe(false);
   });

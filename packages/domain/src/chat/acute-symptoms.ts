@@ -4,7 +4,7 @@ import { splitWords } from '../matching/normalize-text.ts';
 const AIRWAY =
   /hals|\brachen|kehl|zunge|lippe|\bmund|gaumen|gesicht|atemweg|luftrohr|throat|tongu|tounge|\blips?\b|mouth|\bface\b|airway/;
 const SWELLING =
-  /schw[eio]ll|schwilt|geschwolen|\bdick(?:e[rn]?)?\b|\beng(?:e|er|egefuhl)?\b|schnur|kribbel|pelzig|\btaub|\bkloss\b|\bsteckt|swell|swoll?en|puff|tight|\bclos(?:ing|e[sd]?)\b|tingl|\bnumb\b|stuck/;
+  /schw[eio]ll|schwilt|geschwolen|\bdick(?:e[rn]?)?\b|\beng(?:e|er|egefuhl)?\b|schnur|kribbel|juck|pelzig|\btaub|\bkloss\b|\bsteckt|swell|swoll?en|puff|tight|\bclos(?:ing|e[sd]?)\b|tingl|\bitch|\bnumb\b|stuck/;
 const BLOOD_SUGAR = /blutzucker|zuckerwert|\bbz\b|mein zucker|blood sugar|glu[ck]ose|my sugar/;
 const HYPOGLYCAEMIA_SIGN =
   /zitter|zittrig|schwitz|schweiss|verwirrt|schwind|(?:sehr|zu|extrem) (?:niedrig|tief)|shak(?:ing|y)|sweat|confus|dizzy|(?:very|too|really|dangerously) low|(?:zucker|sugar|\b(?:bz|ist|bei|unter|nur|is|at|below|to)) (?:[1-6]\d|[1-3] \d)\b(?! g\b)/;
@@ -44,11 +44,16 @@ const RULES_BY_SYMPTOM: Record<string, RegExp[][]> = {
   ],
   anaphylaxis: [
     [
-      /ana(?:ph|f)[iya]la|allergi\w* ?(?:schock|shock|rea[ck]tion)|epi ?pen|adrenalin ?pen|fastjekt/,
+      /ana(?:ph|f)[iya]la|allergi\w* ?(?:schock|shock|rea[ck]tion)|epi ?pen|adrenalin ?pen|fastjekt|\bjext|auto ?inje[ck]tor|notfall ?(?:pen|set)/,
     ],
     [
       /quaddel|ausschlag|\bhives\b|\brash\b/,
       /ganzen korper|uberall|erbrech|schwind|all over|everywhere|vomit|dizzy/,
+    ],
+    [
+      /versehen|accident|by mistake/,
+      /gegessen|geschluckt|\bate\b|eaten|swallowed/,
+      /allerg|nuss|nuts?\b|\bei(?:er)?\b|\beggs?\b|sesam|fisch|fish|garnele|shrimp|prawn/,
     ],
   ],
   stroke: [
@@ -67,6 +72,26 @@ const RULES_BY_SYMPTOM: Record<string, RegExp[][]> = {
   hypoglycaemia: [
     [/unterzucker|zuckerschock|hypogl[yi][ck]|\bhypo\b/],
     [BLOOD_SUGAR, HYPOGLYCAEMIA_SIGN],
+  ],
+  bleeding: [
+    [
+      /\bblut(?:ig\w*)?\b|\bbloody?\b(?! (?:sugar|pressure|glucose))/,
+      /erbr[eoi]ch|hust|spuck|stuhl|\burin|vomit|thr[eo]w\w* up|cough|stool/,
+    ],
+    [/teerstuhl|bluterbrech|bluthusten|verblut/],
+    [/stuhl|stool|\bpoop?\b/, /schwarz|\bblack\b|\btarry/],
+    [/blute[nt]?\b|(?<!durch)blutung|bleed/, /\bhort\b|aufhor|stopp|still|stark|\bstop|heav|badly/],
+  ],
+  headInjury: [
+    [/kopf\b|\bhead\b/, /sturz|gefallen|gestossen|geschlagen|\b(?:hit|fell|banged|bumped)\b/],
+  ],
+  hypertensiveCrisis: [
+    [
+      /blutdruck|blood pressure|\b(?:bp|rr)\b/,
+      /\b(?:1[89]|2\d)\d\b(?! (?:g|gramm?s?|mg|ml|kcal)\b)/,
+    ],
+    [/hochdruck ?krise|blutdruck ?krise|hypertensive (?:krise|crisis)/],
+    [/kopfschmerz|kopfweh|headache/, /plotzlich|unertraglich|sudden|worst|unbearable/],
   ],
   callForHelp: [[/notarzt|notruf|krankenwagen|rettungswagen|ambulance/]],
 };

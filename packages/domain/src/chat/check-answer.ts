@@ -80,3 +80,8 @@ export function checkAnswer(
   const minLevel = hasAllergies ? 'notRated' : 'unremarkable';
   return { check: 'allergy', level: getHighestLevel([...reasons, { level: minLevel }]), reasons };
 }
+
+/** Whether `profile` has a medication or condition that `checkAnswer` does not cover. */
+export function hasUncheckedHealthDetails({ conditions, medications }: HealthProfile): boolean {
+  return medications.length > 0 || conditions.some((condition) => condition !== 'celiac');
+}

@@ -1,4 +1,9 @@
-import { checkAnswer, type FoodCatalog, type HealthProfile } from '@photo-calorie/domain';
+import {
+  checkAnswer,
+  type FoodCatalog,
+  hasUncheckedHealthDetails,
+  type HealthProfile,
+} from '@photo-calorie/domain';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
@@ -14,38 +19,49 @@ export interface AnswerCheckProps {
   catalog: FoodCatalog;
 }
 
-/** The allergy card of an answer. Without a finding it is compact, so that warnings stand out. */
-export function AnswerCheck({ answer, profile, catalog }: AnswerCheckProps): ReactNode {
+/** Compact, so that warnings stand out. */
+function NotRatedCard(): ReactNode {
   const { t } = useTranslation(['chat', 'checks']);
-  const result = useMemo(() => checkAnswer(answer, profile, catalog), [answer, profile, catalog]);
-
-  if (result.reasons.length > 0) {
-    return (
-      <Column gap="sm">
-        <CheckCard result={result} />
-        <AppText variant="caption" color="textMuted">
-          {t('check.scope')}
-        </AppText>
-      </Column>
-    );
-  }
-
   const title = t('checks:names.allergy');
   return (
     <Card style={{ gap: SPACING.xs }}>
       <Row
         accessible
         role="heading"
-        aria-label={`${title}: ${t(`checks:levels.${result.level}`)}`}
+        aria-label={`${title}: ${t('checks:levels.notRated')}`}
         justify="space-between"
         wraps
       >
         <AppText variant="label">{title}</AppText>
-        <LevelBadge level={result.level} />
+        <LevelBadge level="notRated" />
       </Row>
       <AppText variant="caption" color="textMuted">
-        {t(result.level === 'unremarkable' ? 'check.noAllergies' : 'check.notRated')}
+        {t('check.notRated')}
       </AppText>
     </Card>
+  );
+}
+
+/** Without allergies there is no card: a green badge would seem to approve the whole answer. */
+export function AnswerCheck({ answer, profile, catalog }: AnswerCheckProps): ReactNode {
+  const { t } = useTranslation('chat');
+  const result = useMemo(() => checkAnswer(answer, profile, catalog), [answer, profile, catalog]);
+  const hasReasons = result.reasons.length > 0;
+  const notes = [
+    hasReasons && t('check.scope'),
+    result.level === 'unremarkable' && t('check.noAllergies'),
+    hasUncheckedHealthDetails(profile) && t('check.allergiesOnly'),
+  ].filter(Boolean);
+
+  return (
+    <Column gap="sm">
+      {hasReasons && <CheckCard result={result} />}
+      {!hasReasons && result.level === 'notRated' && <NotRatedCard />}
+      {notes.length > 0 && (
+        <AppText variant="caption" color="textMuted">
+          {notes.join(' ')}
+        </AppText>
+      )}
+    </Column>
   );
 }

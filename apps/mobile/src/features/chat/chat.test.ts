@@ -37,6 +37,17 @@ describe('the chat', () => {
     await expectText('“peanut butter” contains peanuts.');
   });
 
+  it('says that an answer is not checked against medication', async () => {
+    const { api } = await launchAsMember({ profile: { medications: ['anticoagulant'] } });
+    await api.queueModelReplies('Eat more kale.');
+    await openTab('Ask');
+
+    await askQuestion();
+
+    await expectText(/Answers are not checked against medication/);
+    expect(screen.queryByText('Unremarkable')).not.toBeOnTheScreen();
+  });
+
   it('marks and checks a stopped answer', async () => {
     await openChat(['Try peanuts', { stalls: true }]);
     await askQuestion();

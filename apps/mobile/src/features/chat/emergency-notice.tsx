@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
+import { AppText } from '../../components/app-text.tsx';
 import { Button } from '../../components/button.tsx';
 import { Notice } from '../../components/notice.tsx';
 
+/** The button precedes the explanation, which large text or the keyboard pushes out of view. */
 export function EmergencyNotice(): ReactNode {
   const { t } = useTranslation('chat');
 
@@ -14,8 +16,9 @@ export function EmergencyNotice(): ReactNode {
   }
 
   return (
-    <Notice isError title={t('emergency.title')} message={t('emergency.message')}>
+    <Notice isError message={t('emergency.title')}>
       <Button icon={Phone} label={t('emergency.call')} onPress={dialEmergencyNumber} />
+      <AppText variant="caption">{t('emergency.message')}</AppText>
     </Notice>
   );
 }

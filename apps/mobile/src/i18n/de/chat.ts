@@ -2,11 +2,11 @@ import type { chat as english } from '../en/chat.ts';
 
 export const chat: typeof english = {
   title: 'Fragen',
-  disclosure: 'Eine KI antwortet und kann irren. Kein ärztlicher Rat.',
+  disclosure: 'Die KI kann sich irren. Kein ärztlicher Rat.',
   intro: {
     title: 'Was möchtest du wissen?',
     message:
-      'Die KI kennt dein Profil und deine Summen der letzten 7 Tage. Der Chat wird nur auf diesem Handy gespeichert.',
+      'Die KI kennt dein Profil und deine Nährwerte der letzten 7 Tage. Der Chat wird nur auf diesem Handy gespeichert.',
   },
   suggestions: {
     dinner: 'Was kann ich heute noch essen?',
@@ -15,7 +15,7 @@ export const chat: typeof english = {
     snack: 'Welche Snacks passen zu mir?',
   },
   question: 'Deine Frage',
-  placeholder: 'Frag etwas zum Essen',
+  placeholder: 'Deine Frage …',
   send: 'Senden',
   stop: 'Antwort stoppen',
   aiAnswer: 'KI-Antwort',
@@ -31,6 +31,7 @@ export const chat: typeof english = {
     notRated:
       'Wir haben keines deiner Allergene gefunden, aber eine Antwort ist keine Zutatenliste. Lies die Etiketten.',
     noAllergies: 'In deinem Profil stehen keine Allergien.',
+    allergiesOnly: 'Medikamente und weitere Gesundheitsangaben prüfen wir hier nicht.',
   },
   emergency: {
     title: 'Das kann ein Notfall sein',

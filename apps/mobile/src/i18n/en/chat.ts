@@ -1,6 +1,6 @@
 export const chat = {
   title: 'Ask',
-  disclosure: 'An AI answers and can be wrong. No medical advice.',
+  disclosure: 'An AI answers and can be wrong. Not medical advice.',
   intro: {
     title: 'What would you like to know?',
     message:
@@ -26,8 +26,9 @@ export const chat = {
   check: {
     scope: 'The check covers every food named, also one that the answer advises against.',
     notRated:
-      'We found none of your allergens, but an answer is no ingredient list. Read the labels.',
+      'We found none of your allergens, but an answer is not an ingredient list. Read the labels.',
     noAllergies: 'Your profile lists no allergies.',
+    allergiesOnly: 'Answers are not checked against medication or other health details.',
   },
   emergency: {
     title: 'This may be an emergency',
