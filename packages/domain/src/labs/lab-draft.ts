@@ -13,6 +13,16 @@ export interface LabDraft extends ParsedLabRow {
   valueText: string;
 }
 
+export const EMPTY_LAB_ROW: LabRow = { marker: '', value: '', unit: '', reference: '' };
+
+export function createLabDraft(
+  row: LabRow,
+  { id, sampledOn }: Pick<LabDraft, 'id' | 'sampledOn'>,
+  options?: LabRowOptions,
+): LabDraft {
+  return { ...parseLabRow(row, options), id, sampledOn, valueText: row.value };
+}
+
 function toContentKey({ sampledOn, markerName, valueText, unit }: LabDraft): string {
   return JSON.stringify([sampledOn, markerName, valueText, unit]);
 }

@@ -4,13 +4,15 @@ import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { LabMarkerHistory } from './lab-marker-history.tsx';
 import { useLabValuesQuery } from './lab-queries.ts';
 import { SavedValueSheet } from './saved-value-sheet.tsx';
+import { TypeValueButton } from './type-value-button.tsx';
 
 /** Opens from the marker list, which has loaded the values, and closes when the marker has none left. */
 export function LabMarkerScreen({ route, navigation }: ScreenProps<'LabMarker'>): ReactNode {
   const { markerName } = route.params;
   const { data: labValues = [] } = useLabValuesQuery();
   const [openValue, setOpenValue] = useState<LabValue | null>(null);
-  const isEmpty = !openValue && !labValues.some((labValue) => labValue.markerName === markerName);
+  const latestValue = labValues.find((labValue) => labValue.markerName === markerName);
+  const isEmpty = !openValue && !latestValue;
 
   useEffect(() => {
     if (isEmpty) navigation.goBack();
@@ -22,6 +24,7 @@ export function LabMarkerScreen({ route, navigation }: ScreenProps<'LabMarker'>)
         markerName={markerName}
         labValues={labValues}
         onSelectValue={setOpenValue}
+        footer={<TypeValueButton variant="primary" marker={markerName} unit={latestValue?.unit} />}
       />
       {openValue && <SavedValueSheet labValue={openValue} onClose={() => setOpenValue(null)} />}
     </>

@@ -54,7 +54,6 @@ export function LabPageCapture({ onPage, onCancel }: LabPageCaptureProps): React
   const { variables: photoBase64, error, isPending } = extraction;
   const failureFooter = (
     <>
-      {error ? <ErrorNotice error={error} /> : <Notice isError message={t('page.noRows')} />}
       {error && <Button label={t('common:retry')} onPress={() => extractPage(photoBase64)} />}
       <Button
         variant={error ? 'text' : 'primary'}
@@ -66,6 +65,8 @@ export function LabPageCapture({ onPage, onCancel }: LabPageCaptureProps): React
   );
   return (
     <Screen footer={isPending ? <LoadingView message={t('page.reading')} /> : failureFooter}>
+      <ErrorNotice error={error} />
+      {extraction.data?.rows.length === 0 && <Notice isError message={t('page.noRows')} />}
       <PhotoPreview photoBase64={photoBase64} />
     </Screen>
   );

@@ -1,5 +1,5 @@
 export type LabParamList = {
   Labs: undefined;
   LabMarker: { markerName: string };
-  LabReview: { source: 'photo' | 'typed' };
+  LabReview: undefined;
 };

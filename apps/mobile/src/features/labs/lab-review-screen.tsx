@@ -2,9 +2,10 @@ import type { LabPage } from '@photo-calorie/api-contract';
 import {
   appendLabPage,
   type CalendarDate,
+  createLabDraft,
+  EMPTY_LAB_ROW,
   type LabDraft,
   type LabRow,
-  parseLabRow,
 } from '@photo-calorie/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -18,31 +19,24 @@ import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useDiscardGuard } from '../../navigation/use-discard-guard.ts';
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../accounts/account-queries.ts';
-import { useToday } from '../accounts/use-today.ts';
 import { LabPageCapture } from './lab-page-capture.tsx';
 import { LabReviewTable } from './lab-review-table.tsx';
 import { LabValueSheet } from './lab-value-sheet.tsx';
 import { NoLabValuesView } from './no-lab-values-view.tsx';
 import { SaveDraftsFooter } from './save-drafts-footer.tsx';
 
-const EMPTY_ROW: LabRow = { marker: '', value: '', unit: '', reference: '' };
-
-export function LabReviewScreen({ route, navigation }: ScreenProps<'LabReview'>): ReactNode {
-  const { source } = route.params;
+export function LabReviewScreen({ navigation }: ScreenProps<'LabReview'>): ReactNode {
   const { t } = useTranslation(['labs', 'common']);
   const { createId, playHaptic } = useServices();
   const sex = useAccount().profile?.sex;
-  const today = useToday();
 
   function createDraft(row: LabRow, sampledOn: CalendarDate | null): LabDraft {
-    return { ...parseLabRow(row, { sex }), id: createId(), sampledOn, valueText: row.value };
+    return createLabDraft(row, { id: createId(), sampledOn }, { sex });
   }
 
   const [drafts, setDrafts] = useState<LabDraft[]>([]);
-  const [isCameraOpen, setIsCameraOpen] = useState(source === 'photo');
-  const [openDraft, setOpenDraft] = useState(() =>
-    source === 'typed' ? createDraft(EMPTY_ROW, today) : null,
-  );
+  const [isCameraOpen, setIsCameraOpen] = useState(true);
+  const [openDraft, setOpenDraft] = useState<LabDraft | null>(null);
   const hasDrafts = drafts.length > 0;
   const isOpenDraftNew = !drafts.some(({ id }) => id === openDraft?.id);
   const allowLeaving = useDiscardGuard(hasDrafts);
@@ -65,11 +59,6 @@ export function LabReviewScreen({ route, navigation }: ScreenProps<'LabReview'>)
   function deleteOpenDraft(): void {
     setDrafts(drafts.filter(({ id }) => id !== openDraft?.id));
     setOpenDraft(null);
-  }
-
-  function closeSheet(): void {
-    setOpenDraft(null);
-    if (!hasDrafts) navigation.goBack();
   }
 
   function closeAfterSave(): void {
@@ -101,7 +90,7 @@ export function LabReviewScreen({ route, navigation }: ScreenProps<'LabReview'>)
           variant="secondary"
           icon={Keyboard}
           label={t('typeValue')}
-          onPress={() => setOpenDraft(createDraft(EMPTY_ROW, drafts.at(-1)?.sampledOn ?? null))}
+          onPress={() => setOpenDraft(createDraft(EMPTY_LAB_ROW, drafts.at(-1)?.sampledOn ?? null))}
         />
       </Column>
       {openDraft && (
@@ -110,7 +99,7 @@ export function LabReviewScreen({ route, navigation }: ScreenProps<'LabReview'>)
           submitLabel={t('common:done')}
           onSubmit={storeOpenDraft}
           onDelete={isOpenDraftNew ? undefined : deleteOpenDraft}
-          onClose={closeSheet}
+          onClose={() => setOpenDraft(null)}
         />
       )}
     </Screen>

@@ -11,7 +11,7 @@ import { Icon } from '../../components/icon.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { Touchable } from '../../components/touchable.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { SPACING, TEXT_STYLES, useColors } from '../../theme/theme.ts';
+import { SPACING, useColors } from '../../theme/theme.ts';
 
 type ShownValue = Omit<ParsedLabRow, 'issue'>;
 
@@ -64,30 +64,26 @@ export function LabValueRow({
 
   const cells = (
     <Column fills gap="xs">
-      <Row align="flex-start" gap="md">
-        <Column fills>
-          <AppText variant="label">{title}</AppText>
-          {details.length > 0 && (
-            <AppText variant="caption" color="textMuted">
-              {details.join(' · ')}
-            </AppText>
-          )}
-        </Column>
-        <Column align="flex-end" style={styles.amount}>
+      <Row align="baseline" justify="space-between" wraps>
+        <AppText variant="label">{title}</AppText>
+        <Row align="baseline" gap="xs" wraps style={styles.amount}>
           {value === null ? (
             <AppText color="textMuted">{valueText}</AppText>
           ) : (
-            <AppText variant="heading" style={styles.number}>
-              {formatLabValue({ value, comparator }, language)}
-            </AppText>
+            <AppText variant="heading">{formatLabValue({ value, comparator }, language)}</AppText>
           )}
           {!!unit && (
             <AppText variant="caption" color="textMuted">
               {unit}
             </AppText>
           )}
-        </Column>
+        </Row>
       </Row>
+      {details.length > 0 && (
+        <AppText variant="caption" color="textMuted">
+          {details.join(' · ')}
+        </AppText>
+      )}
       {reviewMessage ? (
         <Row gap="xs">
           <Icon source={Pencil} color="accent" size={14} />
@@ -123,6 +119,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  amount: { maxWidth: '45%' },
-  number: { lineHeight: TEXT_STYLES.label.lineHeight },
+  amount: { flexShrink: 1 },
 });

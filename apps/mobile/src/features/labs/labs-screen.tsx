@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { LabMarkerList } from './lab-marker-list.tsx';
 import { useLabValuesQuery } from './lab-queries.ts';
 import { NoLabValuesView } from './no-lab-values-view.tsx';
+import { TypeValueButton } from './type-value-button.tsx';
 
 export function LabsScreen({ navigation }: ScreenProps<'Labs'>): ReactNode {
   const { t } = useTranslation('labs');
@@ -22,13 +23,9 @@ export function LabsScreen({ navigation }: ScreenProps<'Labs'>): ReactNode {
           <Button
             icon={Camera}
             label={t('photograph')}
-            onPress={() => navigation.navigate('LabReview', { source: 'photo' })}
+            onPress={() => navigation.navigate('LabReview')}
           />
-          <Button
-            variant="text"
-            label={t('typeValue')}
-            onPress={() => navigation.navigate('LabReview', { source: 'typed' })}
-          />
+          <TypeValueButton variant="text" />
         </>
       }
     />

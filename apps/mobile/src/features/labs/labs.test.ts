@@ -34,8 +34,8 @@ async function photographPage({ api }, reply, buttonName = 'Photograph a report'
 }
 
 async function saveAndListValues({ api, member }) {
-  await pressButton(/^Save \d+ value/);
-  await screen.findByRole('button', { name: 'Photograph a report' });
+  await pressButton(/^Save/);
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Save/ }).length).toBe(0));
   return (await api.callRouteAs(member, listLabValuesRoute, {})).body.values;
 }
 
@@ -120,11 +120,36 @@ describe('typing a value', () => {
     await pressButton('HbA1c');
     await pressButton('%');
     await enterText('Value', '5,9');
-    await pressButton('Done');
 
     expect(await saveAndListValues(context)).toMatchObject([
       { markerName: 'HbA1c', value: 5.9, unit: '%' },
     ]);
+  });
+
+  it("takes the marker and the unit from a marker's history", async () => {
+    const context = await launchLabs([buildLabValue()]);
+    await pressButton(/Glucose/);
+
+    await pressButton('Type a value');
+    await enterText('Value', '120');
+
+    expect(await saveAndListValues(context)).toContainEqual(
+      expect.objectContaining({ markerName: 'Glucose', value: 120, unit: 'mg/dL' }),
+    );
+  });
+
+  it('keeps the date for the next value', async () => {
+    const context = await launchLabs();
+    await pressButton('Type a value');
+    await enterText('Marker', 'INR');
+    await enterText('Value', '2.8');
+    await pressButton(/July/);
+    await pickDate('2027-02-01');
+    await saveAndListValues(context);
+
+    await pressButton('Type a value');
+
+    await expectText(/February/);
   });
 
   it('asks for a number when the value has none', async () => {
@@ -132,7 +157,7 @@ describe('typing a value', () => {
 
     await pressButton('Type a value');
     await enterText('Value', 'high');
-    await pressButton('Done');
+    await pressButton('Save');
 
     await expectText('Enter a number, such as 5.9 or <0.5.');
   });

@@ -35,7 +35,7 @@ export const labs: typeof english = {
     backToReview: 'Zurück zu den Werten',
   },
   review: {
-    title: 'Laborwerte eintragen',
+    title: 'Neuer Befund',
     hint: 'Vergleiche jeden Wert mit deinem Befund. Tippe auf eine Zeile, um sie zu korrigieren.',
     addPage: 'Seite hinzufügen',
     save_one: '{{count}} Wert speichern',
@@ -63,7 +63,7 @@ export const labs: typeof english = {
     ambiguousNumber: 'Schreib die Zahl mit Dezimalkomma und ohne Tausenderpunkt.',
     unit: 'Einheit',
     reference: 'Bereich laut Befund (optional)',
-    referencePlaceholder: 'z. B. 4,0 - 5,6 oder < 200',
+    referencePlaceholder: 'z. B. 4,0 - 5,6',
     date: 'Tag der Abnahme',
     chooseDate: 'Datum wählen',
     dateRequired: 'Wähle den Tag, an dem die Probe abgenommen wurde.',

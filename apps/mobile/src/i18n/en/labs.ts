@@ -32,7 +32,7 @@ export const labs = {
     backToReview: 'Back to the values',
   },
   review: {
-    title: 'Add lab values',
+    title: 'New report',
     hint: 'Compare each value with your report. Tap a row to correct it.',
     addPage: 'Add a page',
     save_one: 'Save {{count}} value',
@@ -60,7 +60,7 @@ export const labs = {
     ambiguousNumber: 'Use a decimal point and no thousands separator.',
     unit: 'Unit',
     reference: 'Printed range (optional)',
-    referencePlaceholder: 'e.g. 4.0 - 5.6 or < 200',
+    referencePlaceholder: 'e.g. 4.0 - 5.6',
     date: 'Sampling date',
     chooseDate: 'Choose the date',
     dateRequired: 'Choose the day on which the sample was taken.',
