@@ -1,4 +1,3 @@
-import type { CheckLevel } from '../checks/check-level.ts';
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { scaleMeal } from '../meals/edit-meal.ts';
 import type { MealSlot } from '../meals/meal-slot.ts';
@@ -8,34 +7,25 @@ import { rateRecipeMeal } from '../recipes/exclusions.ts';
 import type { RecipeIndex } from '../recipes/recipe-index.ts';
 import type { Recipe } from '../recipes/recipe.ts';
 import { type PlanPosition, toMealSlot } from './planned-meal.ts';
+import {
+  createSimilarityRater,
+  type FilledSlot,
+  getExcessMinutes,
+  getMaxMinutes,
+  getPortionCost,
+  isPreferred,
+  type SlotGoal,
+} from './portion-costs.ts';
 import { createPortionLister, type PortionOption } from './portion-options.ts';
 import { createRandomSource, drawValues } from './seeded-random.ts';
 
 /** Of the day's target. Below the promised 5 %, which leaves room for rounding. */
 export const KCAL_TOLERANCE_RATIO = 0.04;
 
-// The best of a random sample, because the best of all recipes would be the same every week.
-const SAMPLE_SIZE = 16;
-
-const USUAL_MINUTES: Record<MealSlot, number> = { breakfast: 25, lunch: 45, dinner: 45, snack: 20 };
-
-const LEVEL_COSTS: Record<CheckLevel, number> = {
-  unremarkable: 0,
-  notRated: 3,
-  noteworthy: 4,
-  critical: Infinity,
-};
-
-const COSTS = {
-  perRepeat: 100,
-  missedTolerance: 10,
-  avoidedRecipe: 6,
-  longPreparation: 1.5,
-  perServingFromOne: 1,
-  perTraitOfDay: 1,
-  perKcalTolerance: 0.5,
-  perTraitOfWeek: 0.15,
-};
+// The planner takes the best of a random sample, because the best of all recipes would be the same
+// every week. A sample ends at either count, for each requested recipe.
+const PREFERRED_SAMPLE_SIZE = 6;
+const MAX_SAMPLE_SIZE = 80;
 
 export interface PlannerInput {
   index: RecipeIndex;
@@ -48,13 +38,6 @@ export interface PlannerInput {
   avoidedRecipeIds?: readonly string[];
 }
 
-/** What the planner needs to know of a meal that is already in the week. */
-export interface FilledSlot extends PlanPosition {
-  recipeId: string;
-  kcal: number;
-  traits: readonly string[];
-}
-
 interface SlotRequest extends PlanPosition {
   goalKcal: number;
   filledSlots: readonly FilledSlot[];
@@ -65,14 +48,19 @@ interface SlotRequest extends PlanPosition {
 /** Returns portions of distinct recipes that fit the profile, the best first. */
 type PortionChooser = (request: SlotRequest) => PortionOption[];
 
-function findClosestOption(
+function findBestOption(
   options: readonly PortionOption[],
-  goalKcal: number,
+  goal: SlotGoal,
 ): PortionOption | undefined {
-  if (options.length === 0) return undefined;
-  return options.reduce((closest, option) =>
-    Math.abs(option.kcal - goalKcal) < Math.abs(closest.kcal - goalKcal) ? option : closest,
-  );
+  let bestOption: PortionOption | undefined;
+  let lowestCost = Infinity;
+  for (const option of options) {
+    const cost = getPortionCost(option, goal);
+    if (cost >= lowestCost) continue;
+    bestOption = option;
+    lowestCost = cost;
+  }
+  return bestOption;
 }
 
 export function createPortionChooser(input: PlannerInput): PortionChooser {
@@ -84,51 +72,29 @@ export function createPortionChooser(input: PlannerInput): PortionChooser {
     (slot: MealSlot) => new Set(index.recipes.filter(({ mealSlots }) => mealSlots.includes(slot))),
   );
 
-  /** In multiples of the tolerance. */
-  function getKcalError({ kcal }: PortionOption, { goalKcal }: SlotRequest): number {
-    return Math.abs(kcal - goalKcal) / (targetKcal * KCAL_TOLERANCE_RATIO);
+  function* drawQuickRecipesFirst(recipes: readonly Recipe[], goal: SlotGoal): Generator<Recipe> {
+    const quickRecipes = recipes.filter((recipe) => getExcessMinutes(recipe, goal) === 0);
+    yield* drawValues(quickRecipes, drawInteger);
+    const slowRecipes = recipes.filter((recipe) => getExcessMinutes(recipe, goal) > 0);
+    yield* drawValues(slowRecipes, drawInteger);
   }
 
-  function getSimilarityCost(recipe: Recipe, { date, filledSlots }: SlotRequest): number {
-    const { traits } = index.getServing(recipe);
-    let cost = 0;
-    for (const filledSlot of filledSlots) {
-      const traitCost = filledSlot.date === date ? COSTS.perTraitOfDay : COSTS.perTraitOfWeek;
-      for (const trait of traits) if (filledSlot.traits.includes(trait)) cost += traitCost;
-      if (filledSlot.recipeId === recipe.id) cost += COSTS.perRepeat;
-    }
-    return cost;
-  }
-
-  function getCost(option: PortionOption, request: SlotRequest): number {
-    const kcalError = getKcalError(option, request);
-    const isLong = (option.recipe.durationMinutes ?? 0) > USUAL_MINUTES[toMealSlot(request.slot)];
-    return (
-      LEVEL_COSTS[option.level] +
-      (isLong ? COSTS.longPreparation : 0) +
-      kcalError * (kcalError > 1 ? COSTS.missedTolerance : COSTS.perKcalTolerance) +
-      Math.abs(option.portion - 1) * COSTS.perServingFromOne +
-      (avoidedRecipeIds.includes(option.recipe.id) ? COSTS.avoidedRecipe : 0) +
-      getSimilarityCost(option.recipe, request)
-    );
-  }
-
-  /** Draws recipes until `SAMPLE_SIZE` for each requested one have a portion within the tolerance. */
-  function sampleOptions(request: SlotRequest): PortionOption[] {
+  function sampleOptions(request: SlotRequest, goal: SlotGoal): PortionOption[] {
     const candidates = getCandidates(toMealSlot(request.slot));
     const options: PortionOption[] = [];
-    let onTargetCount = 0;
-    for (const recipe of drawValues([...candidates], drawInteger)) {
+    let preferredCount = 0;
+    for (const recipe of drawQuickRecipesFirst([...candidates], goal)) {
       if (request.excludedRecipeIds.has(recipe.id)) continue;
 
-      const option = findClosestOption(listPortionOptions(recipe), request.goalKcal);
+      const option = findBestOption(listPortionOptions(recipe), goal);
       if (!option) {
         candidates.delete(recipe);
         continue;
       }
       options.push(option);
-      if (getKcalError(option, request) <= 1) onTargetCount += 1;
-      if (onTargetCount === SAMPLE_SIZE * request.maxCount) break;
+      if (isPreferred(option, goal) && !avoidedRecipeIds.includes(recipe.id)) preferredCount += 1;
+      if (preferredCount === PREFERRED_SAMPLE_SIZE * request.maxCount) break;
+      if (options.length === MAX_SAMPLE_SIZE * request.maxCount) break;
     }
     return options;
   }
@@ -139,8 +105,17 @@ export function createPortionChooser(input: PlannerInput): PortionChooser {
   }
 
   return (request) => {
-    const rankedOptions = sampleOptions(request)
-      .map((option) => ({ option, cost: getCost(option, request) }))
+    const goal = {
+      kcal: request.goalKcal,
+      toleranceKcal: targetKcal * KCAL_TOLERANCE_RATIO,
+      maxMinutes: getMaxMinutes(request),
+    };
+    const rateSimilarity = createSimilarityRater(request, request.filledSlots, avoidedRecipeIds);
+    const getCost = (option: PortionOption): number =>
+      getPortionCost(option, goal) +
+      rateSimilarity(option.recipe.id, index.getServing(option.recipe).traits);
+    const rankedOptions = sampleOptions(request, goal)
+      .map((option) => ({ option, cost: getCost(option) }))
       .sort((left, right) => left.cost - right.cost);
 
     const chosenOptions: PortionOption[] = [];

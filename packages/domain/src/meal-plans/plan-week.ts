@@ -2,7 +2,6 @@ import type { CalendarDate } from '../dates/calendar-date.ts';
 import { sumNutrients } from '../nutrients/nutrients.ts';
 import {
   createPortionChooser,
-  type FilledSlot,
   KCAL_TOLERANCE_RATIO,
   type PlannerInput,
 } from './choose-portions.ts';
@@ -14,6 +13,7 @@ import {
   type PlanSlot,
   toMealSlot,
 } from './planned-meal.ts';
+import type { FilledSlot } from './portion-costs.ts';
 import { resolvePlannedMeal } from './rate-planned-meal.ts';
 
 const ALTERNATIVE_COUNT = 5;

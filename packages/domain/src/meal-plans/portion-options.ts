@@ -43,14 +43,18 @@ export function createPortionLister(
       return 'excluded';
     }
 
-    const results = activeChecks.map(({ kind, ingredientCheck }) => ({
-      check: kind,
-      level: getHighestLevel([
-        ...(ingredientCheck?.listFindings(mentions) ?? []),
-        ...(ingredientCheck?.listDoubts(matchedMeal) ?? []),
-      ]),
-    }));
-    return results.some(isExcludingResult) ? 'excluded' : getHighestLevel(results);
+    let ingredientLevel: CheckLevel = 'unremarkable';
+    for (const { kind, ingredientCheck } of activeChecks) {
+      if (!ingredientCheck) continue;
+
+      const level = getHighestLevel([
+        ...ingredientCheck.listFindings(mentions),
+        ...ingredientCheck.listDoubts(matchedMeal),
+      ]);
+      if (isExcludingResult({ check: kind, level })) return 'excluded';
+      ingredientLevel = getHigherLevel(ingredientLevel, level);
+    }
+    return ingredientLevel;
   });
 
   function rateIngredients(ingredients: readonly IndexedIngredient[]): IngredientRating {
