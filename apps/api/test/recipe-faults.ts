@@ -15,9 +15,6 @@ const SERVING_LIMITS = {
   snack: { minKcal: 60, maxKcal: 400, maxSaltGrams: 2 },
 };
 
-// The matcher reads "Topf" as "Topfen" (quark), and the "Ober" of an oven mode as "Obers" (cream).
-const COOKWARE = /topf|^ober$/i;
-
 /** German capitalizes nouns. The stem drops umlauts and plural endings. */
 function listNouns(text) {
   return (text.match(/\p{Lu}\p{Ll}+/gu) ?? []).map((noun) => {
@@ -68,7 +65,6 @@ function listUnlistedAllergenFaults(meal, stepNouns, listedNouns) {
     absentAllergens.some((allergen) => match.triggerSources.get(allergen)?.isCertain);
 
   return stepNouns
-    .filter(({ noun }) => !COOKWARE.test(noun))
     .filter((stepNoun) => !listedNouns.some((noun) => isSameFood(noun, stepNoun)))
     .filter(({ noun }) => {
       const { matches, unrecognizedWords } = matchFoods(noun, catalog);

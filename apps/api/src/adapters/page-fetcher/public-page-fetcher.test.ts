@@ -164,15 +164,18 @@ describe('fetchPage', () => {
     expect(page.text).toBe('response 3');
   });
 
-  it('decodes a Latin-1 page', async () => {
+  it.each([
+    ['Erdnüsse', 'Erdn\xfcsse'],
+    ['50–60 g', '50\x9660 g'],
+  ])('decodes "%s" in a Latin-1 page', async (expectedText, bytes) => {
     const { origin } = await startServer((response) =>
       response
         .writeHead(200, { 'content-type': 'text/html; charset=ISO-8859-1' })
-        .end(Buffer.from('Erdnüsse', 'latin1')),
+        .end(Buffer.from(bytes, 'latin1')),
     );
 
     const page = await createLoopbackFetcher().fetchPage(origin);
 
-    expect(page.text).toBe('Erdnüsse');
+    expect(page.text).toBe(expectedText);
   });
 });

@@ -22,5 +22,7 @@ export async function readPageText(response: Response, maxBytes: number): Promis
     CHARSET.exec(response.headers.get('content-type') ?? '') ??
     CHARSET.exec(bytes.toString('latin1', 0, META_CHARSET_SEARCH_BYTES)) ??
     [];
-  return new TextDecoder(LATIN_CHARSET.test(charset) ? 'windows-1252' : 'utf-8').decode(bytes);
+  const decoder = new TextDecoder(LATIN_CHARSET.test(charset) ? 'windows-1252' : 'utf-8');
+  // Without `stream`, Node decodes windows-1252 as Latin-1 and loses the dash of "50–60 g".
+  return decoder.decode(bytes, { stream: true });
 }

@@ -18,17 +18,18 @@ const RECIPE_DIRECTORY = fileURLToPath(new URL('../../../data/recipes', import.m
 export interface RecipeLibrary {
   getIndex: () => RecipeIndex;
   findRecipe: (id: string) => Recipe | undefined;
-  /** Indexes every recipe between requests, so that no member's first search or plan has to. */
+  /** Reads one file, then indexes one recipe, at a time, so that requests are served in between. */
   preloadIndex: () => Promise<void>;
 }
 
-function readRecipes(): Recipe[] {
-  const fileSchema = recipeSchema.array();
+function listRecipePaths(): string[] {
   return readdirSync(RECIPE_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.yaml'))
-    .flatMap((path) =>
-      fileSchema.assert(parse(readFileSync(join(RECIPE_DIRECTORY, path), 'utf8'))),
-    );
+    .map((path) => join(RECIPE_DIRECTORY, path));
+}
+
+function readRecipeFile(path: string): Recipe[] {
+  return recipeSchema.array().assert(parse(readFileSync(path, 'utf8')));
 }
 
 /** A stable order that mixes the categories, for browsing without a query. */
@@ -40,10 +41,17 @@ function sortByIdHash(recipes: readonly Recipe[]): Recipe[] {
 }
 
 export function loadRecipeLibrary(catalog: FoodCatalog): RecipeLibrary {
+  const recipesByPath = new Map<string, Recipe[]>();
   let index: RecipeIndex | undefined;
 
+  function loadRecipeFile(path: string): Recipe[] {
+    const recipes = recipesByPath.get(path) ?? readRecipeFile(path);
+    recipesByPath.set(path, recipes);
+    return recipes;
+  }
+
   function getIndex(): RecipeIndex {
-    index ??= createRecipeIndex(sortByIdHash(readRecipes()), catalog);
+    index ??= createRecipeIndex(sortByIdHash(listRecipePaths().flatMap(loadRecipeFile)), catalog);
     return index;
   }
 
@@ -51,6 +59,10 @@ export function loadRecipeLibrary(catalog: FoodCatalog): RecipeLibrary {
     getIndex,
     findRecipe: (id) => getIndex().recipes.find((recipe) => recipe.id === id),
     async preloadIndex() {
+      for (const path of listRecipePaths()) {
+        await setImmediate();
+        loadRecipeFile(path);
+      }
       const { recipes, getServing, getKeywords } = getIndex();
       for (const recipe of recipes) {
         await setImmediate();
