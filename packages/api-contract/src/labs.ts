@@ -1,7 +1,7 @@
 import { calendarDateSchema, labMeasurementSchema, labRowSchema } from '@photo-calorie/domain';
 import { type } from 'arktype';
 import { idParamsSchema, idSchema, type Route } from './route.ts';
-import { MAX_PHOTO_BODY_BYTES } from './scans.ts';
+import { MAX_PHOTO_BODY_BYTES, photoBase64Schema } from './scans.ts';
 
 /** Decimal commas vanish at the size of a meal photo. */
 export const LAB_PHOTO_MAX_SIDE_PX = 2400;
@@ -23,7 +23,7 @@ export const extractLabPageRoute = {
   path: '/v1/lab-extractions',
   summary: 'Transcribe one photographed page of a lab report; nothing is stored',
   access: 'consentingMember',
-  body: type({ photoBase64: 'string' }),
+  body: type({ photoBase64: photoBase64Schema }),
   maxBodyBytes: MAX_PHOTO_BODY_BYTES,
   response: labPageSchema,
 } satisfies Route;

@@ -2,7 +2,7 @@ import { importedRecipeSchema, MAX_MEAL_NAME_LENGTH } from '@photo-calorie/domai
 import { type } from 'arktype';
 import { languageSchema } from './accounts.ts';
 import type { Route } from './route.ts';
-import { MAX_PHOTO_BODY_BYTES } from './scans.ts';
+import { MAX_PHOTO_BODY_BYTES, photoBase64Schema } from './scans.ts';
 
 export const SCREENSHOT_MAX_SIDE_PX = 2048;
 export const MAX_INGREDIENT_LINE_LENGTH = 300;
@@ -10,7 +10,7 @@ export const MAX_INGREDIENT_LINE_LENGTH = 300;
 /** The `text` of a link is whatever a share button produced, with the link anywhere in it. */
 const recipeSourceSchema = type.or(
   { kind: "'link' | 'text'", text: importedRecipeSchema.get('sourceText') },
-  { kind: "'screenshot'", photoBase64: 'string' },
+  { kind: "'screenshot'", photoBase64: photoBase64Schema },
 );
 
 export const recipeDraftSchema = importedRecipeSchema

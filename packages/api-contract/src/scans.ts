@@ -7,6 +7,8 @@ import { idParamsSchema, idSchema, type Route, timestampSchema } from './route.t
 export const MEAL_PHOTO_MAX_SIDE_PX = 1280;
 export const MAX_PHOTO_BODY_BYTES = 8_000_000;
 
+export const photoBase64Schema = type.string.atMostLength(MAX_PHOTO_BODY_BYTES);
+
 const scanModeSchema = type("'quick' | 'full'");
 const noteSchema = type(`string <= ${MAX_MEAL_NOTE_LENGTH}`);
 const scanQuestionSchema = type({ text: 'string', options: 'string[]' });
@@ -60,7 +62,7 @@ export const startScanRoute = {
     mode: scanModeSchema,
     language: languageSchema,
     'note?': noteSchema,
-    photoBase64: 'string',
+    photoBase64: photoBase64Schema,
   }),
   maxBodyBytes: MAX_PHOTO_BODY_BYTES,
   response: scanSchema,

@@ -1,4 +1,5 @@
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { FastifyInstance } from 'fastify';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Dependencies } from '../dependencies.ts';
 import { hashText } from '../features/auth/signing-keys.ts';
 import { ApiError } from './api-error.ts';
@@ -23,14 +24,13 @@ function createLimiter({ pool }: Dependencies, limit: RateLimit): RateLimiterPos
   });
 }
 
-/** Counts one use by `subject`, such as an address or a user id, which is stored only as a hash. */
-export async function consumeRateLimit(
-  dependencies: Dependencies,
+async function consumePoint(
+  limiter: RateLimiterMemory | RateLimiterPostgres,
   limit: RateLimit,
-  subject: string,
+  key: string,
 ): Promise<void> {
   try {
-    await createLimiter(dependencies, limit).consume(hashText(dependencies.signingKeys, subject));
+    await limiter.consume(key);
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     const retrySeconds = Math.ceil(error.msBeforeNext / 1000);
@@ -39,6 +39,29 @@ export async function consumeRateLimit(
       `${limit.name} allows ${limit.maxCount} in ${limit.windowSeconds} s; retry in ${retrySeconds} s`,
     );
   }
+}
+
+/** Counts one use by `subject`, such as an address or a user id, which is stored only as a hash. */
+export function consumeRateLimit(
+  dependencies: Dependencies,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const key = hashText(dependencies.signingKeys, subject);
+  return consumePoint(createLimiter(dependencies, limit), limit, key);
+}
+
+/**
+ * Limits the requests of each user, and on public routes of each IP address. Each process counts
+ * in its own memory, which costs no query. Register it after access control, which sets `caller`.
+ */
+export function registerRequestRateLimit(app: FastifyInstance, { settings }: Dependencies): void {
+  const limit = { name: 'requests', maxCount: settings.requestsPerMinute, windowSeconds: 60 };
+  const limiter = new RateLimiterMemory({ points: limit.maxCount, duration: limit.windowSeconds });
+
+  app.addHook('preParsing', async (request) => {
+    await consumePoint(limiter, limit, request.caller?.id ?? request.ip);
+  });
 }
 
 export async function resetRateLimit(
