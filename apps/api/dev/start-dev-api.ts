@@ -46,7 +46,7 @@ async function createDevDependencies({ serverUrl, model }: DevConfig): Promise<D
     clock: systemClock,
     catalog,
     recipeLibrary: loadRecipeLibrary(catalog),
-    signingKeys: await createSigningKeys('development only'),
+    signingKeys: createSigningKeys('development only'),
     mailSender: consoleMailSender,
     visionModel: createVisionModel(completionClient),
     pageFetcher: createPublicPageFetcher(),

@@ -92,7 +92,7 @@ beforeAll(async () => {
   model = await startHeldModelServer();
   seedApi = await createTestApi(pool);
   seedApi.dependencies.clock = systemClock;
-  seedApi.dependencies.signingKeys = await createSigningKeys(PROCESS_TOKEN_SECRET);
+  seedApi.dependencies.signingKeys = createSigningKeys(PROCESS_TOKEN_SECRET);
   processOptions = {
     databaseUrl: testDatabase.url,
     modelUrl: model.url,

@@ -43,7 +43,7 @@ async function startProductionApi(): Promise<void> {
     clock: systemClock,
     catalog,
     recipeLibrary: loadRecipeLibrary(catalog),
-    signingKeys: await createSigningKeys(config.TOKEN_SECRET),
+    signingKeys: createSigningKeys(config.TOKEN_SECRET),
     mailSender: createSmtpMailSender({ url: config.SMTP_URL, from: config.MAIL_FROM }),
     visionModel: createVisionModel(createOpenAiCompletionClient(config, MODEL_TIMEOUT_MS)),
     pageFetcher: createPublicPageFetcher(),

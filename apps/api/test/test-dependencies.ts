@@ -34,7 +34,7 @@ export async function createTestDependencies(pool) {
     recipeLibrary,
     clock: { getTime: () => fakes.time },
     logger: createLogger('trace', { write: (line) => fakes.logLines.push(line) }),
-    signingKeys: await createSigningKeys('test secret'),
+    signingKeys: createSigningKeys('test secret'),
     mailSender: { sendMail: async (mail) => void fakes.mails.push(mail) },
     visionModel: createVisionModel(fakes.model),
     pageFetcher: fakes.pageFetcher,

@@ -45,7 +45,7 @@ export async function authenticateCaller(
   dependencies: Dependencies,
   accessToken: string,
 ): Promise<Caller> {
-  const { sessionId } = await verifyToken(dependencies, accessToken, 'access');
+  const { sessionId } = verifyToken(dependencies, accessToken, 'access');
   const query = CompiledQuery.raw(FIND_CALLER_SQL, [sessionId]);
   const [caller] = (await dependencies.database.executeQuery<Caller>(query)).rows;
   if (!caller) throw new ApiError('unauthenticated', 'The session has ended');
@@ -61,7 +61,7 @@ export async function refreshTokens(
   refreshToken: string,
 ): Promise<Tokens> {
   const { database } = dependencies;
-  const { sessionId, generation } = await verifyToken(dependencies, refreshToken, 'refresh');
+  const { sessionId, generation } = verifyToken(dependencies, refreshToken, 'refresh');
   const session = await database
     .updateTable('sessions')
     .set({ generation: generation + 1 })

@@ -1,6 +1,8 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Tokens } from '@photo-calorie/api-contract';
 import { addMinutes } from 'date-fns/addMinutes';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import { decodeJwt, SignJWT } from 'jose';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 
@@ -21,7 +23,7 @@ interface Session {
 }
 
 export async function issueTokens(
-  { signingKeys, clock }: Dependencies,
+  { signingKeys, clock }: Pick<Dependencies, 'signingKeys' | 'clock'>,
   session: Session,
 ): Promise<Tokens> {
   const signToken = (audience: TokenAudience, expiresAt: Date): Promise<string> =>
@@ -39,16 +41,28 @@ export async function issueTokens(
   };
 }
 
-export async function verifyToken(
+/**
+ * Checks HS256 whatever the header says. jose's `jwtVerify` runs the HMAC in the thread pool, where
+ * every request would wait behind the photos that sharp is decoding.
+ */
+function hasValidSignature(token: string, tokenKey: Buffer): boolean {
+  const signingInput = token.slice(0, token.lastIndexOf('.'));
+  const signature = createHmac('sha256', tokenKey).update(signingInput).digest('base64url');
+  const expectedToken = Buffer.from(`${signingInput}.${signature}`);
+  const receivedToken = Buffer.from(token);
+  return (
+    receivedToken.length === expectedToken.length && timingSafeEqual(receivedToken, expectedToken)
+  );
+}
+
+export function verifyToken(
   { signingKeys, clock }: Dependencies,
   token: string,
   audience: TokenAudience,
-): Promise<TokenClaims> {
-  try {
-    const options = { algorithms: ['HS256'], audience, currentDate: clock.getTime() };
-    return (await jwtVerify<TokenClaims>(token, signingKeys.tokenKey, options)).payload;
-  } catch (error) {
-    if (!(error instanceof errors.JOSEError)) throw error;
-    throw new ApiError('unauthenticated', `The ${audience} token is missing, invalid or expired`);
+): TokenClaims {
+  if (hasValidSignature(token, signingKeys.tokenKey)) {
+    const { aud, exp = 0, sessionId, generation } = decodeJwt<TokenClaims>(token);
+    if (aud === audience && exp > getUnixTime(clock.getTime())) return { sessionId, generation };
   }
+  throw new ApiError('unauthenticated', `The ${audience} token is missing, invalid or expired`);
 }

@@ -1,8 +1,8 @@
-import { createHmac, hkdfSync, webcrypto } from 'node:crypto';
+import { createHmac, hkdfSync } from 'node:crypto';
 import { compactDecrypt, CompactEncrypt } from 'jose';
 
 export interface SigningKeys {
-  tokenKey: webcrypto.CryptoKey;
+  tokenKey: Buffer;
   hashKey: Buffer;
   encryptionKey: Buffer;
 }
@@ -11,16 +11,9 @@ function deriveKey(secret: string, purpose: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
 }
 
-export async function createSigningKeys(secret: string): Promise<SigningKeys> {
-  const tokenKey = await webcrypto.subtle.importKey(
-    'raw',
-    deriveKey(secret, 'token'),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+export function createSigningKeys(secret: string): SigningKeys {
   return {
-    tokenKey,
+    tokenKey: deriveKey(secret, 'token'),
     hashKey: deriveKey(secret, 'hash'),
     encryptionKey: deriveKey(secret, 'encryption'),
   };
