@@ -44,7 +44,19 @@ describe('getAgeYears', () => {
 });
 
 describe('calendarDateSchema', () => {
-  it.each(['2027-02-30', '2027-13-01', '0000-01-01', '10.02.2027'])('rejects %s', (date) => {
+  it('accepts a leap day', () => {
+    expect(calendarDateSchema.allows('2028-02-29')).toBe(true);
+  });
+
+  it.each([
+    '2027-02-29',
+    '2027-02-30',
+    '2027-01-00',
+    '2027-01-32',
+    '2027-13-01',
+    '0000-01-01',
+    '10.02.2027',
+  ])('rejects %s', (date) => {
     expect(calendarDateSchema.allows(date)).toBe(false);
   });
 });

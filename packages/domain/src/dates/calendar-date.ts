@@ -1,17 +1,20 @@
 import { type } from 'arktype';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInYears } from 'date-fns/differenceInYears';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A day without a time or a time zone, as `YYYY-MM-DD`. Such strings sort chronologically. */
 export type CalendarDate = string;
 
+/** `Date` rejects an impossible day or rolls it over into the next month. */
+function isExistingDate(date: string): boolean {
+  return new Date(date).getUTCDate() === Number(date.slice(-2));
+}
+
 export const calendarDateSchema = type(/^(?:19|20)\d{2}-\d{2}-\d{2}$/).narrow(
-  (date, context) => isValid(parseISO(date)) || context.mustBe('a date that exists'),
+  (date, context) => isExistingDate(date) || context.mustBe('a date that exists'),
 );
 
 export const timeZoneSchema = type('0 < string <= 64').narrow(
@@ -75,5 +78,7 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
 }
 
 export function getAgeYears(birthDate: CalendarDate, today: CalendarDate): number {
-  return differenceInYears(toSystemDate(today), toSystemDate(birthDate));
+  const yearDifference = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  const isBeforeBirthday = today.slice(5) < birthDate.slice(5);
+  return isBeforeBirthday ? yearDifference - 1 : yearDifference;
 }

@@ -13,6 +13,7 @@ import type { MealItem } from './meal.ts';
 const KCAL_TOLERANCE = { absolute: 20, relative: 0.25 };
 const MAX_MACRO_MASS_RATIO = 1.05;
 const ROUNDING_GRAMS = 1;
+const AMOUNT_SCHEMAS = mapNutrients((key) => nutrientsPer100gSchema.get(key));
 
 // The energy of the ethanol in a spirit of 40 % by volume, which no macronutrient accounts for.
 const MAX_ALCOHOL_KCAL_PER_GRAM = 2.4;
@@ -46,9 +47,7 @@ function discardImpossibleFigures({ nutrients, grams }: EstimatedItem): Nutrient
   if (exceedsWhole(satFat, fat)) impossibleKeys.push('fat');
 
   return mapNutrients((key) => {
-    const isInRange = nutrientsPer100gSchema
-      .get(key)
-      .allows(convertToPer100g(nutrients[key], grams));
+    const isInRange = AMOUNT_SCHEMAS[key].allows(convertToPer100g(nutrients[key], grams));
     return isInRange && !impossibleKeys.includes(key) ? nutrients[key] : null;
   });
 }

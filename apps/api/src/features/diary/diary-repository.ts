@@ -4,33 +4,65 @@ import {
   MAX_DAY_ENTRY_COUNT,
   type MealEntry,
 } from '@photo-calorie/api-contract';
-import { type CalendarDate, calculateCalorieTarget, getEatenKcal } from '@photo-calorie/domain';
-import { sql } from 'kysely';
+import {
+  type CalendarDate,
+  calculateCalorieTarget,
+  getEatenKcal,
+  type TargetInput,
+} from '@photo-calorie/domain';
+import { CompiledQuery, sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { selectTargetInput } from '../profiles/profile-repository.ts';
 
 const SEARCHED_MEAL_COUNT = 400;
 const MAX_RECENT_MEAL_COUNT = 60;
+
+const GET_DAY_SQL = `
+  -- name: getDay
+  SELECT json_agg(entry ORDER BY sequence) AS entries, (
+    SELECT input FROM target_inputs
+    WHERE user_id = $1 AND valid_from <= $2
+    ORDER BY valid_from DESC
+    LIMIT 1
+  ) AS target_input
+  FROM diary_entries
+  WHERE user_id = $1 AND date = $2
+`;
+
+const UPSERT_ENTRY_SQL = `
+  -- name: upsertEntry
+  WITH day AS (
+    SELECT count(*) < ${MAX_DAY_ENTRY_COUNT} OR bool_or(id = $2) AS is_within_limit
+    FROM diary_entries
+    WHERE user_id = $1 AND date = $3
+  ), upsert AS (
+    INSERT INTO diary_entries AS stored
+      (user_id, id, date, updated_at, entry, kcal, is_kcal_complete)
+    SELECT $1, $2, $3, $4, $5, $6, $7 FROM day WHERE is_within_limit
+    ON CONFLICT (user_id, id) DO UPDATE
+    SET date = excluded.date, updated_at = excluded.updated_at, entry = excluded.entry,
+      kcal = excluded.kcal, is_kcal_complete = excluded.is_kcal_complete
+    WHERE stored.updated_at < excluded.updated_at AND stored.type = excluded.entry->>'type'
+  )
+  SELECT is_within_limit FROM day
+`;
+
+interface DayRow {
+  entries: DiaryEntry[] | null;
+  targetInput: TargetInput | null;
+}
 
 export async function getDay(
   database: Database,
   userId: string,
   date: CalendarDate,
 ): Promise<DiaryDay> {
-  const { entries, targetInput } = await database
-    .selectFrom('diaryEntries')
-    .select([
-      sql<DiaryEntry[] | null>`json_agg(entry ORDER BY sequence)`.as('entries'),
-      selectTargetInput(database, userId, date).as('targetInput'),
-    ])
-    .where('userId', '=', userId)
-    .where('date', '=', date)
-    .executeTakeFirstOrThrow();
+  const query = CompiledQuery.raw(GET_DAY_SQL, [userId, date]);
+  const [day] = (await database.executeQuery<DayRow>(query)).rows;
   return {
     date,
-    entries: entries ?? [],
-    targetKcal: targetInput && calculateCalorieTarget(targetInput, date).kcal,
+    entries: day?.entries ?? [],
+    targetKcal: day?.targetInput ? calculateCalorieTarget(day.targetInput, date).kcal : null,
   };
 }
 
@@ -45,25 +77,9 @@ export async function upsertEntry(
 ): Promise<void> {
   const { id, date, updatedAt } = entry;
   const kcal = getEatenKcal(entry);
-  const { rows } = await sql<{ isWithinLimit: boolean }>`
-    WITH day AS (
-      SELECT count(*) < ${MAX_DAY_ENTRY_COUNT} OR bool_or(id = ${id}) AS is_within_limit
-      FROM diary_entries
-      WHERE user_id = ${userId} AND date = ${date}
-    ), upsert AS (
-      INSERT INTO diary_entries AS stored
-        (user_id, id, date, updated_at, entry, kcal, is_kcal_complete)
-      SELECT ${userId}, ${id}, ${date}, ${updatedAt}, ${entry},
-        ${kcal?.amount ?? null}, ${kcal?.isComplete ?? null}
-      FROM day
-      WHERE is_within_limit
-      ON CONFLICT (user_id, id) DO UPDATE
-      SET date = excluded.date, updated_at = excluded.updated_at, entry = excluded.entry,
-        kcal = excluded.kcal, is_kcal_complete = excluded.is_kcal_complete
-      WHERE stored.updated_at < excluded.updated_at AND stored.type = ${entry.type}
-    )
-    SELECT is_within_limit FROM day
-  `.execute(database);
+  const values = [userId, id, date, updatedAt, entry, kcal?.amount, kcal?.isComplete];
+  const query = CompiledQuery.raw(UPSERT_ENTRY_SQL, values);
+  const { rows } = await database.executeQuery<{ isWithinLimit: boolean }>(query);
 
   if (!rows[0]?.isWithinLimit) {
     throw new ApiError('limitReached', `A day holds at most ${MAX_DAY_ENTRY_COUNT} entries`);

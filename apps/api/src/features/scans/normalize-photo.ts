@@ -2,7 +2,9 @@ import sharp from 'sharp';
 import { ApiError } from '../../http/api-error.ts';
 
 const MAX_INPUT_PIXELS = 64_000_000;
-const JPEG_QUALITY = 85;
+
+// Optimized Huffman tables save 3 % of the bytes, but nearly double the time.
+const JPEG_OPTIONS = { quality: 85, optimizeCoding: false };
 
 // Uploads are untrusted: allow the decoders of photo formats only, not those of SVG or TIFF.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -19,7 +21,7 @@ export async function normalizePhoto(photoBase64: string, maxSidePx: number): Pr
       .rotate()
       .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY })
+      .jpeg(JPEG_OPTIONS)
       .toBuffer();
   } catch (error) {
     throw new ApiError(
