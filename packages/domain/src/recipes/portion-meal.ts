@@ -9,7 +9,7 @@ import { isImportedRecipe, type Recipe } from './recipe.ts';
 const SEPARATOR_WITHOUT_SPACE = /(?:[^\S ]|[,;#])(?=\S)/g;
 
 /** The checks read an import's title and caption, in case the model dropped an ingredient. */
-function listSourceNotes(recipe: Recipe): string[] {
+export function listSourceNotes(recipe: Recipe): string[] {
   if (!isImportedRecipe(recipe)) return [];
   return [recipe.title, recipe.sourceText]
     .map((text) => text.replace(SEPARATOR_WITHOUT_SPACE, '$& '))

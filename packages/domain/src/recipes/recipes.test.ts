@@ -7,6 +7,7 @@ import { createPortionMeal } from './portion-meal.ts';
 import { createRecipeIndex } from './recipe-index.ts';
 import { scaleIngredientLines } from './scale-ingredient-lines.ts';
 import { searchRecipes } from './search-recipes.ts';
+import { listSourceDoubts } from './source-doubts.ts';
 import { applySubstitutions, findSubstitutions } from './substitutions.ts';
 
 function rateRecipe(recipe, profile, portion = 1) {
@@ -45,6 +46,25 @@ describe('a portion of a recipe', () => {
     const recipe = buildRecipe({ sourceText: `${'Reis\n'.repeat(59)}Erdnüsse\nSalz` });
 
     expect(rateRecipe(recipe, { allergens: ['peanuts'] }).exclusion).toBe('check');
+  });
+});
+
+describe('the source doubts of an import', () => {
+  it.each([
+    ['include an unknown word of the caption', { sourceText: 'Zorblax!' }, ['Zorblax!']],
+    ['include no finding', { sourceText: 'Erdnüsse' }, []],
+    [
+      'include no ingredient that equals the title',
+      { title: 'Zorblax', ingredients: ['50 g Zorblax'] },
+      [],
+    ],
+  ])('%s', (_, overrides, expectedSubjects) => {
+    const recipe = buildRecipe({ title: 'Reis', sourceText: '', ...overrides });
+    const { checks } = rateRecipe(recipe, { allergens: ['peanuts'] });
+
+    const doubts = listSourceDoubts(checks, recipe, createPortionMeal(recipe, 1, catalog));
+
+    expect(doubts.map(({ subject }) => subject)).toEqual(expectedSubjects);
   });
 });
 

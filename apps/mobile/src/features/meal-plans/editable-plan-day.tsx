@@ -10,8 +10,8 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/button.tsx';
 import { LogMealButton } from './log-meal-button.tsx';
+import { MealActionButton } from './meal-action-button.tsx';
 import { PlanDayCard } from './plan-day-card.tsx';
 import { SwapMealSheet } from './swap-meal-sheet.tsx';
 
@@ -53,8 +53,9 @@ export function EditablePlanDay({
           <LogMealButton key={date} plannedMeal={entry} isDisabled={isDiaryLoading} />
         )}
         {date >= today && (
-          <IconButton
+          <MealActionButton
             icon={entry ? ArrowRightLeft : Plus}
+            text={t(entry ? 'actions.swap' : 'actions.choose')}
             label={t(entry ? 'swap.label' : 'swap.choose', { slot: slotName })}
             onPress={() => setSwapPosition({ date, slot })}
           />

@@ -2,13 +2,13 @@ import { type RatedPlannedMeal, toMealSlot } from '@photo-calorie/domain';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/button.tsx';
 import { useUndoToast } from '../../components/use-undo-toast.tsx';
 import { useErrorToast } from '../../i18n/use-error-message.ts';
 import { useServices } from '../../services/services.ts';
 import { useSession } from '../../services/session/session.ts';
 import { diaryCollection } from '../diary/diary-collection.ts';
 import { useSaveDiaryEntriesMutation } from '../diary/diary-queries.ts';
+import { MealActionButton } from './meal-action-button.tsx';
 
 interface LogMealButtonProps {
   plannedMeal: RatedPlannedMeal;
@@ -40,8 +40,9 @@ export function LogMealButton({ plannedMeal, isDisabled }: LogMealButtonProps): 
   }
 
   return (
-    <IconButton
+    <MealActionButton
       icon={NotebookPen}
+      text={t('actions.log')}
       label={t('log', { slot: slotName })}
       isDisabled={isDisabled || saveMutation.isPending}
       onPress={() => void logMeal().catch(showError)}

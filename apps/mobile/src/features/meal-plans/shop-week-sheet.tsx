@@ -8,7 +8,7 @@ import { SwitchRow } from '../../components/list-row.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { QuantityStepper } from '../recipes/quantity-stepper.tsx';
-import { useAddToShoppingListMutation } from '../shopping/shopping-queries.ts';
+import { useAddToShoppingListMutation, useListedRecipeIds } from '../shopping/shopping-queries.ts';
 
 const PERSON_COUNT_RANGE: NumberRange = { min: 1, max: 12 };
 
@@ -22,10 +22,15 @@ export function ShopWeekSheet({ meals, onClose }: ShopWeekSheetProps): ReactNode
   const { t } = useTranslation('mealPlans');
   const catalog = useFoodCatalog();
   const addMutation = useAddToShoppingListMutation();
+  const listedRecipeIds = useListedRecipeIds();
   const [personCount, setPersonCount] = useState(1);
   const [includesFlagged, setIncludesFlagged] = useState(false);
+  const [includesListed, setIncludesListed] = useState(false);
+  const listedCount = meals.filter(({ recipe }) => listedRecipeIds.has(recipe.id)).length;
   const flaggedCount = meals.filter(({ exclusion }) => exclusion).length;
-  const includedMeals = meals.filter(({ exclusion }) => includesFlagged || !exclusion);
+  const includedMeals = meals
+    .filter(({ exclusion }) => includesFlagged || !exclusion)
+    .filter(({ recipe }) => includesListed || !listedRecipeIds.has(recipe.id));
 
   function addMeals(): void {
     if (!catalog) return;
@@ -57,6 +62,16 @@ export function ShopWeekSheet({ meals, onClose }: ShopWeekSheetProps): ReactNode
             subtitle={t('flagged', { count: flaggedCount })}
             isOn={includesFlagged}
             onChange={setIncludesFlagged}
+          />
+        </ListCard>
+      )}
+      {listedCount > 0 && (
+        <ListCard>
+          <SwitchRow
+            title={t('shop.includeListed')}
+            subtitle={t('shop.listed', { count: listedCount })}
+            isOn={includesListed}
+            onChange={setIncludesListed}
           />
         </ListCard>
       )}

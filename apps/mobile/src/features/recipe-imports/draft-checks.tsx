@@ -1,18 +1,19 @@
-import type { Meal } from '@photo-calorie/domain';
+import type { Meal, Recipe } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice.tsx';
-import { CheckCard } from '../checks/check-card.tsx';
 import { useCheckResults } from '../checks/use-check-results.ts';
+import { RecipeCheckCards } from '../recipes/recipe-check-cards.tsx';
 import type { DraftProblem } from './draft-review.ts';
 
 interface DraftChecksProps {
+  recipe: Recipe;
   meal: Meal;
   problems: DraftProblem[];
 }
 
 /** Without servings, amounts cannot be rated. Unconfirmed lines can warn but give no all-clear. */
-export function DraftChecks({ meal, problems }: DraftChecksProps): ReactNode {
+export function DraftChecks({ recipe, meal, problems }: DraftChecksProps): ReactNode {
   const { t } = useTranslation('recipeImports');
   const hasServings = !problems.includes('servings');
   const isConfirmed = !problems.includes('unconfirmed');
@@ -22,9 +23,7 @@ export function DraftChecks({ meal, problems }: DraftChecksProps): ReactNode {
 
   return (
     <>
-      {results.map((result) => (
-        <CheckCard key={result.check} result={result} />
-      ))}
+      <RecipeCheckCards results={results} recipe={recipe} meal={meal} />
       {!isConfirmed && (
         <Notice title={t('review.unconfirmedTitle')} message={t('review.unconfirmed')} />
       )}

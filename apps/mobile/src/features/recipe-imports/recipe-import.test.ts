@@ -1,4 +1,4 @@
-import { searchRecipesRoute } from '@photo-calorie/api-contract';
+import { getShoppingListRoute, searchRecipesRoute } from '@photo-calorie/api-contract';
 import {
   buildRecipePage,
   buildRecipeReply,
@@ -109,6 +109,18 @@ describe('reviewing a draft', () => {
     await expectText(/points to peanuts/i);
   });
 
+  it('explains the unknown words of a caption without quoting them', async () => {
+    await launchImport();
+    await pressControl('radio', 'Text');
+    await enterText('Recipe text', 'Carrots\n150 g carrots\n100 g apple\n#zorblax');
+
+    await pressButton('Read the recipe');
+
+    await expectHeading('Allergies: Not Rated');
+    await expectText('No all-clear for the rest of the text');
+    expect(screen.queryByText(/did not recognize/)).toBeNull();
+  });
+
   it('recomputes the calories when the servings change', async () => {
     const { api } = await launchImport();
     await importPage(api, { recipeIngredient: ['100 g sugar'] });
@@ -169,6 +181,23 @@ describe('reviewing a draft', () => {
     await expectSavedRecipes(context, [
       { title: 'Noodles', ingredients: ['200 g rice noodles', '150 g carrots'] },
     ]);
+  });
+});
+
+describe('a saved import', () => {
+  it('for 4 adds 450 g instead of 300 g to the list at 6 servings', async () => {
+    const { api, member } = await launchImport();
+    await importPage(api, { recipeYield: '4', recipeIngredient: ['300 g rice'] });
+    await pressButton('Save recipe');
+    await pressButton('Servings: more');
+    await pressButton('Servings: more');
+
+    await pressButton('Add to list');
+
+    await waitFor(async () => {
+      const { body } = await api.callRouteAs(member, getShoppingListRoute, {});
+      expect(body.items).toMatchObject([{ name: 'rice', quantity: 450, unit: 'gram' }]);
+    });
   });
 });
 

@@ -68,7 +68,7 @@ export function RecipeReviewScreen({ route, navigation }: ScreenProps<'RecipeRev
             <PortionFigures meal={serving.meal} />
           </Card>
         )}
-        {serving && <DraftChecks meal={serving.meal} problems={problems} />}
+        {serving && <DraftChecks recipe={recipe} meal={serving.meal} problems={problems} />}
       </Column>
       <DraftIngredientsSection
         {...fieldProps}

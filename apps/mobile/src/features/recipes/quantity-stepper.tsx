@@ -8,13 +8,13 @@ import { AppText } from '../../components/app-text.tsx';
 import { IconButton } from '../../components/button.tsx';
 import { Row } from '../../components/layout.tsx';
 import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
-import { formatQuarters } from './use-recipe-texts.ts';
+import { formatFraction } from './format-fraction.ts';
 
 interface QuantityStepperProps {
   label: string;
   value: number;
   range: NumberRange;
-  /** 1 or a quarter. */
+  /** 1 or a quarter. A `value` between two steps moves to the next one. */
   step?: number;
   onChange: (value: number) => void;
 }
@@ -23,7 +23,7 @@ export function QuantityStepper(props: QuantityStepperProps): ReactNode {
   const { label, value, range, step = 1, onChange } = props;
   const { t } = useTranslation('recipes');
   const colors = useColors();
-  const valueText = formatQuarters(value);
+  const valueText = formatFraction(value);
   return (
     <Row justify="space-between" wraps>
       <AppText variant="label">{label}</AppText>
@@ -32,7 +32,7 @@ export function QuantityStepper(props: QuantityStepperProps): ReactNode {
           icon={Minus}
           label={t('decrease', { label })}
           isDisabled={value <= range.min}
-          onPress={() => onChange(value - step)}
+          onPress={() => onChange((Math.ceil(value / step) - 1) * step)}
         />
         <AppText
           variant="label"
@@ -47,7 +47,7 @@ export function QuantityStepper(props: QuantityStepperProps): ReactNode {
           icon={Plus}
           label={t('increase', { label })}
           isDisabled={value >= range.max}
-          onPress={() => onChange(value + step)}
+          onPress={() => onChange((Math.floor(value / step) + 1) * step)}
         />
       </Row>
     </Row>

@@ -15,7 +15,7 @@ interface RecipeRowProps {
   /** Shown above the title. */
   caption?: string;
   onPress?: () => void;
-  /** Controls beside the row. */
+  /** Controls below the row. */
   actions?: ReactNode;
   children?: ReactNode;
 }
@@ -51,7 +51,7 @@ export function RecipeRow({
     </>
   );
   return (
-    <View style={styles.container}>
+    <View>
       {onPress ? (
         <Touchable role="button" onPress={() => onPress()} style={styles.row}>
           {cells}
@@ -67,14 +67,18 @@ export function RecipeRow({
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center' },
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.md,
   },
   texts: { gap: 2 },
-  actions: { marginRight: SPACING.sm, marginLeft: -SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -SPACING.md,
+    paddingHorizontal: SPACING.xs,
+  },
 });

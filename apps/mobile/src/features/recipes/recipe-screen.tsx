@@ -1,5 +1,7 @@
 import {
+  type CheckResult,
   type FoodCatalog,
+  isExcludingResult,
   isImportedRecipe,
   PORTION_RANGE,
   PORTION_STEP,
@@ -12,6 +14,7 @@ import { AppText } from '../../components/app-text.tsx';
 import { Button } from '../../components/button.tsx';
 import { Card } from '../../components/card.tsx';
 import { Column } from '../../components/layout.tsx';
+import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { LoadingView } from '../../components/state-view.tsx';
@@ -24,12 +27,17 @@ import { ImportedRecipeActions } from './imported-recipe-actions.tsx';
 import { PortionActions } from './portion-actions.tsx';
 import { PortionFigures } from './portion-figures.tsx';
 import { QuantityStepper } from './quantity-stepper.tsx';
-import { RecipeChecks } from './recipe-checks.tsx';
+import { AppliedSubstitutions, RecipeChecks } from './recipe-checks.tsx';
 import type { RecipeParams } from './recipe-params.ts';
 import { useRecipeQuery } from './recipe-queries.ts';
 import { IngredientsSection, RecipeHeader, StepsSection } from './recipe-sections.tsx';
 import { getSubstitutionNames } from './substitution-names.ts';
 import { useRecipeVariant } from './use-recipe-variant.ts';
+
+/** These results come before the ingredients, and the others after the steps. */
+function isHighPriority(result: CheckResult): boolean {
+  return isExcludingResult(result) || (result.check === 'allergy' && result.level === 'notRated');
+}
 
 interface RecipeDetailProps extends Pick<RecipeParams, 'plannedMeal' | 'position'> {
   recipe: Recipe;
@@ -47,11 +55,15 @@ function RecipeDetail({
   const { t } = useTranslation('recipes');
   const { consents } = useAccount();
   const addMutation = useAddToShoppingListMutation();
-  const [servings, setServings] = useState(Math.round(recipe.servings));
+  // The week's shopping list holds the planned portion, so the amounts start there.
+  const [servings, setServings] = useState(plannedMeal?.portion ?? Math.round(recipe.servings));
   const [portion, setPortion] = useState(plannedMeal?.portion ?? 1);
   const [substitutions, setSubstitutions] = useState(plannedMeal?.substitutions ?? []);
   const choice = { recipe, portion, substitutions };
   const variant = useRecipeVariant(choice, catalog);
+  const { checks, exclusion } = variant;
+  const lowPriorityResults = checks.filter((result) => !isHighPriority(result));
+  const substitutionProps = { substitutions, catalog, onChange: setSubstitutions };
 
   return (
     <Screen
@@ -63,7 +75,7 @@ function RecipeDetail({
         />
       }
     >
-      <RecipeHeader recipe={recipe} checks={variant.checks} />
+      <RecipeHeader recipe={recipe} checks={checks} />
       <Column gap="md">
         <Card>
           <PortionFigures meal={variant.meal} />
@@ -83,12 +95,13 @@ function RecipeDetail({
             />
           )}
         </Card>
+        {exclusion && exclusion !== 'check' && <Notice message={t(`exclusions.${exclusion}`)} />}
         <RecipeChecks
+          {...substitutionProps}
           variant={variant}
-          substitutions={substitutions}
-          catalog={catalog}
-          onChange={setSubstitutions}
+          results={checks.filter(isHighPriority)}
         />
+        <AppliedSubstitutions {...substitutionProps} />
       </Column>
       <IngredientsSection
         lines={scaleIngredientLines(variant.recipe, servings, catalog)}
@@ -101,6 +114,11 @@ function RecipeDetail({
           getSubstitutionNames(substitution, 'de', catalog),
         )}
       />
+      {lowPriorityResults.length > 0 && (
+        <Column gap="md">
+          <RecipeChecks {...substitutionProps} variant={variant} results={lowPriorityResults} />
+        </Column>
+      )}
       <NutrientTable portions={variant.meal.items} />
       <AppText variant="caption" color="textMuted" isCentered>
         {isImportedRecipe(recipe) ? t('importDisclaimer') : t('disclaimer')}

@@ -15,10 +15,10 @@ import { Notice } from '../../components/notice.tsx';
 import { Section } from '../../components/section.tsx';
 import { SPACING, TEXT_STYLES } from '../../theme/theme.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
-import { useAmountText } from '../foods/use-amount-text.ts';
 import { QuantityStepper } from './quantity-stepper.tsx';
 import { RecipePlate } from './recipe-plate.tsx';
 import type { SubstitutionNames } from './substitution-names.ts';
+import { useAmountText } from './use-amount-text.ts';
 import { useRecipeTexts } from './use-recipe-texts.ts';
 
 interface RecipeHeaderProps {
@@ -26,7 +26,7 @@ interface RecipeHeaderProps {
   checks: readonly CheckResult[];
 }
 
-/** Repeats the highest level, because the check cards can start below the first screen. */
+/** Repeats the highest level, because most check cards come after the steps. */
 export function RecipeHeader({ recipe, checks }: RecipeHeaderProps): ReactNode {
   const { t } = useTranslation('recipes');
   const { describeRecipe } = useRecipeTexts();

@@ -1,17 +1,6 @@
 import { isImportedRecipe, type Recipe } from '@photo-calorie/domain';
 import { useTranslation } from 'react-i18next';
-
-const FRACTION_CHARACTERS = new Map([
-  [0.25, '¼'],
-  [0.5, '½'],
-  [0.75, '¾'],
-]);
-
-/** Formats a multiple of a quarter: "¾", "1", "1½". */
-export function formatQuarters(value: number): string {
-  const wholeText = value < 1 ? '' : String(Math.floor(value));
-  return wholeText + (FRACTION_CHARACTERS.get(value % 1) ?? '');
-}
+import { formatFraction } from './format-fraction.ts';
 
 interface RecipeTexts {
   formatPortion: (portion: number) => string;
@@ -23,7 +12,7 @@ export function useRecipeTexts(): RecipeTexts {
   const { t } = useTranslation('recipes');
   return {
     formatPortion: (portion) =>
-      t('servings', { count: Math.ceil(portion), amount: formatQuarters(portion) }),
+      t('servings', { count: Math.ceil(portion), amount: formatFraction(portion) }),
     describeRecipe: (recipe, details) => {
       const parts = [...details];
       if (recipe.durationMinutes) parts.push(t('minutes', { count: recipe.durationMinutes }));

@@ -66,6 +66,13 @@ export function useShoppingList(): ShoppingListState {
   return { entries, query };
 }
 
+/** Returns the ids of the recipes that have an item on the list, checked or not. */
+export function useListedRecipeIds(): Set<string> {
+  const { data } = useShoppingListQuery();
+  const items = applyChanges(data?.items ?? [], useOutboxWrites(shoppingCollection));
+  return new Set(items.flatMap(({ recipe }) => recipe?.id ?? []));
+}
+
 /**
  * Returns a stable function that stores lines on the phone. A line without an id becomes a new
  * item; it rejects with `limitReached` if the new items do not fit.

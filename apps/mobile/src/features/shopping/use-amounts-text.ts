@@ -1,5 +1,5 @@
 import type { ShoppingAmount } from '@photo-calorie/domain';
-import { useAmountText } from '../foods/use-amount-text.ts';
+import { useAmountText } from '../recipes/use-amount-text.ts';
 
 /** Formats an entry's sums, one for each unit: "1,150 g + 2 tbsp". */
 export function useAmountsText(options?: {

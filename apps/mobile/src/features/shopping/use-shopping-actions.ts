@@ -3,6 +3,7 @@ import type { ShoppingLine } from '@photo-calorie/domain';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { useUndoToast } from '../../components/use-undo-toast.tsx';
 import { getErrorCode } from '../../services/app-error.ts';
 import { useServices } from '../../services/services.ts';
 import { useSession } from '../../services/session/session.ts';
@@ -29,6 +30,7 @@ export function useShoppingActions(): ShoppingActions {
   const { outbox } = useSession();
   const { showConfirmation } = useServices();
   const saveLines = useSaveShoppingLines();
+  const showUndoToast = useUndoToast();
   const showError = useCallback(
     (error: unknown) => void toast.error(t(`errors:${getErrorCode(error)}`)),
     [t],
@@ -43,28 +45,20 @@ export function useShoppingActions(): ShoppingActions {
 
   function removeEntries(entries: readonly ListEntry[]): void {
     const items = entries.flatMap(({ lines }) => lines);
+    const ids = items.map(({ id }) => id);
+    const message = t('removed', { count: entries.length, name: entries[0]?.name });
+    let isRestored = false;
 
-    function offerUndo(): void {
-      // The toast stays pressable while it fades out, and a second undo would double the amounts.
-      let isUndone = false;
-      const toastId = toast(t('removed', { count: entries.length, name: entries[0]?.name }), {
-        action: {
-          label: t('common:undo'),
-          onClick: () => {
-            if (!isUndone) saveLines(items.map(toLine)).catch(showError);
-            isUndone = true;
-            toast.dismiss(toastId);
-          },
-        },
-      });
+    // The toast stays pressable while it fades out, and a second undo would double the amounts.
+    async function restoreItems(): Promise<void> {
+      if (isRestored) return;
+      isRestored = true;
+      await saveLines(items.map(toLine));
     }
 
     outbox
-      .deleteRecords(
-        shoppingCollection,
-        items.map(({ id }) => id),
-      )
-      .then(offerUndo, showError);
+      .deleteRecords(shoppingCollection, ids)
+      .then(() => showUndoToast(message, restoreItems), showError);
   }
 
   async function clearList(entries: readonly ListEntry[]): Promise<void> {

@@ -35,6 +35,7 @@ export const mealPlans: typeof english = {
   repeats:
     'Einige Rezepte kommen diese Woche mehrfach vor. Der Plan wiederholt Rezepte, wenn zu wenige zu deinem Profil passen.',
   gaps: 'Einige Mahlzeiten sind nicht geplant. Der Plan lässt eine Mahlzeit frei, wenn kein Rezept zu deinem Profil passt.',
+  actions: { log: 'Eintragen', swap: 'Tauschen', choose: 'Auswählen' },
   log: '{{slot}} eintragen',
   logged: 'Eingetragen',
   swap: {
@@ -59,6 +60,9 @@ export const mealPlans: typeof english = {
     people: 'Personen',
     hint: 'Alle bekommen deine Portionen. Vergangene Tage und eingetragene Mahlzeiten zählen nicht mit.',
     includeFlagged: 'Auch Mahlzeiten, die nicht passen',
+    includeListed: 'Noch einmal hinzufügen',
+    listed_one: '{{count}} Mahlzeit steht schon auf deiner Liste.',
+    listed_other: '{{count}} Mahlzeiten stehen schon auf deiner Liste.',
     submit_one: '{{count}} Mahlzeit hinzufügen',
     submit_other: '{{count}} Mahlzeiten hinzufügen',
   },

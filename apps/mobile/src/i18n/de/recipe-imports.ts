@@ -63,6 +63,11 @@ export const recipeImports: typeof english = {
       mealSlots: 'Wähle unter „Passt als“ mindestens eine Mahlzeit.',
     },
   },
+  sourceDoubt: {
+    title: 'Keine Entwarnung für den übrigen Text',
+    message:
+      'Im Titel oder in der Beschreibung kann eine Zutat stehen, die wir nicht bewerten können. Lies vor dem Kochen das Original.',
+  },
   ingredients: {
     title: 'Zutaten',
     add: 'Zutat hinzufügen',

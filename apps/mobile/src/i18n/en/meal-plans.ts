@@ -32,6 +32,7 @@ export const mealPlans = {
   repeats:
     'Some recipes repeat this week. The plan repeats a recipe when too few fit your profile.',
   gaps: 'Some meals are not planned. The plan leaves a meal empty when no recipe fits your profile.',
+  actions: { log: 'Log', swap: 'Swap', choose: 'Choose' },
   log: 'Log {{slot}}',
   logged: 'Logged',
   swap: {
@@ -56,6 +57,9 @@ export const mealPlans = {
     people: 'People',
     hint: 'Everyone gets your portions. Past days and logged meals are left out.',
     includeFlagged: 'Include meals that do not fit',
+    includeListed: 'Add again',
+    listed_one: '{{count}} meal is already on your list.',
+    listed_other: '{{count}} meals are already on your list.',
     submit_one: 'Add {{count}} meal',
     submit_other: 'Add {{count}} meals',
   },

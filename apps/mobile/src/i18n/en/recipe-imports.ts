@@ -60,6 +60,11 @@ export const recipeImports = {
       mealSlots: 'Choose at least one meal under “Good for”.',
     },
   },
+  sourceDoubt: {
+    title: 'No all-clear for the rest of the text',
+    message:
+      'The title or description may name an ingredient that we cannot rate. Read the original before you cook.',
+  },
   ingredients: {
     title: 'Ingredients',
     add: 'Add an ingredient',

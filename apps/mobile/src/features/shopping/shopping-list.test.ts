@@ -7,8 +7,7 @@ import {
   buildShoppingItem,
   buildShoppingItems,
 } from '@photo-calorie/api/test/shopping-builders.ts';
-import { useNavigation } from '@react-navigation/native';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { createMemberPhone, launchApp, restartApp } from '../../../test/launch-app.tsx';
 import {
@@ -18,30 +17,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../test/user-actions.ts';
-import { Button } from '../../components/button.tsx';
 import * as levelBadge from '../checks/level-badge.tsx';
-import { useAddToShoppingListMutation } from './shopping-queries.ts';
-
-const RECIPE = { id: 'risotto', title: 'Risotto', servings: 4, ingredients: ['300 g Reis'] };
-
-/** Replaces the Plan tab, so that these tests need no planned week. */
-function MockPlanScreen() {
-  const navigation = useNavigation();
-  const addMutation = useAddToShoppingListMutation();
-  return (
-    <>
-      <Button
-        label="Add 6 servings"
-        onPress={() => addMutation.mutate([{ recipe: RECIPE, servings: 6 }])}
-      />
-      <Button label="Shopping list" onPress={() => navigation.navigate('ShoppingList')} />
-    </>
-  );
-}
-
-jest.mock('../meal-plans/meal-plan-screen.tsx', () => ({
-  MealPlanScreen: () => <MockPlanScreen />,
-}));
 
 afterEach(() => jest.clearAllMocks());
 
@@ -78,25 +54,11 @@ async function expectRow(name, { checked = false } = {}) {
   expect(await screen.findByRole('checkbox', { name, checked })).toBeOnTheScreen();
 }
 
-async function pressToastAction(label) {
-  await fireEventAsync.press(await screen.findByText(label));
-}
-
 function waitUntilSynced() {
   return waitFor(() => expect(screen.queryAllByText('Not synced yet').length).toBe(0));
 }
 
 describe('adding to the list', () => {
-  it('scales a recipe to the chosen servings', async () => {
-    await launchApp((await createMemberPhone()).phone);
-    await openTab('Plan');
-
-    await pressButton('Add 6 servings');
-    await pressToastAction('Open list');
-
-    await expectRow('450 g');
-  });
-
   it('refuses an item that does not fit', async () => {
     await launchList(buildShoppingItems(MAX_SHOPPING_ITEM_COUNT));
     await expectText('700 items to buy');
@@ -248,7 +210,7 @@ describe('editing the list', () => {
     await pressButton('Delete');
     await expectText('Your list is empty');
 
-    await pressToastAction('Undo');
+    await pressButton('Undo');
 
     await expectRow('Zwiebel');
   });
