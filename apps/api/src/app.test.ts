@@ -33,6 +33,12 @@ describe('the app', () => {
     expect((await api.callRoute(null, getAccountRoute)).body.code).toBe('unauthenticated');
   });
 
+  it('accepts the authorization scheme in lower case', async ({ api, member }) => {
+    const headers = { authorization: `bearer ${member.tokens.accessToken}` };
+
+    expect((await api.app.inject({ url: getAccountRoute.path, headers })).statusCode).toBe(200);
+  });
+
   it("denies a coach a member's route", async ({ api }) => {
     const coach = await api.createUser({ role: 'coach' });
 

@@ -26,6 +26,7 @@ export const foodSchema = compositionSchema
     'absentTriggers?': triggersSchema,
     ingredientIds: idSchema.array(),
     'possibleIngredientIds?': idSchema.array(),
+    'servedWithIds?': idSchema.array(),
     'groupIds?': idSchema.array(),
     hasVariableRecipe: 'boolean',
     'lookalikeId?': idSchema,

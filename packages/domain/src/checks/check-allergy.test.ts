@@ -114,9 +114,14 @@ describe('qualifiers', () => {
     expect(getAllergyLevel({ name: 'Ketchup' }, ['milk'], { notes: ['vegan'] })).toBe('notRated');
   });
 
-  it('still finds milk in lactose-free milk', () => {
-    expect(getAllergyLevel({ name: 'laktosefreie Milch' }, ['milk'])).toBe('critical');
-  });
+  it.each(['user', 'model'])(
+    'still finds milk in lactose-free milk named by the %s',
+    (nameSource) => {
+      expect(getAllergyLevel({ name: 'laktosefreie Milch', nameSource }, ['milk'])).toBe(
+        'critical',
+      );
+    },
+  );
 
   it.each([
     [['gluten'], 'unremarkable'],
@@ -127,6 +132,14 @@ describe('qualifiers', () => {
 });
 
 describe('free-text allergens', () => {
+  it('rates an item of low confidence as noteworthy', () => {
+    expect(getAllergyLevel({ name: 'Kiwi', confidence: 0.5 }, ['Kiwi'])).toBe('noteworthy');
+  });
+
+  it('gives no all-clear for a varying recipe', () => {
+    expect(getAllergyLevel({ name: 'Ketchup' }, ['Kiwi'])).toBe('notRated');
+  });
+
   it.each([
     ['Kiwi', 'Kiwis', 'critical'],
     ['Tomaten', 'Tomatenmark', 'critical'],
@@ -173,5 +186,63 @@ describe('free-text allergens', () => {
     ['Pute', 'Geflügel'],
   ])('warns of %s as uncertain in the generic food %s', (allergen, name) => {
     expect(getAllergyLevel({ name }, [allergen])).toBe('noteworthy');
+  });
+});
+
+describe('free-text allergens that mean more than one food', () => {
+  it.each([
+    ['Chili', 'Sambal Oelek'],
+    ['Curry', 'Currypulver'],
+    ['Schokolade', 'Kakaopulver'],
+    ['Kohl', 'Brokkoli'],
+    ['pepper', 'bell pepper'],
+    ['Alkohol', 'Bier'],
+    ['Koffein', 'Kaffee'],
+    ['Süßstoff', 'Aspartam'],
+    ['Farbstoffe', 'Karmin'],
+    ['Konservierungsstoffe', 'Kaliumsorbat'],
+    ['Essig', 'Apfelessig'],
+    ['Innereien', 'Kalbsleber'],
+    ['Trockenobst', 'Rosinen'],
+    ['Nüsse', 'Erdnüsse'],
+    ['Sesam Kiwi', 'Kiwi'],
+  ])('rates %s as critical in %s', (allergen, name) => {
+    expect(getAllergyLevel({ name }, [allergen])).toBe('critical');
+  });
+
+  it.each([
+    ['Schwein', 'Gelatine'],
+    ['rotes Fleisch', 'Leber'],
+    ['Hefe', 'Bier'],
+    ['Haselnuss', 'Walnüsse'],
+  ])('warns of %s as uncertain in %s', (allergen, name) => {
+    expect(getAllergyLevel({ name }, [allergen])).toBe('noteworthy');
+  });
+});
+
+describe('a plain food in a photo', () => {
+  it('gives no all-clear for a food that is usually served prepared', () => {
+    expect(getAllergyLevel({ name: 'Rotkohl' }, ['sesame'], { source: 'photo' })).toBe('notRated');
+  });
+
+  it.each([
+    ['Rotkohl', 'Apfel'],
+    ['Blattspinat', 'milk'],
+    ['Reis mit Spinat', 'milk'],
+    ['Feldsalat', 'mustard'],
+    ['Linsen', 'celery'],
+    ['Scholle', 'gluten'],
+  ])('warns that %s may be served with %s', (name, allergen) => {
+    expect(getAllergyLevel({ name, nameSource: 'model' }, [allergen], { source: 'photo' })).toBe(
+      'noteworthy',
+    );
+  });
+
+  it.each([
+    ['roher Spinat', 'photo'],
+    ['Spinat', 'text'],
+    ['Spinat', 'recipe'],
+  ])('takes %s from the source %s literally', (name, source) => {
+    expect(getAllergyLevel({ name }, ['milk'], { source })).toBe('unremarkable');
   });
 });

@@ -60,6 +60,12 @@ export interface Thresholds {
   critical: number;
 }
 
+/** One item's part of a meal's amount, unrounded; null where it is unknown. */
+export interface ItemAmount {
+  subject: string;
+  amount: number | null;
+}
+
 interface AmountReason {
   code: 'amount';
   level: CheckLevel;
@@ -69,6 +75,7 @@ interface AmountReason {
   thresholds: Thresholds;
   /** True when the error of an estimated portion could reach the next threshold. */
   shouldCheckPortion: boolean;
+  itemAmounts: ItemAmount[];
 }
 
 interface CheckedMedicationsReason {

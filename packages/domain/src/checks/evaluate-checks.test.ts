@@ -51,6 +51,10 @@ describe('evaluateChecks', () => {
     expect(listSkippedChecks(meal, buildProfile(profile))).toEqual(['ibs', 'gluten', 'pregnancy']);
   });
 
+  it('names no skipped checks for a full scan', () => {
+    expect(listSkippedChecks(buildMeal(), buildProfile(profile))).toEqual([]);
+  });
+
   it('lists the allergens seen, not rated, without a profile', () => {
     expect(evaluateChecks(buildMeal([{ name: 'Sesam' }]), null, catalog)).toMatchObject([
       { check: 'allergy', level: 'notRated', reasons: [{ seenAllergens: ['sesame'] }] },

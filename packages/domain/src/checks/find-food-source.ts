@@ -1,8 +1,14 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import type { Source } from '../foods/food-contents.ts';
 import type { Food } from '../foods/food.ts';
-import { EU_ALLERGENS } from '../foods/triggers.ts';
+import { EU_ALLERGENS, type Trigger } from '../foods/triggers.ts';
 import type { FoodMatch } from '../matching/match-foods.ts';
+
+/** "Alkohol" and "Koffein" resolve to these foods, which other foods list only as a trigger. */
+const TRIGGERS_BY_FOOD_ID: Partial<Record<string, Trigger>> = {
+  spirits: 'alcohol',
+  caffeine: 'caffeine',
+};
 
 /** Lists the groups to which a food belongs: citrus fruit and fruit for the orange. */
 function listGroupIds(foodId: string, catalog: FoodCatalog): string[] {
@@ -63,6 +69,10 @@ export function findFoodSource(
   allergenFood: Food,
   catalog: FoodCatalog,
 ): Source | undefined {
+  const trigger = TRIGGERS_BY_FOOD_ID[allergenFood.id];
+  const triggerSource = trigger && match.triggerSources.get(trigger);
+  if (triggerSource) return triggerSource;
+
   const memberSource = findMemberSource(match, allergenFood, catalog);
   if (memberSource) return memberSource;
 

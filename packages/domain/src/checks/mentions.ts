@@ -1,4 +1,5 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
+import { applyAddition } from '../matching/apply-addition.ts';
 import { type FoodMatch, matchFoods, type TextMatch } from '../matching/match-foods.ts';
 import type { Meal, MealItem } from '../meals/meal.ts';
 
@@ -49,11 +50,31 @@ function createMention(fields: Omit<Mention, 'textMatch'>, catalog: FoodCatalog)
   return { ...fields, textMatch: { ...textMatch, matches } };
 }
 
-function listItemMentions(item: MealItem, catalog: FoodCatalog): Mention[] {
+/** A photo's "Rotkohl" is braised and its "Feldsalat" dressed, unless the name says "roh". */
+function addKitchenIngredients(mention: Mention, catalog: FoodCatalog): Mention {
+  const { textMatch } = mention;
+  const matches = textMatch.matches.map((match) => {
+    const { servedWithIds } = match.food;
+    const isPrepared = textMatch.components?.some(
+      ({ headFood, state }) => headFood === match.food && state !== 'bought',
+    );
+    if (!servedWithIds || !isPrepared) return match;
+
+    const addition = { possibleIngredientIds: servedWithIds, hasVariableRecipe: true };
+    return { ...applyAddition(match, addition, catalog), clearedTriggers: match.clearedTriggers };
+  });
+  return { ...mention, textMatch: { ...textMatch, matches } };
+}
+
+function listItemMentions(item: MealItem, meal: Meal, catalog: FoodCatalog): Mention[] {
   const subject = item.name;
   const isFromModel = item.nameSource === 'model';
+  const mention = createMention(
+    { origin: 'item', subject, text: item.name, isFromModel, item },
+    catalog,
+  );
   return [
-    createMention({ origin: 'item', subject, text: item.name, isFromModel, item }, catalog),
+    meal.source === 'photo' ? addKitchenIngredients(mention, catalog) : mention,
     ...item.likelyIngredients.map((text) =>
       createMention(
         { origin: 'likelyIngredient', subject, text, isFromModel: true, item },
@@ -70,7 +91,7 @@ export function matchMeal(meal: Meal, catalog: FoodCatalog): MatchedMeal {
     isFromModel: boolean,
   ): Mention => createMention({ origin, subject: text, text, isFromModel, item: null }, catalog);
 
-  const mentions = meal.items.flatMap((item) => listItemMentions(item, catalog));
+  const mentions = meal.items.flatMap((item) => listItemMentions(item, meal, catalog));
   // The items of a typed meal or a recipe are complete; a photo's dish name can reveal more.
   if (meal.source === 'photo') mentions.push(createMealMention('dishName', meal.name, true));
   mentions.push(...meal.notes.map((note) => createMealMention('note', note, false)));

@@ -47,8 +47,36 @@ describe('blood pressure check', () => {
     expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe(expectedLevel);
   });
 
+  it('names the item whose amount is unknown', () => {
+    const meal = buildMeal([{ name: 'Suppe', nutrientsPer100g: { sodiumMg: null } }]);
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).reasons[0]).toEqual({
+      code: 'unknownAmount',
+      level: 'notRated',
+      nutrient: 'sodiumMg',
+      subject: 'Suppe',
+    });
+  });
+
+  it("lists each item's part of the amount", () => {
+    const meal = buildMeal([{ grams: 50, nutrientsPer100g: { sodiumMg: 600 } }]);
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).reasons).toMatchObject([
+      { code: 'amount', itemAmounts: [{ subject: 'Reis', amount: 300 }] },
+    ]);
+  });
+
+  it.each([
+    [600, true],
+    [300, false],
+  ])('does not ask to check %d mg if isPortionConfirmed is %s', (sodiumMg, isPortionConfirmed) => {
+    const meal = buildMeal([{ nutrientsPer100g: { sodiumMg } }], { isPortionConfirmed });
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).reasons[0].shouldCheckPortion).toBe(false);
+  });
+
   it('asks to check an estimated portion whose error could reach the next threshold', () => {
-    const meal = buildMeal([{ nutrientsPer100g: { sodiumMg: 600 } }], {
+    const meal = buildMeal([{ nutrientsPer100g: { sodiumMg: 750 } }], {
       isPortionConfirmed: false,
     });
 

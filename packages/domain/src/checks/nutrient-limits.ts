@@ -7,9 +7,15 @@ import {
   sumAmounts,
 } from '../nutrients/nutrients.ts';
 import type { CheckLevel } from './check-level.ts';
-import type { CheckReason, Doubt, LimitedNutrient, Thresholds } from './check-result.ts';
+import type {
+  CheckReason,
+  Doubt,
+  ItemAmount,
+  LimitedNutrient,
+  Thresholds,
+} from './check-result.ts';
 import type { MatchedMeal } from './mentions.ts';
-import { type ItemAmount, listVitaminKAmounts } from './vitamin-k.ts';
+import { listVitaminKAmounts } from './vitamin-k.ts';
 
 /** Per serving. These are the product's own limits, not guideline values. */
 const THRESHOLDS: Record<LimitedNutrient, Thresholds> = {
@@ -70,7 +76,16 @@ export function rateNutrient(matchedMeal: MatchedMeal, nutrient: LimitedNutrient
     .map(({ subject }) => subject);
 
   return [
-    { code: 'amount', level, nutrient, amount, isComplete, thresholds, shouldCheckPortion },
+    {
+      code: 'amount',
+      level,
+      nutrient,
+      amount,
+      isComplete,
+      thresholds,
+      shouldCheckPortion,
+      itemAmounts,
+    },
     ...[...new Set(unknownSubjects)].map((subject): Doubt => ({
       code: 'unknownAmount',
       level: 'notRated',

@@ -20,7 +20,8 @@ const ALLERGEN_WORDS: Record<Allergen, string[]> = {
   ],
   eggs: ['ei', 'eier', 'huehnerei', 'huehnereier', 'huehnereiweiss', 'egg', 'eggs'],
   fish: ['fisch', 'fische', 'fish', 'seafood'],
-  peanuts: ['erdnuss', 'erdnuesse', 'peanut', 'peanuts'],
+  // Many people who type "Nüsse" mean peanuts too.
+  peanuts: ['erdnuss', 'erdnuesse', 'peanut', 'peanuts', 'nuss', 'nuesse', 'nut', 'nuts'],
   soybeans: ['soja', 'sojabohnen', 'soy', 'soya', 'soybean', 'soybeans'],
   milk: ['milch', 'kuhmilch', 'milcheiweiss', 'milchprodukte', 'milk', 'dairy'],
   nuts: ['nuss', 'nuesse', 'schalenfruechte', 'nut', 'nuts'],
@@ -45,6 +46,15 @@ const ALLERGEN_WORDS: Record<Allergen, string[]> = {
   histamine: ['histamin', 'histamine'],
   sorbitol: ['sorbit', 'sorbitol'],
 };
+
+/** As an allergy, these words mean more foods than in a meal, where "Curry" is only the dish. */
+const WIDER_MEANINGS: { words: string[]; foodIds: string[] }[] = [
+  { words: ['chili', 'chilli'], foodIds: ['chili'] },
+  { words: ['curry'], foodIds: ['curry-powder', 'curry-paste'] },
+  { words: ['kakao', 'schokolade', 'chocolate'], foodIds: ['cocoa'] },
+  { words: ['kohl', 'cabbage'], foodIds: ['brassicas'] },
+  { words: ['pepper'], foodIds: ['bell-pepper'] },
+];
 
 const ALLERGY_WORDING =
   /allergi(?:en?|sch|es|c)(?: gegen| auf| to)?|allergy|intoleran(?:z|ce|t)|unvertr(?:ä|ae)glichkeit/gi;
@@ -78,7 +88,10 @@ export function resolveAllergen(text: string, catalog: FoodCatalog): ResolvedAll
   }
 
   const { matches, unrecognizedWords } = matchFoods(foodText, catalog);
-  const foods = matches.map((match) => match.food);
+  const widerFoods = WIDER_MEANINGS.filter((meaning) =>
+    meaning.words.includes(words.join(' ')),
+  ).flatMap(({ foodIds }) => foodIds.map(catalog.getFood));
+  const foods = [...new Set([...matches.map((match) => match.food), ...widerFoods])];
   const isUnderstood = foods.length > 0 || unrecognizedWords.length > 0;
   return { text, allergens, foods, unmatchedWords: isUnderstood ? unrecognizedWords : [text] };
 }

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildMeal, runCheck } from '../../test/builders.ts';
+import { buildMeal, buildProfile, catalog, runCheck } from '../../test/builders.ts';
+import { createFoodCatalog } from '../foods/food-catalog.ts';
+import { evaluateChecks } from './evaluate-checks.ts';
 
 function getSubstitute(checkKind, name, profile) {
   const { reasons } = runCheck(checkKind, buildMeal([{ name, grams: 15 }]), profile);
@@ -37,5 +39,71 @@ describe('substitutes', () => {
 
   it('offers none for vitamin K', () => {
     expect(getSubstitute('medication', 'Natto', { medications: ['anticoagulant'] })).toBeNull();
+  });
+});
+
+describe('the only substitute of a paste with sesame', () => {
+  function buildFood(id, { sodiumMg = 100, ...overrides }) {
+    const water = catalog.getFood('water');
+    const nutrientsPer100g = { ...water.nutrientsPer100g, sodiumMg };
+    return {
+      ...water,
+      id,
+      names: { de: [id], en: [id] },
+      nutrientsPer100g,
+      defaultPortionGrams: 10,
+      ...overrides,
+    };
+  }
+
+  /** The meal has 400 mg of sodium, which is 100 mg below the first threshold. */
+  function getSubstituteKind({ paste, spread, item, profile }) {
+    const foods = [
+      buildFood('paste', { triggers: ['sesame'], substituteIds: ['spread'], ...paste }),
+      buildFood('spread', { ...spread }),
+      buildFood('dish', { ingredientIds: ['paste'] }),
+      buildFood('water', {}),
+    ];
+    const meal = buildMeal([
+      { name: 'water', grams: 1 },
+      { name: 'paste', nutrientsPer100g: { sodiumMg: 400 }, ...item },
+    ]);
+    const healthProfile = buildProfile({
+      allergens: ['sesame', 'fish'],
+      conditions: ['hypertension', 'ibs'],
+      ...profile,
+    });
+    return evaluateChecks(meal, healthProfile, createFoodCatalog(foods))[0].reasons[0].substitute
+      .kind;
+  }
+
+  const VARIABLE = { hasVariableRecipe: true };
+  const SESAME_FREE = { ...VARIABLE, absentTriggers: ['sesame'] };
+
+  it.each([
+    ['stays below the sodium threshold', { spread: { sodiumMg: 199 } }],
+    ['replaces a small part of a dish', { spread: { sodiumMg: 200 }, item: { name: 'dish' } }],
+    [
+      'replaces a likely ingredient',
+      { spread: { sodiumMg: 200 }, item: { name: 'big water', likelyIngredients: ['paste'] } },
+    ],
+    ['varies like the paste, but never has sesame', { paste: VARIABLE, spread: SESAME_FREE }],
+    ['replaces an item of low confidence', { item: { confidence: 0.5 } }],
+  ])('is offered if it %s', (_, overrides) => {
+    expect(getSubstituteKind(overrides)).toBe('replace');
+  });
+
+  it.each([
+    ['reaches the sodium threshold', { spread: { sodiumMg: 200 } }],
+    ['has an unknown amount of sodium', { spread: { sodiumMg: null } }],
+    [
+      'reaches the vitamin K threshold',
+      { spread: { vitaminKUg: 60 }, profile: { medications: ['anticoagulant'] } },
+    ],
+    ['varies, and the paste does not', { spread: SESAME_FREE }],
+    ['varies, and could have sesame', { paste: VARIABLE, spread: VARIABLE }],
+    ['has an unmatched allergy in its name', { profile: { allergens: ['sesame', 'Spr'] } }],
+  ])('is not offered if it %s', (_, overrides) => {
+    expect(getSubstituteKind(overrides)).toBe('omit');
   });
 });

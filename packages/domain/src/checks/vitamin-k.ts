@@ -4,17 +4,13 @@ import { isCookingFat } from '../ingredients/ingredient-grams.ts';
 import type { FoodMatch } from '../matching/match-foods.ts';
 import type { MealItem } from '../meals/meal.ts';
 import { scaleAmount } from '../nutrients/nutrients.ts';
+import type { ItemAmount } from './check-result.ts';
 import type { MatchedMeal, Mention } from './mentions.ts';
 
 /** In 100 g or in the usual portion, whichever is more. */
 const MIN_HIGH_VITAMIN_K_UG = 60;
 // Even as parsley, a lighter item would supply only half of the lower threshold.
 const MIN_RELEVANT_ITEM_GRAMS = 2;
-
-export interface ItemAmount {
-  subject: string;
-  amount: number | null;
-}
 
 /** An item without kcal is unknown or could not be weighed, so its grams are only a guess. */
 function isWeighed(item: MealItem): boolean {

@@ -54,6 +54,7 @@ describe('structure', () => {
       [
         food.ingredientIds,
         food.possibleIngredientIds ?? [],
+        food.servedWithIds ?? [],
         food.groupIds ?? [],
         food.substituteIds,
         food.lookalikeId ?? [],

@@ -85,6 +85,8 @@ export interface Food extends SourcedComposition {
   ingredientIds: string[];
   /** What the food often contains. Their triggers are inherited as possible. */
   possibleIngredientIds?: string[];
+  /** What a kitchen usually adds to this food. It counts as possible in a photo. */
+  servedWithIds?: string[];
   /** The generic foods that can mean this one: `citrus-fruit` for `orange`. Nothing is inherited. */
   groupIds?: string[];
   hasVariableRecipe: boolean;

@@ -38,15 +38,21 @@ export interface MealText {
   notes: string[];
 }
 
+/** Joins "Voll-" and "milch". The hyphens of "Soja-Lecithin" and "Weizen- und Roggenmehl" stay. */
+function joinHyphenatedLines(text: string): string {
+  return text
+    .replace(HYPHENATED_LINE_END, '')
+    .replace(/(?<=\p{L}-)\n(?=\p{Lu})/gu, '')
+    .replace(/(?<=\p{L}-)\n(?=\p{Ll})/gu, ' ');
+}
+
+/** Removes invisible characters and Markdown emphasis, and unifies spaces and line breaks. */
 function cleanText(text: string): string {
   return removeInvisibleCharacters(text.replace(/\u00AD\r?\n/g, ''))
     .split(/\r\n|[\n\r\u2028\u2029]/)
     .map((line) => collapseWhitespace(line.replace(/\p{Cc}/gu, ' ').replace(/_|\*\*/g, '')))
     .join('\n')
-    .trim()
-    .replace(HYPHENATED_LINE_END, '')
-    .replace(/(?<=\p{L}-)\n(?=\p{Lu})/gu, '')
-    .replace(/(?<=\p{L}-)\n(?=\p{Ll})/gu, ' ');
+    .trim();
 }
 
 /** A list with amounts is a recipe, even under the header "Zutaten". */
@@ -93,7 +99,7 @@ function isRemark(text: string, catalog: FoodCatalog): boolean {
 
 /** Divides a typed meal or a pasted ingredient label into its title, items and notes. */
 export function parseMealText(typedText: string, catalog: FoodCatalog): MealText {
-  const text = cleanText(typedText);
+  const text = joinHyphenatedLines(cleanText(typedText));
   const [mealTitleMatch] = text.matchAll(MEAL_TITLE);
   const { title, body, hasHeader } = splitTitle(text.replace(MEAL_TITLE, '').trim());
   const isLabel = isLabelText(body, hasHeader);

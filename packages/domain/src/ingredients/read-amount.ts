@@ -5,6 +5,8 @@ import { isMetricUnit, readUnit } from './read-unit.ts';
 
 const CONVERTED_FRACTION_DIGITS = 6;
 const KILO_FACTOR = 1000;
+const APPROXIMATION =
+  /^(?:(?:ca|approx)(?:\. ?| )|(?:circa|etwa|ungefähr|knapp|gut|about|around|roughly|approximately) |[~≈] ?)/i;
 const UNIT_SEPARATOR = /^ ?[-–]? ?/;
 
 const SIZE_PATTERNS: [IngredientSize, RegExp][] = [
@@ -105,10 +107,7 @@ function readUncountedUnit(text: string): Prefix<Amount> | null {
 
 /** Reads quantity, unit and size from the start of `text`, whose words have single spaces. */
 export function readAmount(text: string): Prefix<Amount> | null {
-  const exactText = text
-    .replace(/^(?:(?:ca|approx)(?:\. ?| )|(?:circa|etwa|ungefähr|knapp|gut) |[~≈] ?)/i, '')
-    .replace(/^(?:about|around|roughly|approximately) /i, '')
-    .replace(ABBREVIATED_LARGE, '$1 große ');
+  const exactText = text.replace(APPROXIMATION, '').replace(ABBREVIATED_LARGE, '$1 große ');
   if (NAME_WITH_NUMBER.test(exactText)) return null;
 
   const quantity = readQuantity(exactText);

@@ -1,11 +1,14 @@
 import { type Group, hasNoun } from './group-terms.ts';
 import { hasTermOfKind, type Term } from './read-terms.ts';
+import type { Link } from './vocabulary/meaning.ts';
 
 /** A group that names a food, with the words from other groups that refer to it. */
 export interface NounGroup extends Group {
   /** The terms after its "ohne". */
   exclusions: Term[];
 }
+
+const CLAUSE_LINKS: Link[] = ['sentence', 'comma', 'colon'];
 
 // The ending shows that a German adjective precedes its noun: "Nudeln, vegane, scharfe Sauce".
 const ATTRIBUTIVE_ADJECTIVE =
@@ -53,56 +56,60 @@ function createNounGroup(group: Group, leadingGroups: readonly Group[]): NounGro
   };
 }
 
+/** A compound such as "ohne Nussstreusel" says nothing about the nuts in the rest. */
+function excludesFromPreviousFood(group: Group, previousGroup: Group | undefined): boolean {
+  if (!previousGroup || group.terms.length !== 1) return false;
+  return hasNoun(previousGroup) || hasOnlyQualifiers(previousGroup);
+}
+
+/** In "Steak mit Pommes, blutig", the preparation may belong to either food, so both get it. */
+function attachDescription(
+  group: Group,
+  referent: NounGroup,
+  mainGroup: NounGroup | undefined,
+): void {
+  referent.terms.push(
+    ...(hasOnlyQualifiers(group) ? group.terms : group.terms.filter(isNotQualifier)),
+  );
+  if (mainGroup !== referent) mainGroup?.terms.push(...group.terms.filter(isPreparation));
+}
+
 /** Merges each group without a noun, and each exclusion, into the group that it refers to. */
 export function attachGroups(groups: readonly Group[]): NounGroup[] {
   const nounGroups: NounGroup[] = [];
-  // The latest noun group of the sentence, by bracket depth.
-  const referents: (NounGroup | undefined)[] = [];
+  // The latest noun group of the sentence.
+  const referentsByDepth: (NounGroup | undefined)[] = [];
+  // The first noun group of the clause.
   let mainGroup: NounGroup | undefined;
+  // The groups that wait for the next noun.
   let leadingGroups: Group[] = [];
 
   for (const [index, group] of groups.entries()) {
-    if (group.link === 'sentence') referents[group.bracketDepth] = undefined;
-    if (group.link === 'openBracket')
-      referents[group.bracketDepth] = referents[group.bracketDepth - 1];
-    const referent = referents[group.bracketDepth];
+    const depth = group.bracketDepth;
+    if (group.link === 'sentence') referentsByDepth[depth] = undefined;
+    if (group.link === 'openBracket') referentsByDepth[depth] = referentsByDepth[depth - 1];
+    const referent = leadingGroups.length === 0 ? referentsByDepth[depth] : undefined;
     const previousGroup = groups[index - 1];
 
     if (group.presence === 'excluded') {
-      const followsReferent =
-        !!previousGroup &&
-        leadingGroups.length === 0 &&
-        (hasNoun(previousGroup) || hasOnlyQualifiers(previousGroup));
-      // A compound such as "ohne Nussstreusel" says nothing about the nuts in the rest.
-      if (followsReferent && group.terms.length === 1) referent?.exclusions.push(...group.terms);
+      if (excludesFromPreviousFood(group, previousGroup)) referent?.exclusions.push(...group.terms);
     } else if (hasNoun(group)) {
       const nounGroup = createNounGroup(group, leadingGroups);
       nounGroups.push(nounGroup);
-      referents[group.bracketDepth] = nounGroup;
-      if (['sentence', 'comma', 'colon'].includes(nounGroup.link)) mainGroup = nounGroup;
+      referentsByDepth[depth] = nounGroup;
+      if (CLAUSE_LINKS.includes(nounGroup.link)) mainGroup = nounGroup;
       leadingGroups = [];
-    } else if (referent && leadingGroups.length === 0 && refersBack(group, previousGroup)) {
-      referent.terms.push(
-        ...(hasOnlyQualifiers(group) ? group.terms : group.terms.filter(isNotQualifier)),
-      );
-      // In "Steak mit Pommes, blutig", the preparation may belong to either food.
-      if (mainGroup !== referent) mainGroup?.terms.push(...group.terms.filter(isPreparation));
+    } else if (referent && refersBack(group, previousGroup)) {
+      attachDescription(group, referent, mainGroup);
     } else if (group.terms.length > 0) {
       leadingGroups.push(group);
     }
   }
 
-  const remainingTerms = leadingGroups.flatMap(({ terms }) => terms.filter(isPreparation));
-  for (const nounGroup of new Set([mainGroup, nounGroups.at(-1)]))
-    nounGroup?.terms.push(...remainingTerms);
-  if (nounGroups.length > 0) return nounGroups;
-  return [
-    {
-      link: 'sentence',
-      terms: remainingTerms,
-      bracketDepth: 0,
-      presence: 'present',
-      exclusions: [],
-    },
-  ];
+  const terms = leadingGroups.flatMap((group) => group.terms.filter(isPreparation));
+  if (nounGroups.length === 0) {
+    return [{ link: 'sentence', terms, bracketDepth: 0, presence: 'present', exclusions: [] }];
+  }
+  for (const nounGroup of new Set([mainGroup, nounGroups.at(-1)])) nounGroup?.terms.push(...terms);
+  return nounGroups;
 }

@@ -3,7 +3,7 @@ import type { Food } from '../foods/food.ts';
 
 type FoodTest = (food: Food, contents: FoodContents) => boolean;
 
-const MIN_FRUIT_SUGAR_GRAMS_PER_100G = 4;
+const MIN_SWEET_SUGAR_GRAMS_PER_100G = 4;
 const POULTRY_IDS = ['chicken', 'turkey'];
 
 const hasMeat: FoodTest = (_, { animalSources }) =>
@@ -15,6 +15,17 @@ const hasPoultry: FoodTest = (_, { ingredientSources }) =>
 const hasRedMeat: FoodTest = (food, contents) =>
   hasMeat(food, contents) && !hasPoultry(food, contents);
 
+function isSweetProduce({ aisle, nutrientsPer100g }: Food): boolean {
+  return aisle === 'produce' && (nutrientsPer100g.sugar ?? 0) >= MIN_SWEET_SUGAR_GRAMS_PER_100G;
+}
+
+export function isFruit(food: Food): boolean {
+  const { groupIds = [] } = food;
+  return (
+    groupIds.includes('citrus-fruit') || (isSweetProduce(food) && !groupIds.includes('vegetables'))
+  );
+}
+
 const FOOD_TESTS = {
   meat: hasMeat,
   poultry: hasPoultry,
@@ -25,8 +36,8 @@ const FOOD_TESTS = {
   egg: (food, { animalSources }) => animalSources.has('egg') && food.aisle !== 'grains',
   plainEgg: (food, { animalSources }) => animalSources.has('egg') && food.aisle === 'dairy',
   dairy: (_, { animalSources }) => animalSources.has('milk'),
-  fruit: ({ aisle, nutrientsPer100g }) =>
-    aisle === 'produce' && (nutrientsPer100g.sugar ?? 0) >= MIN_FRUIT_SUGAR_GRAMS_PER_100G,
+  drink: ({ aisle }) => aisle === 'drinks',
+  sweetProduce: isSweetProduce,
 } satisfies Record<string, FoodTest>;
 
 /** The kinds of food on which a word can have a meaning of its own. */

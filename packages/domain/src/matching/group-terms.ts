@@ -1,8 +1,14 @@
 import { hasTermOfKind, type Term } from './read-terms.ts';
-import type { Link } from './vocabulary/meaning.ts';
+import type { Link, Preparation } from './vocabulary/meaning.ts';
 
 const ORDINARY_VERSION =
   /^(?:normal|klassi|original|tradition|herkoemmlich|regul|classic|standard|plain)/;
+
+const PARTIAL_AMOUNT = /^(?:halb|half|einige|some|\d\d?)$/;
+const UNKNOWN_RECIPE: Preparation = {
+  kind: 'preparation',
+  additions: [{ hasVariableRecipe: true }],
+};
 
 /** The terms between two links: one food with the words that describe it. */
 export interface Group {
@@ -63,8 +69,18 @@ function markExclusions(groups: readonly Group[], isConditional: boolean): void 
   }
 }
 
-/** Drops the qualifiers of "nicht vegan", "auf Wunsch vegan" and "vegan oder klassisch". */
-function removeUnreliableQualifiers(groups: readonly Group[], isConditional: boolean): void {
+/** A denied or optional qualifier implies a recipe that is not named: "Reis (nicht erdnussfrei)". */
+function toRecipeHint(term: Term): Term {
+  return term.meaning.kind === 'qualifier' ? { ...term, meaning: UNKNOWN_RECIPE } : term;
+}
+
+/** Whether a qualifier covers only a part of the food: "Pizza halb vegan", "Kekse, davon 2 vegan". */
+function isPartlyQualified({ terms }: Group): boolean {
+  return terms.at(-1)?.meaning.kind === 'qualifier' && PARTIAL_AMOUNT.test(terms.at(-2)?.key ?? '');
+}
+
+/** Drops the qualifiers of "vegan oder klassisch", of a heading, of a part and of traces. */
+function removeUnreliableQualifiers(groups: readonly Group[]): void {
   for (const [index, group] of groups.entries()) {
     if (!hasTermOfKind(group.terms, 'qualifier')) continue;
 
@@ -74,7 +90,7 @@ function removeUnreliableQualifiers(groups: readonly Group[], isConditional: boo
 
     // "glutenfrei: nein", or the heading of the next list.
     const isHeading = groups[index + 1]?.link === 'colon' && !hasNoun(group);
-    if (isConditional || isAlternative || isHeading || group.presence === 'uncertain') {
+    if (isAlternative || isHeading || isPartlyQualified(group) || group.presence === 'uncertain') {
       group.terms = group.terms.filter(({ meaning }) => meaning.kind !== 'qualifier');
     }
   }
@@ -90,11 +106,12 @@ export function hasCondition(terms: readonly Term[]): boolean {
   });
 }
 
+/** Splits `terms` at their links, and marks each group as present, uncertain or excluded. */
 export function groupTerms(terms: readonly Term[]): Group[] {
   const isConditional = hasCondition(terms);
-  const groups = splitAtLinks(terms);
+  const groups = splitAtLinks(isConditional ? terms.map(toRecipeHint) : terms);
   markTraces(groups);
   markExclusions(groups, isConditional);
-  removeUnreliableQualifiers(groups, isConditional);
+  removeUnreliableQualifiers(groups);
   return groups;
 }

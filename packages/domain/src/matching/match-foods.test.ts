@@ -291,6 +291,26 @@ describe('preparations', () => {
   });
 });
 
+describe('shapes', () => {
+  it.each([
+    'Kokoswürfel',
+    'Paprikastange',
+    'Apfelstreifen',
+    'Kirschstückchen',
+    'almond slice',
+    'date slice',
+  ])('gives no all-clear for the baked good %s', (name) => {
+    expect(getAllergyLevel(name, 'gluten')).not.toBe('unremarkable');
+  });
+
+  it.each(['Paprikastreifen', 'Mangowürfel', 'apple slices', 'tomato slice', 'almond slices'])(
+    'reads %s as the plain food',
+    (name) => {
+      expect(getAllergyLevel(name, 'gluten')).toBe('unremarkable');
+    },
+  );
+});
+
 describe('qualifiers', () => {
   it.each([
     ['glutenfreie Spätzle', 'gluten'],
@@ -349,6 +369,8 @@ describe('qualifiers', () => {
     'glutenfreie Nudeln auf Anfrage',
     'pasta (gluten-free optional)',
     'Nudeln, glutenfrei?',
+    'Pizza halb glutenfrei',
+    'Kekse, davon 2 glutenfrei',
     'glutenfreie oder normale Nudeln',
     'normale oder glutenfreie Nudeln',
     'Nudeln (klassisch/glutenfrei)',
@@ -358,6 +380,10 @@ describe('qualifiers', () => {
     'Nudeln, glutenfrei - nein',
   ])('clears nothing in %s', (text) => {
     expect(getPresence(text, 'gluten')).not.toBe('absent');
+  });
+
+  it('gives no all-clear for a denied qualifier on a plain food', () => {
+    expect(getAllergyLevel('Reis (nicht erdnussfrei)', 'peanuts')).toBe('notRated');
   });
 
   it('removes the animal sources of a whole vegan compound', () => {
@@ -385,6 +411,16 @@ describe('exclusions', () => {
     ['no-salt-peanuts', 'peanuts', 'possible'],
     ['egg free-range', 'eggs', 'certain'],
     ['Fisch frei von Gräten', 'fish', 'certain'],
+    ['Schnitzel ohne Ei', 'eggs', 'possible'],
+    ['Ramen ohne Ei', 'eggs', 'possible'],
+    ['Bratwurst ohne Senf', 'mustard', 'possible'],
+    ['Pad Thai ohne Erdnüsse', 'peanuts', 'possible'],
+    ['Müsli ohne Milch', 'milk', 'possible'],
+    ['Baklava ohne Nüsse', 'nuts', 'possible'],
+    ['Galette ohne Ei', 'eggs', 'possible'],
+    ['Halva ohne Sesam', 'sesame', 'possible'],
+    ['Edamame ohne Soja', 'soybeans', 'possible'],
+    ['Paella ohne Krebstiere', 'crustaceans', 'possible'],
     ['Sahne ohne Milch', 'milk', 'possible'],
     ['Marzipan ohne Nüsse', 'nuts', 'possible'],
     ['Spätzle ohne rohes Ei', 'eggs', 'certain'],

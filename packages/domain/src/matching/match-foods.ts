@@ -34,7 +34,15 @@ function matchTokens(tokens: readonly Token[], catalog: FoodCatalog): TextMatch 
   };
 }
 
-/** Finds the catalog's foods in German or English `text`: tokens, then terms, groups and matches. */
+/**
+ * Finds the catalog's foods in German or English `text`. For "Lachs, paniert, mit Zitronenreis":
+ *
+ * 1. `tokenizeText` splits it into words, numbers and punctuation.
+ * 2. `readTerms` gives each phrase, word or part of a compound a meaning: food, preparation, link.
+ * 3. `groupTerms` splits the terms at the links: [Lachs] [paniert] [Zitronen, reis].
+ * 4. `attachGroups` merges the groups without a noun: [Lachs, paniert] [Zitronen, reis].
+ * 5. `matchGroup` applies each group's words to its foods: salmon with breading, lemon, rice.
+ */
 export function matchFoods(text: string, catalog: FoodCatalog): TextMatch {
   // A name picked from the search means its food even if it has punctuation: "Gelierzucker 2:1".
   const food = catalog.foodsByName.get(toNameKey(text));

@@ -1,10 +1,11 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
-import type { Aisle } from '../foods/food.ts';
 import { applyAddition } from './apply-addition.ts';
-import { applyAllergenExclusion, createMatchWithout } from './apply-exclusion.ts';
+import { applyAllergenExclusion } from './apply-allergen-exclusion.ts';
+import { createMatchWithout } from './create-match-without.ts';
 import { applyQualifier, isChangedByQualifier } from './apply-qualifier.ts';
 import type { NounGroup } from './attach-groups.ts';
 import { createMatch, type FoodMatch, toUncertainMatch } from './food-match.ts';
+import { hasDishName } from './has-dish-name.ts';
 import { listNamedFoods, type NamedFood } from './list-named-foods.ts';
 import { listPreparations, type Term } from './read-terms.ts';
 import type { Preparation, Qualifier } from './vocabulary/meaning.ts';
@@ -16,7 +17,6 @@ interface Modifier {
   maxWordIndex: number;
 }
 
-const AISLES_OF_CUT_FOODS: Aisle[] = ['produce', 'meat', 'fish', 'dairy', 'chilled', 'canned'];
 const WHOLE_GROUP = { minWordIndex: 0, maxWordIndex: Infinity };
 
 /**
@@ -69,25 +69,11 @@ function matchPreparations(terms: readonly Term[], catalog: FoodCatalog): FoodMa
   });
   return listPreparations(terms)
     .flatMap(({ additions }) => additions)
-    .flatMap(({ ingredientIds = [] }) => ingredientIds.map(createIngredientMatch));
+    .flatMap(({ ingredientIds = [] }) => ingredientIds.map(createIngredientMatch))
+    .filter(({ triggerSources }) => triggerSources.size > 0);
 }
 
-/** A compound with a container, shape or adjective can name another food: "Kiwibecher", "Mohnstück", "sweetmeat". */
-function hasDishCompound(terms: readonly Term[]): boolean {
-  return terms.some(({ meaning, text, wordIndex }, index) => {
-    const nextTerm = terms[index + 1];
-    if (nextTerm?.wordIndex !== wordIndex) return false;
-    // A hyphen keeps the adjective literal: "Alaska-Lachs".
-    if (meaning.kind === 'descriptor') return nextTerm.text === text;
-    if (meaning.kind !== 'food') return false;
-
-    const { kind } = nextTerm.meaning;
-    return kind === 'shape'
-      ? !AISLES_OF_CUT_FOODS.includes(meaning.food.aisle)
-      : kind === 'filler' || kind === 'descriptor';
-  });
-}
-
+/** Matches each food of `group`, changed by the group's exclusions, preparations and qualifiers. */
 export function matchGroup(group: NounGroup, catalog: FoodCatalog): FoodMatch[] {
   const namedFoods = listNamedFoods(group);
   if (namedFoods.length === 0) return matchPreparations(group.terms, catalog);
@@ -96,7 +82,7 @@ export function matchGroup(group: NounGroup, catalog: FoodCatalog): FoodMatch[] 
     group.terms.length > namedFoods.length ? listModifiers(group.terms, namedFoods, catalog) : [];
   const exclusions = [...new Map(group.exclusions.map((term) => [term.key, term])).values()];
   // A combination that the catalog lacks, "Zitronenreis" or "Pilze in Sahne", has an unknown recipe.
-  const isDish = namedFoods.length > 1 || group.link === 'in' || hasDishCompound(group.terms);
+  const isDish = namedFoods.length > 1 || group.link === 'in' || hasDishName(group.terms);
   return namedFoods.map(({ food, isCertain, wordIndex }) => {
     let match = createMatchWithout(food, exclusions, catalog);
     for (const modifier of modifiers) {

@@ -194,3 +194,49 @@ describe('createTypedMeal with an ingredient label', () => {
     expect(listItemGrams('Zutaten:\n200 g Reis\n50 g Erbsen')).toEqual([200, 50]);
   });
 });
+
+describe('a unit that implies the food', () => {
+  it.each([
+    ['1 Kugel Vanille', 'Vanille-Eis'],
+    ['Vanille, 2 Kugeln', 'Vanille-Eis'],
+    ['two scoops of strawberry', 'strawberry ice cream'],
+    ['1 Tafel Haselnuss', 'Haselnuss-Schokolade'],
+    ['1 Becher Erdbeere', 'Erdbeere-Joghurt'],
+    ['2 Scheiben Kürbiskern', 'Kürbiskern-Brot'],
+    ['1 Stück Mohn', 'Mohn-Gebäck'],
+    ['1 Stück Kirsch', 'Kirschkuchen'],
+    ['4 cl Marille', 'Marille-Schnaps'],
+    ['1 Glas Orange', 'Orange-Saft'],
+    ['0,5 l Weizen', 'Weizenbier'],
+    ['1 Flasche Hefe', 'Hefeweizen'],
+    ['1 Becher Kakao', 'Kakaogetränk'],
+  ])('reads %s as %s', (text, name) => {
+    expect(listItemNames(text)).toEqual([name]);
+  });
+
+  it.each([
+    ['1 Kugel Mozzarella', 'Mozzarella'],
+    ['1 scoop rice', 'rice'],
+    ['1 Glas Kirschen', 'Kirschen'],
+    ['2 Scheiben Avocado', 'Avocado'],
+    ['20 Kürbiskerne', 'Kürbiskerne'],
+    ['2 cl Limette', 'Limette'],
+    ['100 g Weizen', 'Weizen'],
+    ['1 Würfel Hefe', 'Hefe'],
+  ])('leaves %s as %s', (text, name) => {
+    expect(listItemNames(text)).toEqual([name]);
+  });
+});
+
+describe('added salt and sugar', () => {
+  it.each([
+    ['125 g Stremellachs', 'bloodPressure', 'critical'],
+    ['200 g Cashews, gesalzen', 'bloodPressure', 'noteworthy'],
+    ['150 g gepökeltes Schweinefleisch', 'bloodPressure', 'noteworthy'],
+    ['500 ml gesüßter Tee', 'diabetes', 'critical'],
+  ])('rates %s for %s as %s', (text, checkKind, expected) => {
+    const profile = { conditions: ['hypertension', 'diabetes2'] };
+
+    expect(runCheck(checkKind, createMeal(text), profile).level).toBe(expected);
+  });
+});

@@ -1,5 +1,6 @@
 import { estimateComposition } from '../foods/estimate-composition.ts';
 import type { FoodCatalog } from '../foods/food-catalog.ts';
+import { addImpliedNoun } from '../ingredients/add-implied-noun.ts';
 import { createParsedItems } from '../ingredients/create-items.ts';
 import { getIngredientGrams, getPortionGrams } from '../ingredients/ingredient-grams.ts';
 import { estimateLabelGrams } from '../ingredients/label-grams.ts';
@@ -36,7 +37,7 @@ interface WeighedItems {
 }
 
 function weighTypedItem(itemText: string, catalog: FoodCatalog): WeighedItems {
-  const { ingredient, itemName } = parseItem(itemText, catalog);
+  const { ingredient, itemName } = parseItem(addImpliedNoun(itemText, catalog), catalog);
   const textMatch = matchIngredient(ingredient, catalog);
   const food = getMainFood(textMatch);
   const statedGrams = ingredient.quantity === null ? null : getIngredientGrams(ingredient, food);

@@ -56,6 +56,17 @@ describe('calculateCalorieTarget', () => {
   });
 
   it.each([
+    ['at the age of 18', { birthDate: '2009-06-10' }],
+    ['at a body mass index of 18.5', { heightCm: 200, weightKg: 74 }],
+    ['to maintain weight in pregnancy', { goal: 'maintain', conditions: ['pregnancy'] }],
+    ['for a target exactly at the floor', { rateKgPerWeek: 0.3494 }],
+  ])('sets no limit %s', (_, overrides) => {
+    const profile = buildProfile({ ...WOMAN, goal: 'lose', rateKgPerWeek: 0.25, ...overrides });
+
+    expect(calculateCalorieTarget(profile, TODAY).limit).toBeNull();
+  });
+
+  it.each([
     ['pregnancy', { conditions: ['pregnancy'] }, 1584],
     ['underage', { birthDate: '2010-01-01' }, 1662],
     ['underweight', { weightKg: 50 }, 1464],

@@ -15,11 +15,11 @@ const AMOUNT_WORDS = `zwei drei vier fuenf sechs sieben acht neun zehn zwoelf ha
   prozent grad vol kcal min minute stunde menge groesse belieben bedarf nach_geschmack gehaeuft gestrichen
   gestr geh pk pr hauch
   gram gm tb kilogram litre oz ounce lb pound fl tbsp tsp tablespoon teaspoon spoon spoonful cup pint quart
-  pinch dash splash drop dollop drizzle knob serving handful bunch scoop inch percent hour amount size sized
+  pinch dash splash drop dollop drizzle knob serving handful bunch inch percent hour amount size sized
   groesse_s groesse_m groesse_l size_s size_m size_l
   heaped heaping level packed to_taste needed desired divided`;
 
-const PACKAGING_WORDS = `dose glas glaeser flasche becher packung paeckchen pck pkg pkt paket beutel tuete tube tafel
+const PACKAGING_WORDS = `dose glas glaeser flasche becher packung paeckchen pck pkg pkt paket beutel tuete tube
   karton netz schuessel schaelchen teller kanne kaennchen konserve tk tiefkuehl
   doeschen flaeschchen tuetchen kaestchen muehle handel prepackaged purchased store_bought
   can canned tin tinned jar jarred glass bottle bottled mug tub pack package packet packaged bag box carton
@@ -32,18 +32,18 @@ const SIZE_WORDS = `gross klein mittel mittler mittelgross riesig riesen mini ma
 const CONDITION_WORDS = `frisch warm lauwarm kalt eiskalt heiss kochend gekuehlt abgekuehlt tiefgekuehlt gefroren tiefgefroren
   aufgetaut zimmerwarm zimmertemperatur raumtemperatur reif vollreif ueberreif unreif gereift jung mittelalt
   alte altbacken vortag hart fest zart saftig knackig mager mild leicht kraeftig stark locker
-  festkochend mehligkochend mehlig vorwiegend still unbehandelt ungespritzt ungesalzen gesalzen ungesuesst
+  festkochend mehligkochend mehlig vorwiegend still unbehandelt ungespritzt ungesalzen ungesuesst
   ungezuckert ungewuerzt unpaniert nicht_paniert
   nicht_scharf nicht_zu not_spicy not_too ungeroestet fettarm fettreduziert fettfrei vollfett
-  salzarm salzfrei entrahmt teilentrahmt entoelt haltbar homogenisiert kaltgepresst nativ raffiniert
+  salzarm salzfrei entrahmt teilentrahmt entoelt haltbar homogenisiert nativ raffiniert
   unraffiniert gehaertet ungehaertet jodiert naturtrueb naturbelassen loeslich geschmolzen zerlassen neutral
   handwarm siedend erwaermt glatt griffig glattblaettrig durchwachsen geschmacksneutral saeuerlich poliert
   unpoliert ungefuellt magerstufe halbfettstufe leafy chunky unroasted reconstituted part_skim low_calorie
   kraus sprudelnd vakuumiert vakuumverpackt unjodiert saeurearm essbar edible cloudy unfiltered soluble uncured
   fresh freshly lukewarm cold ice_cold iced hot boiling chilled cooled frozen thawed room_temperature room_temp overripe ripe unripe
   young mature aged stale softened hard firm liquid tender juicy crisp lean light lightly strong
-  unsalted salted unsweetened unseasoned unbreaded unflavored skim skimmed semi low_fat nonfat fat_free full_fat
-  reduced_fat low_sodium reduced_sodium salt_free low reduced cold_pressed virgin refined unrefined
+  unsalted unsweetened unseasoned unbreaded unflavored skim skimmed semi low_fat nonfat fat_free full_fat
+  reduced_fat low_sodium reduced_sodium salt_free low reduced virgin refined unrefined
   hydrogenated iodized enriched unenriched fortified bleached unbleached melted leftover no_bake`;
 
 const HANDLING_WORDS = `gehackt geschnitten gewuerfelt gerieben geraspelt gehobelt gemahlen geschrotet gestossen zerstossen

@@ -1,6 +1,8 @@
 import type { Addition, Preparation, VocabularyEntry } from './meaning.ts';
 
 const UNNAMED_INGREDIENTS: Addition = { hasVariableRecipe: true };
+const SALT: Addition = { ingredientIds: ['salt'] };
+const SUGAR: Addition = { ingredientIds: ['sugar'] };
 const RAW_MEAT: Addition = { foodKind: 'meat', triggers: ['rawMeat'] };
 const RAW_FISH: Addition = { foodKind: 'fish', triggers: ['rawFish'] };
 const SOFT_EGG: Addition = { foodKind: 'egg', possibleTriggers: ['rawEgg'] };
@@ -23,8 +25,16 @@ const COOKING_METHODS: PreparationEntry[] = [
     state: 'served',
   },
   {
-    words:
-      'gebraten angebraten kurzgebraten geschwenkt sautiert brat pan_fried sauteed seared pan_seared',
+    words: 'kurzgebraten kurz_angebraten seared pan_seared',
+    additions: [
+      { possibleIngredientIds: ['butter'] },
+      { foodKind: 'fish', possibleTriggers: ['rawFish'] },
+      UNNAMED_INGREDIENTS,
+    ],
+    state: 'served',
+  },
+  {
+    words: 'gebraten angebraten geschwenkt sautiert brat pan_fried sauteed',
     additions: [{ possibleIngredientIds: ['butter'] }, UNNAMED_INGREDIENTS],
     state: 'served',
   },
@@ -99,10 +109,12 @@ const COATINGS: PreparationEntry[] = [
   },
   {
     words: 'glasiert glaciert karamellisiert kandiert glazed caramelized caramelised candied',
-    additions: [{ possibleIngredientIds: ['sugar', 'butter'] }, UNNAMED_INGREDIENTS],
+    additions: [SUGAR, { possibleIngredientIds: ['butter'] }, UNNAMED_INGREDIENTS],
   },
   { words: 'angemacht dressed', additions: [{ ingredientIds: ['dressing'] }, UNNAMED_INGREDIENTS] },
-  { words: 'gezuckert sugared', additions: [{ ingredientIds: ['sugar'] }] },
+  { words: 'gezuckert sugared', additions: [SUGAR] },
+  { words: 'gesuesst sweetened', additions: [SUGAR, UNNAMED_INGREDIENTS] },
+  { words: 'gesalzen salted', additions: [SALT] },
 ];
 
 const RAW_STATES: PreparationEntry[] = [
@@ -131,6 +143,10 @@ const RAW_STATES: PreparationEntry[] = [
     additions: [RAW_MEAT, RAW_FISH, SOFT_EGG],
     state: 'served',
   },
+  {
+    words: 'kaltgepresst cold_pressed',
+    additions: [{ foodKind: 'drink', possibleTriggers: ['rawProduce'] }],
+  },
   // "Medium" is also a size, and "englisch" an origin.
   {
     words: 'medium englisch glasig',
@@ -151,18 +167,18 @@ const RAW_STATES: PreparationEntry[] = [
 const PRESERVATION_METHODS: PreparationEntry[] = [
   {
     words: 'geraeuchert heissgeraeuchert raeucher gepoekelt poekel smoked cured',
-    additions: [CURED_MEAT, CURED_FISH],
+    additions: [SALT, CURED_MEAT, CURED_FISH],
   },
   {
     words: 'kaltgeraeuchert luftgetrocknet cold_smoked air_dried dry_cured',
     additions: [RAW_MEAT, RAW_FISH, CURED_MEAT, CURED_FISH],
   },
-  { words: 'gebeizt graved', additions: [RAW_FISH, CURED_MEAT, UNNAMED_INGREDIENTS] },
+  { words: 'gebeizt graved', additions: [SALT, RAW_FISH, CURED_MEAT, UNNAMED_INGREDIENTS] },
   {
     words:
       'getrocknet gefriergetrocknet sonnengetrocknet gedoerrt trocken doerr dry dried freeze_dried sun_dried dehydrated',
     additions: [
-      { foodKind: 'fruit', possibleTriggers: ['sulphites', 'fructose'] },
+      { foodKind: 'sweetProduce', possibleTriggers: ['sulphites', 'fructose'] },
       CURED_MEAT,
       CURED_FISH,
     ],
@@ -198,10 +214,10 @@ const RECIPE_HINTS: PreparationEntry[] = [
       rohkost fruehstueck mittagessen abendessen breakfast lunch dinner imitation blended
       allem aehnlich eingedickt kuenstlich everything similar artificial
       recipe salty frosted scrambled rotisserie barbecued deli bakery cafeteria substitute gewuerzt wuerzig pikant scharf feurig herzhaft deftig fruchtig garniert belegt bestreut getoppt
-      ueberzogen aromatisiert gesuesst zubereitet zubereitung fertig instant mischung mix allerlei variation auswahl
+      ueberzogen aromatisiert zubereitet zubereitung fertig instant mischung mix allerlei variation auswahl
       beilage einlage garnitur topping geschmack spezial art hausfrauen bauern gaertnerin foerster mus masse
       seasoned spiced spicy savory savoury hearty tangy smoky fruity garnished garnish topped loaded
-      covered wrapped tossed blackened flavored flavoured flavor flavour sweetened prepared ready mixture blend medley
+      covered wrapped tossed blackened flavored flavoured flavor flavour prepared ready mixture blend medley
       side special style a_la alla nfs restaurant`,
     additions: [UNNAMED_INGREDIENTS],
   },
@@ -233,7 +249,7 @@ const RECIPE_HINTS: PreparationEntry[] = [
     additions: [{ possibleTriggers: ['wheat', 'gluten', 'eggs', 'milk'] }, UNNAMED_INGREDIENTS],
   },
   {
-    words: 'stange stick ring ecke herz kugel platte heart platter',
+    words: 'stange stick ring ecke herz kugel tafel platte heart scoop platter',
     additions: [UNNAMED_INGREDIENTS],
   },
 ];

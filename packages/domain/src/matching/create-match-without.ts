@@ -1,15 +1,10 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { resolveFoodContents } from '../foods/food-contents.ts';
 import type { Food } from '../foods/food.ts';
-import type { Trigger } from '../foods/triggers.ts';
-import { applyQualifier } from './apply-qualifier.ts';
 import { isVarietyOf } from './food-kinds.ts';
 import { createMatch, type FoodMatch, reduceSources } from './food-match.ts';
 import type { Term } from './read-terms.ts';
 import { ABSENCE_QUALIFIERS_BY_WORD } from './vocabulary/qualifier-words.ts';
-
-/** Allergens whose name also means one food of the group: "ohne Milch" may leave the butter in. */
-const AMBIGUOUS_ALLERGENS: Trigger[] = ['milk', 'nuts', 'fish', 'soybeans'];
 
 /** Creates the match of `food` without the direct ingredients that `exclusions` name. */
 export function createMatchWithout(
@@ -50,44 +45,4 @@ export function createMatchWithout(
     triggerSources: new Map([...contents.triggerSources, ...nutSources]),
     clearedTriggers: [],
   };
-}
-
-function hasOtherCarrier(
-  match: FoodMatch,
-  trigger: Trigger,
-  excludedFood: Food,
-  catalog: FoodCatalog,
-): boolean {
-  // A food with a fixed definition, such as tofu, cannot lack what it is made from.
-  if (!match.food.hasVariableRecipe && match.triggerSources.get(trigger)?.isCertain) return true;
-
-  return [...match.ingredientSources].some(([foodId, { isCertain }]) => {
-    const source = catalog.getContents(foodId).triggerSources.get(trigger);
-    return isCertain && source?.isCertain && !source.foodPath.includes(excludedFood);
-  });
-}
-
-/** Applies an exclusion that names an allergen itself, such as "ohne Ei", as a qualifier. */
-export function applyAllergenExclusion(
-  match: FoodMatch,
-  { meaning, key }: Term,
-  catalog: FoodCatalog,
-): FoodMatch {
-  const qualifier = ABSENCE_QUALIFIERS_BY_WORD.get(key);
-  if (!qualifier) return match;
-
-  const isAmbiguous =
-    meaning.kind === 'food' &&
-    qualifier.clearedTriggers.some(
-      (trigger) =>
-        AMBIGUOUS_ALLERGENS.includes(trigger) &&
-        hasOtherCarrier(match, trigger, meaning.food, catalog),
-    );
-  return applyQualifier(
-    match,
-    isAmbiguous
-      ? { ...qualifier, clearedTriggers: [], reducedTriggers: qualifier.clearedTriggers }
-      : qualifier,
-    catalog,
-  );
 }
