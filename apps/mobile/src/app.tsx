@@ -7,7 +7,7 @@ import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
+import { AppToaster } from './components/app-toaster.tsx';
 import { createI18n } from './i18n/create-i18n.ts';
 import { createFormatters, FormattersContext } from './i18n/use-formatters.ts';
 import { SessionGate } from './navigation/session-gate.tsx';
@@ -46,15 +46,7 @@ export function App({ services }: { services: Services }): ReactNode {
             </FormattersContext>
           </I18nextProvider>
         </ServicesContext>
-        <Toaster
-          toastOptions={{
-            style: {
-              backgroundColor: colors.surface,
-              borderColor: colors.separator,
-              borderWidth: 1,
-            },
-          }}
-        />
+        <AppToaster />
         <StatusBar style="auto" />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -5,7 +5,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { SPACING, useColors } from '../theme/theme.ts';
+import { SPACING, useColors, useHasLargeText } from '../theme/theme.ts';
 import { AppText } from './app-text.tsx';
 import { Icon, type IconSource } from './icon.tsx';
 import { Column } from './layout.tsx';
@@ -43,15 +43,20 @@ interface ListRowProps extends RowContentProps {
   action?: ReactNode;
 }
 
-export function ListRow({ value, onPress, action, ...content }: ListRowProps): ReactNode {
+export function ListRow({ value, onPress, action, children, ...content }: ListRowProps): ReactNode {
+  const isStacked = useHasLargeText();
+  const valueText = !!value && (
+    <AppText color="textMuted" style={!isStacked && styles.value}>
+      {value}
+    </AppText>
+  );
   const cells = (
     <>
-      <RowContent {...content} />
-      {!!value && (
-        <AppText color="textMuted" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      <RowContent {...content}>
+        {isStacked && valueText}
+        {children}
+      </RowContent>
+      {!isStacked && valueText}
     </>
   );
   return (

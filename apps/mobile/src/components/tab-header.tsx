@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../theme/theme.ts';
 import { AppText } from './app-text.tsx';
 import { Column, Row } from './layout.tsx';
 
@@ -11,15 +13,20 @@ interface TabHeaderProps {
 
 /** The large title of a tab, which scrolls with its content. */
 export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row gap="xs">
-      <Column fills>
+    <Row gap="xs" justify="flex-end" wraps={hasLargeText}>
+      <Column style={styles.titles}>
         <AppText variant="title" role="heading">
           {title}
         </AppText>
         {!!subtitle && <AppText color="textMuted">{subtitle}</AppText>}
       </Column>
-      {children}
+      <Row gap="xs">{children}</Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { flexGrow: 1, flexShrink: 1 },
+});

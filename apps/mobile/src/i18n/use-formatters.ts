@@ -27,6 +27,8 @@ export interface Formatters {
   formatAmount: (value: number, unit: string, maxFractionDigits?: FractionDigits) => string;
   /** Adds "at least" to a total with unknown parts, and says "unknown" if no part is known. */
   formatTotal: (total: NutrientTotal, unit: string, maxFractionDigits?: FractionDigits) => string;
+  /** "a, b and c". Hermes has no Intl.ListFormat. */
+  formatList: (texts: readonly string[]) => string;
   formatDate: (date: CalendarDate, format: keyof typeof DATE_FORMATS) => string;
   formatDateTime: (timestamp: string) => string;
 }
@@ -77,6 +79,10 @@ export function createFormatters({ language, country }: DeviceLocale, t: TFuncti
       if (isComplete) return amountText;
       return amount === 0 ? t('unknownAmount') : t('atLeast', { amount: amountText });
     },
+    formatList: (texts) =>
+      texts.length < 2
+        ? texts.join('')
+        : t('listEnd', { start: texts.slice(0, -1).join(', '), last: texts.at(-1) }),
     formatDate: (date, format) => getDateFormat(format).format(toSystemDate(date)),
     formatDateTime: (timestamp) => dateTimeFormat.format(new Date(timestamp)),
   };

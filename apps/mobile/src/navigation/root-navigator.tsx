@@ -17,7 +17,10 @@ import { ProfileSetupScreen } from '../features/profiles/profile-setup-screen.ts
 import { renderRecipeImportScreens } from '../features/recipe-imports/recipe-import-screens.tsx';
 import { renderRecipeScreens } from '../features/recipes/recipe-screens.tsx';
 import { renderScanScreens } from '../features/scans/scan-screens.tsx';
-import { renderSettingsScreens } from '../features/settings/settings-screens.tsx';
+import {
+  renderSettingsScreens,
+  renderSourcesScreen,
+} from '../features/settings/settings-screens.tsx';
 import { renderShoppingScreens } from '../features/shopping/shopping-screens.tsx';
 import { PurchaseSync } from '../features/subscriptions/purchase-sync.tsx';
 import { renderSubscriptionScreens } from '../features/subscriptions/subscription-screens.tsx';
@@ -32,11 +35,19 @@ const HEADERLESS = { headerShown: false };
 /** The account's state decides which screens exist, so no step can be skipped. */
 function renderScreens({ role, consents, profile }: Account, i18n: I18n): ReactNode {
   if (role === 'member' && consents.health === null) {
-    return <RootStack.Screen name="Consent" component={ConsentScreen} options={HEADERLESS} />;
+    return (
+      <>
+        <RootStack.Screen name="Consent" component={ConsentScreen} options={HEADERLESS} />
+        {renderSourcesScreen(i18n.getFixedT(null, 'settings'))}
+      </>
+    );
   }
   if (consents.health && !profile) {
     return (
-      <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={HEADERLESS} />
+      <>
+        <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={HEADERLESS} />
+        {renderSourcesScreen(i18n.getFixedT(null, 'settings'))}
+      </>
     );
   }
   return (

@@ -1,4 +1,4 @@
-import { type TextStyle, useColorScheme } from 'react-native';
+import { type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#F7F3EE',
@@ -54,6 +54,8 @@ export const RADIUS = { control: 14, surface: 20, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
 export const DISPLAY_FONT_FAMILY = 'Outfit_600SemiBold';
 
+const MIN_LARGE_FONT_SCALE = 1.3;
+
 export const TEXT_STYLES = {
   numeral: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 44, lineHeight: 50 },
   title: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 28, lineHeight: 34 },
@@ -66,4 +68,8 @@ export const TEXT_STYLES = {
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+}
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
 }

@@ -9,7 +9,7 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createApiClient } from '../../services/api/api-client.ts';
 import { type AppleSignIn, useServices } from '../../services/services.ts';
-import type { SignInHandler } from './auth-params.ts';
+import type { SentCode, SignInHandler } from './auth-params.ts';
 
 interface CodeSignIn {
   challengeId: string;
@@ -17,17 +17,17 @@ interface CodeSignIn {
   role: Role;
 }
 
-export function useRequestCodeMutation(): UseMutationResult<
-  { challengeId: string },
-  Error,
-  string
-> {
+export function useRequestCodeMutation(
+  onCodeSent: (sentCode: SentCode) => void,
+): UseMutationResult<SentCode, Error, string> {
   const services = useServices();
   return useMutation({
-    mutationFn: (email) => {
-      const { language } = services.getDeviceLocale();
-      return createApiClient(services)(requestSignInCodeRoute, { body: { email, language } });
+    mutationFn: async (email) => {
+      const body = { email, language: services.getDeviceLocale().language };
+      const { challengeId } = await createApiClient(services)(requestSignInCodeRoute, { body });
+      return { email, challengeId, sentAt: services.getTime() };
     },
+    onSuccess: (sentCode) => onCodeSent(sentCode),
   });
 }
 

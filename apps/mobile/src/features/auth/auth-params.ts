@@ -6,6 +6,12 @@ export type AuthParamList = {
   Code: { email: string; role: Role; challengeId: string };
 };
 
+export interface SentCode {
+  email: string;
+  challengeId: string;
+  sentAt: Date;
+}
+
 export type SignInHandler = (result: SignInResult) => Promise<void>;
 
 export type AuthScreenProps<Name extends keyof AuthParamList> = NativeStackScreenProps<

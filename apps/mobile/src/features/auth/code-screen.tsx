@@ -12,16 +12,24 @@ import { TextField } from '../../components/text-field.tsx';
 import { useErrorMessage } from '../../i18n/use-error-message.ts';
 import { DISPLAY_FONT_FAMILY } from '../../theme/theme.ts';
 import { useCodeSignInMutation, useRequestCodeMutation } from './auth-mutations.ts';
-import type { AuthScreenProps, SignInHandler } from './auth-params.ts';
+import type { AuthScreenProps, SentCode, SignInHandler } from './auth-params.ts';
 
-type CodeScreenProps = AuthScreenProps<'Code'> & { onSignedIn: SignInHandler };
+interface CodeScreenProps extends AuthScreenProps<'Code'> {
+  onCodeSent: (sentCode: SentCode) => void;
+  onSignedIn: SignInHandler;
+}
 
-export function CodeScreen({ route, navigation, onSignedIn }: CodeScreenProps): ReactNode {
+export function CodeScreen({
+  route,
+  navigation,
+  onCodeSent,
+  onSignedIn,
+}: CodeScreenProps): ReactNode {
   const { email, role, challengeId } = route.params;
   const { t } = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
   const signInMutation = useCodeSignInMutation(onSignedIn);
-  const requestCodeMutation = useRequestCodeMutation();
+  const requestCodeMutation = useRequestCodeMutation(onCodeSent);
   const [code, setCode] = useState('');
 
   function changeCode(text: string): void {
@@ -36,7 +44,7 @@ export function CodeScreen({ route, navigation, onSignedIn }: CodeScreenProps): 
     setCode('');
     signInMutation.reset();
     requestCodeMutation.mutate(email, {
-      onSuccess: (challenge) => navigation.setParams(challenge),
+      onSuccess: (sentCode) => navigation.setParams({ challengeId: sentCode.challengeId }),
     });
   }
 

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STACK_SCREEN_OPTIONS, ThemedNavigation } from '../../navigation/themed-navigation.tsx';
-import type { AuthParamList, SignInHandler } from './auth-params.ts';
+import type { AuthParamList, SentCode, SignInHandler } from './auth-params.ts';
 import { CodeScreen } from './code-screen.tsx';
 import { WelcomeScreen } from './welcome-screen.tsx';
 
@@ -10,14 +10,24 @@ const AuthStack = createNativeStackNavigator<AuthParamList>();
 
 export function SignInFlow({ onSignedIn }: { onSignedIn: SignInHandler }): ReactNode {
   const { t } = useTranslation();
+  const [lastSentCode, setLastSentCode] = useState<SentCode | null>(null);
   return (
     <ThemedNavigation>
       <AuthStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <AuthStack.Screen name="Welcome" options={{ headerShown: false, title: t('back') }}>
-          {(props) => <WelcomeScreen {...props} onSignedIn={onSignedIn} />}
+          {(props) => (
+            <WelcomeScreen
+              {...props}
+              lastSentCode={lastSentCode}
+              onCodeSent={setLastSentCode}
+              onSignedIn={onSignedIn}
+            />
+          )}
         </AuthStack.Screen>
         <AuthStack.Screen name="Code" options={{ title: '' }}>
-          {(props) => <CodeScreen {...props} onSignedIn={onSignedIn} />}
+          {(props) => (
+            <CodeScreen {...props} onCodeSent={setLastSentCode} onSignedIn={onSignedIn} />
+          )}
         </AuthStack.Screen>
       </AuthStack.Navigator>
     </ThemedNavigation>

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getAccountRoute, signOutRoute } from '@photo-calorie/api-contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
@@ -6,6 +7,7 @@ import {
   launchAsMember,
   launchSignedOut,
 } from '../../../test/launch-app.tsx';
+import { navigateBack } from '../../../test/navigate-back.ts';
 import {
   enterText,
   expectHeading,
@@ -31,6 +33,19 @@ describe('signing in', () => {
     await expectHeading('Check your inbox');
 
     await enterText('Code', `Your code: ${await api.getLastSignInCode()}.`);
+
+    await expectHeading('You decide about your data');
+  });
+
+  it('returns to the sent code when one is requested again within a minute', async () => {
+    const { api } = await launchSignedOut();
+    await enterText('E-mail address', `${randomUUID()}@example.com`);
+    await pressButton('Send me a code');
+    await expectHeading('Check your inbox');
+    await navigateBack();
+
+    await pressButton('Send me a code');
+    await enterText('Code', await api.getLastSignInCode());
 
     await expectHeading('You decide about your data');
   });

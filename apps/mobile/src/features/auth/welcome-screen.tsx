@@ -1,4 +1,4 @@
-import { emailSchema, type Role } from '@photo-calorie/api-contract';
+import { emailSchema, type Role, SIGN_IN_CODE_INTERVAL_SECONDS } from '@photo-calorie/api-contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
@@ -14,28 +14,45 @@ import { useServices } from '../../services/services.ts';
 import { LegalLinks } from '../app-config/legal-links.tsx';
 import { AppleSignInButton } from './apple-sign-in-button.tsx';
 import { useRequestCodeMutation } from './auth-mutations.ts';
-import type { AuthScreenProps, SignInHandler } from './auth-params.ts';
+import type { AuthScreenProps, SentCode, SignInHandler } from './auth-params.ts';
 
 const ROLES: Role[] = ['member', 'coach'];
 
-type WelcomeScreenProps = AuthScreenProps<'Welcome'> & { onSignedIn: SignInHandler };
+/** The API sends an address no second code within the interval, and the first is still valid. */
+function canReuseCode(sentCode: SentCode, email: string, now: Date): boolean {
+  const ageSeconds = (now.getTime() - sentCode.sentAt.getTime()) / 1000;
+  return (
+    sentCode.email.toLowerCase() === email.toLowerCase() &&
+    ageSeconds < SIGN_IN_CODE_INTERVAL_SECONDS
+  );
+}
 
-export function WelcomeScreen({ navigation, onSignedIn }: WelcomeScreenProps): ReactNode {
+interface WelcomeScreenProps extends AuthScreenProps<'Welcome'> {
+  lastSentCode: SentCode | null;
+  onCodeSent: (sentCode: SentCode) => void;
+  onSignedIn: SignInHandler;
+}
+
+export function WelcomeScreen(props: WelcomeScreenProps): ReactNode {
+  const { navigation, lastSentCode, onCodeSent, onSignedIn } = props;
   const { t } = useTranslation('auth');
-  const { appleSignIn } = useServices();
-  const requestCodeMutation = useRequestCodeMutation();
+  const { appleSignIn, getTime } = useServices();
+  const requestCodeMutation = useRequestCodeMutation(onCodeSent);
   const [role, setRole] = useState<Role>('member');
   const [emailText, setEmailText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const email = emailText.trim();
   const isEmailValid = emailSchema.allows(email);
 
+  function openCodeScreen({ challengeId }: SentCode): void {
+    navigation.navigate('Code', { email, role, challengeId });
+  }
+
   function requestCode(): void {
     setWasSubmitted(true);
     if (!isEmailValid) return;
-    requestCodeMutation.mutate(email, {
-      onSuccess: ({ challengeId }) => navigation.navigate('Code', { email, role, challengeId }),
-    });
+    if (lastSentCode && canReuseCode(lastSentCode, email, getTime())) openCodeScreen(lastSentCode);
+    else requestCodeMutation.mutate(email, { onSuccess: openCodeScreen });
   }
 
   return (

@@ -2,24 +2,37 @@ import {
   type CheckReason,
   type CheckResult,
   type Finding,
+  type HealthProfile,
   isWarningLevel,
 } from '@photo-calorie/domain';
-import { Fragment, type ReactNode, useState } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
-import { Button } from '../../components/button.tsx';
 import { Card } from '../../components/card.tsx';
+import { Icon } from '../../components/icon.tsx';
 import { Row } from '../../components/layout.tsx';
-import { useColors } from '../../theme/theme.ts';
+import { Touchable } from '../../components/touchable.tsx';
+import { SPACING, useColors } from '../../theme/theme.ts';
+import { useAccount } from '../accounts/account-queries.ts';
+import { groupFindings } from './group-findings.ts';
+import { ItemFindings } from './item-findings.tsx';
 import { LevelBadge } from './level-badge.tsx';
 import { ReasonView } from './reason-view.tsx';
 
-const COLLAPSED_DOUBT_COUNT = 2;
+const VISIBLE_DOUBT_COUNT = 2;
 
 /** Only doubts collapse. A finding is never hidden behind a tap. */
 function listCollapsedReasons({ level, reasons }: CheckResult): CheckReason[] {
   const doubts = reasons.filter((reason) => reason.level === 'notRated');
-  return doubts.slice(isWarningLevel(level) ? 0 : COLLAPSED_DOUBT_COUNT);
+  const excessDoubts = doubts.slice(isWarningLevel(level) ? 0 : VISIBLE_DOUBT_COUNT);
+  // One doubt is no higher than the control that would reveal it.
+  return excessDoubts.length > 1 ? excessDoubts : [];
+}
+
+function hasAllergies({ allergens, conditions }: HealthProfile): boolean {
+  return allergens.length > 0 || conditions.includes('celiac');
 }
 
 interface CheckCardProps {
@@ -32,8 +45,12 @@ export function CheckCard({ result, renderFindingAction }: CheckCardProps): Reac
   const { check, level, reasons } = result;
   const { t } = useTranslation('checks');
   const colors = useColors();
+  const { profile } = useAccount();
   const [isExpanded, setIsExpanded] = useState(false);
   const hiddenReasons = isExpanded ? [] : listCollapsedReasons(result);
+  const findings = reasons.filter((reason) => reason.code === 'finding');
+  const plainReasons = reasons.filter((reason) => reason.code !== 'finding');
+  const hasNoAllergies = check === 'allergy' && profile !== null && !hasAllergies(profile);
   const checkName = t(`names.${check}`);
 
   return (
@@ -48,22 +65,22 @@ export function CheckCard({ result, renderFindingAction }: CheckCardProps): Reac
         <AppText variant="heading">{checkName}</AppText>
         <LevelBadge level={level} />
       </Row>
-      {reasons.length === 0 && <AppText>{t('nothingFound')}</AppText>}
-      {reasons.map(
+      {hasNoAllergies && <AppText>{t('noAllergies')}</AppText>}
+      {!hasNoAllergies && reasons.length === 0 && <AppText>{t('nothingFound')}</AppText>}
+      {groupFindings(findings, ({ subject }) => subject).map((group) => (
+        <ItemFindings key={group[0].subject} findings={group} renderAction={renderFindingAction} />
+      ))}
+      {plainReasons.map(
         (reason, index) =>
-          !hiddenReasons.includes(reason) && (
-            <Fragment key={index}>
-              <ReasonView reason={reason} />
-              {reason.code === 'finding' && renderFindingAction?.(reason)}
-            </Fragment>
-          ),
+          !hiddenReasons.includes(reason) && <ReasonView key={index} reason={reason} />,
       )}
       {hiddenReasons.length > 0 && (
-        <Button
-          variant="text"
-          label={t('showDoubts', { count: hiddenReasons.length })}
-          onPress={() => setIsExpanded(true)}
-        />
+        <Touchable role="button" onPress={() => setIsExpanded(true)} style={styles.expander}>
+          <AppText variant="caption" color="notRated">
+            {t('showDoubts', { count: hiddenReasons.length })}
+          </AppText>
+          <Icon source={ChevronDown} color="notRated" size={16} />
+        </Touchable>
       )}
       {check === 'allergy' && (
         <AppText variant="caption" color="textMuted">
@@ -73,3 +90,12 @@ export function CheckCard({ result, renderFindingAction }: CheckCardProps): Reac
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  expander: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginVertical: -SPACING.sm,
+  },
+});

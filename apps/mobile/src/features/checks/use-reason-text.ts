@@ -1,6 +1,12 @@
-import type { CheckReason, Finding, LimitedNutrient } from '@photo-calorie/domain';
+import {
+  type CheckReason,
+  type Finding,
+  isWarningLevel,
+  type LimitedNutrient,
+} from '@photo-calorie/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { type AmountReason, listMainSources } from './list-main-sources.ts';
 
 const NUTRIENT_UNITS: Record<LimitedNutrient, string> = {
   sodiumMg: 'mg',
@@ -11,43 +17,51 @@ const NUTRIENT_UNITS: Record<LimitedNutrient, string> = {
 };
 
 // A longer text, such as the caption of an imported recipe, is not quoted whole.
-const MAX_QUOTE_LENGTH = 80;
+export const MAX_QUOTE_LENGTH = 80;
 const QUOTED_WORD_COUNT = 4;
+
+/** Findings are described in groups instead. */
+export type PlainReason = Exclude<CheckReason, Finding>;
 
 interface ReasonText {
   statement: string;
+  /** The items to change. */
+  cause?: string;
   details?: string;
 }
 
-/** Returns the function that turns a reason's code and parameters into sentences. */
-export function useReasonText(): (reason: CheckReason) => ReasonText {
-  const { t } = useTranslation('checks');
-  const { language, formatAmount, formatTotal } = useFormatters();
+function getFirstWords(text: string): string {
+  return text.split(/\s+/, QUOTED_WORD_COUNT).join(' ');
+}
 
-  function describeFinding({ concern, evidence, subject, foodPath }: Finding): ReasonText {
-    const concernName =
-      concern.kind === 'trigger' ? t(`triggers.${concern.trigger}`) : concern.text;
-    return {
-      statement:
-        evidence === 'note' && subject.length > MAX_QUOTE_LENGTH
-          ? t('longNote', {
-              food: foodPath[0]?.name[language] ?? concernName,
-              concern: concernName,
-            })
-          : t(`evidence.${evidence}`, { subject, concern: concernName }),
-      details:
-        foodPath.length > 1 ? foodPath.map(({ name }) => name[language]).join(' → ') : undefined,
-    };
-  }
+function truncateSubject(subject: string): string {
+  return subject.length > MAX_QUOTE_LENGTH ? `${getFirstWords(subject)}…` : subject;
+}
+
+/** Returns the function that turns a reason's code and parameters into sentences. */
+export function useReasonText(): (reason: PlainReason) => ReasonText {
+  const { t } = useTranslation('checks');
+  const { formatAmount, formatList, formatTotal } = useFormatters();
 
   function describeUnrecognizedWords(subject: string, words: readonly string[]): string {
     if (subject.length <= MAX_QUOTE_LENGTH) {
       return t('doubts.unrecognizedWords', { subject, words: words.join(', ') });
     }
-    return t('longTextDoubt', { start: subject.split(/\s+/, QUOTED_WORD_COUNT).join(' ') });
+    return t('longTextDoubt', { start: getFirstWords(subject) });
   }
 
-  function describeAmount(reason: Extract<CheckReason, { code: 'amount' }>): ReasonText {
+  function describeMainSources(reason: AmountReason): string {
+    const unit = NUTRIENT_UNITS[reason.nutrient];
+    const itemTexts = listMainSources(reason).map(({ subject, amount }) =>
+      t('itemAmount', {
+        subject: truncateSubject(subject),
+        amount: formatAmount(amount, unit, unit === 'g' ? 1 : 0),
+      }),
+    );
+    return t('mainSources', { items: formatList(itemTexts) });
+  }
+
+  function describeAmount(reason: AmountReason): ReasonText {
     const { nutrient, thresholds, level, shouldCheckPortion } = reason;
     const unit = NUTRIENT_UNITS[nutrient];
     const details: string[] = [
@@ -60,14 +74,13 @@ export function useReasonText(): (reason: CheckReason) => ReasonText {
     if (nutrient === 'vitaminKUg' && level !== 'unremarkable') details.push(t('steadyVitaminK'));
     return {
       statement: `${t(`nutrients.${nutrient}`)}: ${formatTotal(reason, unit, 1)}`,
+      cause: isWarningLevel(level) ? describeMainSources(reason) : undefined,
       details: details.join(' '),
     };
   }
 
   return (reason) => {
     switch (reason.code) {
-      case 'finding':
-        return describeFinding(reason);
       case 'amount':
         return describeAmount(reason);
       case 'noItems':
@@ -75,7 +88,9 @@ export function useReasonText(): (reason: CheckReason) => ReasonText {
         return { statement: t(`doubts.${reason.code}`) };
       case 'lowConfidence':
       case 'variableRecipe':
-        return { statement: t(`doubts.${reason.code}`, { subject: reason.subject }) };
+        return {
+          statement: t(`doubts.${reason.code}`, { subject: truncateSubject(reason.subject) }),
+        };
       case 'unrecognizedWords':
         return { statement: describeUnrecognizedWords(reason.subject, reason.words) };
       case 'unmatchedAllergen':
@@ -83,7 +98,7 @@ export function useReasonText(): (reason: CheckReason) => ReasonText {
       case 'unknownAmount':
         return {
           statement: t('doubts.unknownAmount', {
-            subject: reason.subject,
+            subject: truncateSubject(reason.subject),
             nutrient: t(`nutrients.${reason.nutrient}`),
           }),
         };

@@ -1,13 +1,14 @@
-import { sumNutrients } from '@photo-calorie/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/card.tsx';
+import { Column } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { ListScreen } from '../../components/screen.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
+import { useMealKcalText } from '../meals/use-meal-kcal-text.ts';
 import type { ClientViewProps } from './client-gate.tsx';
 import { ClientMealSheet } from './client-meal-sheet.tsx';
 import { type ClientScan, useClientScansQuery } from './client-queries.ts';
@@ -15,7 +16,8 @@ import { StaleNotice } from './stale-notice.tsx';
 
 export function ClientScans({ client, refreshControl }: ClientViewProps): ReactNode {
   const { t } = useTranslation('coaches');
-  const { formatDateTime, formatTotal } = useFormatters();
+  const { formatDateTime } = useFormatters();
+  const getKcalText = useMealKcalText();
   const query = useClientScansQuery(client);
   const [openScanId, setOpenScanId] = useState<string | null>(null);
   const openScan = query.data?.find(({ id }) => id === openScanId);
@@ -25,7 +27,7 @@ export function ClientScans({ client, refreshControl }: ClientViewProps): ReactN
       <ListCard>
         <ListRow
           title={meal.name}
-          subtitle={`${formatDateTime(createdAt)} · ${formatTotal(sumNutrients(meal.items).kcal, 'kcal')}`}
+          subtitle={`${formatDateTime(createdAt)} · ${getKcalText(meal)}`}
           onPress={() => setOpenScanId(id)}
         >
           <LevelSummary results={checks} />
@@ -43,7 +45,12 @@ export function ClientScans({ client, refreshControl }: ClientViewProps): ReactN
         onEndReached={() => {
           if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
         }}
-        ListHeaderComponent={<StaleNotice query={query} />}
+        ListHeaderComponent={
+          <Column gap="sm">
+            <StaleNotice query={query} />
+            {!!query.data?.length && <Notice message={t('client.uncorrectedScans')} />}
+          </Column>
+        }
         ListEmptyComponent={
           query.data ? <Notice message={t('client.noScans')} /> : <QueryFallback query={query} />
         }

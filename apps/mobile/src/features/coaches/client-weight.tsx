@@ -1,11 +1,11 @@
 import { type Client, listClientWeightsRoute } from '@photo-calorie/api-contract';
-import { getTrendRange, TREND_PERIODS, type TrendPeriod } from '@photo-calorie/domain';
+import { getTrendRange, type TrendPeriod } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
-import { SegmentedControl } from '../../components/segmented-control.tsx';
 import { WeightChart } from '../diary/trend-charts.tsx';
+import { TrendPeriodControl } from '../diary/trend-period-control.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { useClientDataQuery } from './client-queries.ts';
 import { RefreshableScreen } from './refreshable-screen.tsx';
@@ -37,17 +37,10 @@ export function ClientWeightChart({
 }
 
 export function ClientWeight({ client, refreshControl }: ClientViewProps): ReactNode {
-  const { t } = useTranslation('diary');
   const [period, setPeriod] = useState<TrendPeriod>('year');
   return (
     <RefreshableScreen refreshControl={refreshControl}>
-      <SegmentedControl
-        label={t('trends.period')}
-        values={TREND_PERIODS}
-        selectedValue={period}
-        getLabel={(value) => t(`trends.periods.${value}`)}
-        onSelect={setPeriod}
-      />
+      <TrendPeriodControl period={period} onSelect={setPeriod} />
       <ClientWeightChart client={client} period={period} />
     </RefreshableScreen>
   );

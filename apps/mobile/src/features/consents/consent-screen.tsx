@@ -6,6 +6,7 @@ import { ErrorNotice } from '../../components/error-notice.tsx';
 import { Column } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { AccountOptionsButton } from '../account-data/account-options-button.tsx';
+import { SourcesButton } from '../settings/sources-button.tsx';
 import { useConsentsMutation } from './consent-mutations.ts';
 import { ConsentSwitches } from './consent-switches.tsx';
 
@@ -47,7 +48,10 @@ export function ConsentScreen(): ReactNode {
         isDisabled={consentsMutation.isPending}
         onChange={(kind, isGranted) => setConsents({ ...consents, [kind]: isGranted })}
       />
-      <AccountOptionsButton />
+      <Column>
+        <SourcesButton />
+        <AccountOptionsButton />
+      </Column>
     </Screen>
   );
 }

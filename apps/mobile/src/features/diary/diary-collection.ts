@@ -28,7 +28,7 @@ const STALE_QUERY_KEYS: Record<DiaryEntry['type'] | 'deletion', QueryKey[]> = {
   deletion: [INTAKES_QUERY_KEY, WEIGHTS_QUERY_KEY, ACCOUNT_QUERY_KEY, RECENT_MEALS_QUERY_KEY],
 };
 
-type EntryChanges = readonly RecordChange<DiaryEntry>[];
+export type EntryChanges = readonly RecordChange<DiaryEntry>[];
 
 export type EntryOfType<Type extends DiaryEntry['type']> = Extract<DiaryEntry, { type: Type }>;
 
@@ -59,20 +59,25 @@ export function applyChangesOfType<Type extends DiaryEntry['type']>(
   );
 }
 
-/** Leaves other days untouched: a full cache evicts by the time of the last update. */
-function updateCachedDays(queryClient: QueryClient, changes: EntryChanges): void {
+/** Returns the days that hold the changed entries before or after `changes`, without applying them. */
+export function listAffectedDays(queryClient: QueryClient, changes: EntryChanges): CachedDay[] {
   const changedIds = new Set(changes.map(({ id }) => id));
   const previousDates = queryClient
     .getQueriesData<CachedDay>({ queryKey: DIARY_DAY_QUERY_KEY })
     .flatMap(([, day]) => (day?.entries.some(({ id }) => changedIds.has(id)) ? day.date : []));
   const newDates = changes.flatMap(({ record }) => record?.date ?? []);
+  return [...new Set([...previousDates, ...newDates])].map(
+    (date) =>
+      queryClient.getQueryData<CachedDay>([...DIARY_DAY_QUERY_KEY, date]) ?? createPartialDay(date),
+  );
+}
 
+/** Leaves other days untouched: a full cache evicts by the time of the last update. */
+function updateCachedDays(queryClient: QueryClient, changes: EntryChanges): void {
   // A day that no screen has opened has no query yet that could opt into persistence.
   queryClient.setQueryDefaults(DIARY_DAY_QUERY_KEY, { meta: { isPersisted: true } });
-  for (const date of new Set([...previousDates, ...newDates])) {
-    queryClient.setQueryData<CachedDay>([...DIARY_DAY_QUERY_KEY, date], (day) =>
-      applyDayChanges(day ?? createPartialDay(date), changes),
-    );
+  for (const day of listAffectedDays(queryClient, changes)) {
+    queryClient.setQueryData([...DIARY_DAY_QUERY_KEY, day.date], applyDayChanges(day, changes));
   }
 }
 

@@ -10,6 +10,7 @@ import {
 } from '../../../test/launch-app.tsx';
 import { loseNextResponse, waitForOutboxSize } from '../../../test/sync-controls.ts';
 import {
+  enterText,
   expectText,
   openTab,
   pressButton,
@@ -87,8 +88,12 @@ describe('an entry is neither lost nor duplicated', () => {
 
   it('when a response is lost while another device adds water', async () => {
     const { api, member, phone } = await launchOffline();
-    await addGlasses(1);
-    await saveEntries(api, member, [buildWaterEntry({ ml: 550 })]);
+    await openTab('Diary');
+    await pressButton('Add water');
+    await enterText('Amount (ml)', '300');
+    await pressButton('Save');
+    await openTab('Home');
+    await saveEntries(api, member, [buildWaterEntry({ ml: 500 })]);
 
     const lostResponse = loseNextResponse(phone, saveDiaryEntryRoute.path);
     await setConnection(phone, true);

@@ -1,9 +1,7 @@
 import {
-  type DailyIntake,
   type DiaryEntry,
   type FavoriteMeal,
   getDiaryDayRoute,
-  listDailyIntakesRoute,
   listFavoriteMealsRoute,
   listRecentMealsRoute,
   listWeightsRoute,
@@ -30,7 +28,6 @@ import {
   createPartialDay,
   DIARY_DAY_QUERY_KEY,
   diaryCollection,
-  INTAKES_QUERY_KEY,
   RECENT_MEALS_QUERY_KEY,
   WEIGHTS_QUERY_KEY,
 } from './diary-collection.ts';
@@ -116,15 +113,6 @@ export function useFavoriteMeals(): SyncedList<FavoriteMeal> {
     [query.data, writes],
   );
   return { query, records };
-}
-
-export function useDailyIntakesQuery(): UseQueryResult<{ days: DailyIntake[] }> {
-  const { callApi } = useSession();
-  return useQuery({
-    queryKey: INTAKES_QUERY_KEY,
-    queryFn: () => callApi(listDailyIntakesRoute, {}),
-    meta: { isPersisted: true },
-  });
 }
 
 /** Succeeds once the entries are stored on the phone. */

@@ -14,6 +14,7 @@ import {
   launchAsMember,
   restartApp,
 } from '../../../test/launch-app.tsx';
+import { navigateBack } from '../../../test/navigate-back.ts';
 import { waitForOutboxSize } from '../../../test/sync-controls.ts';
 import {
   enterText,
@@ -354,5 +355,35 @@ describe('trends', () => {
 
     const name = /^On average 1,800 kcal over 2 logged days.*1,948 kcal/;
     expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  async function openDiaryOffline(entries) {
+    const { phone } = await openDiary(entries);
+    await pressButton('Trends');
+    await expectText('Calories a day');
+    await navigateBack();
+    await setConnection(phone, false);
+  }
+
+  it('count an entry that is not synced yet', async () => {
+    await openDiaryOffline([buildQuickAddEntry({ kcal: 300 })]);
+    await pressButton('Add lunch');
+    await pressButton('Quick add');
+    await enterText('Calories (kcal)', '200');
+    await pressButton('Save');
+
+    await pressButton('Trends');
+
+    expect(await screen.findByRole('img', { name: /500 kcal/ })).toBeOnTheScreen();
+  });
+
+  it('leave out an entry whose deletion is not synced yet', async () => {
+    await openDiaryOffline([buildQuickAddEntry({ kcal: 300 })]);
+    await pressButton('More actions');
+    await pressButton('Delete');
+
+    await pressButton('Trends');
+
+    await expectText(/^No meals in this period/);
   });
 });

@@ -1,21 +1,19 @@
 import type { DiaryEntry } from '@photo-calorie/api-contract';
-import { type CheckResult, sumEatenNutrients } from '@photo-calorie/domain';
+import type { CheckResult } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/list-row.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
+import { useMealKcalText } from '../meals/use-meal-kcal-text.ts';
 
 export function useEntryTexts(entry: DiaryEntry): { title: string; subtitle?: string } {
-  const { t } = useTranslation(['diary', 'meals']);
-  const { formatAmount, formatTotal } = useFormatters();
+  const { t } = useTranslation('diary');
+  const { formatAmount } = useFormatters();
+  const getKcalText = useMealKcalText();
   switch (entry.type) {
-    case 'meal': {
-      const { kcal } = sumEatenNutrients([entry]);
-      const prefix =
-        kcal.isComplete && !entry.meal.isPortionConfirmed ? `${t('meals:about')} ` : '';
-      return { title: entry.meal.name, subtitle: prefix + formatTotal(kcal, 'kcal') };
-    }
+    case 'meal':
+      return { title: entry.meal.name, subtitle: getKcalText(entry.meal) };
     case 'quickAdd':
       return {
         title: t('quickAdd'),

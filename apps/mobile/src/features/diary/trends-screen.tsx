@@ -1,25 +1,23 @@
-import { getTrendRange, TREND_PERIODS, type TrendPeriod } from '@photo-calorie/domain';
+import { getTrendRange, type TrendPeriod } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { Screen } from '../../components/screen.tsx';
-import { SegmentedControl } from '../../components/segmented-control.tsx';
-import { useOutboxWrites } from '../../services/outbox/use-outbox.ts';
 import { useIsOnline } from '../../services/use-is-online.ts';
 import { useToday } from '../accounts/use-today.ts';
-import { diaryCollection } from './diary-collection.ts';
-import { useDailyIntakesQuery, useWeights } from './diary-queries.ts';
+import { useWeights } from './diary-queries.ts';
 import { CalorieChart, WeightChart } from './trend-charts.tsx';
+import { TrendPeriodControl } from './trend-period-control.tsx';
+import { useDailyIntakes } from './use-daily-intakes.ts';
 
 export function TrendsScreen(): ReactNode {
   const { t } = useTranslation('diary');
   const [period, setPeriod] = useState<TrendPeriod>('month');
   const range = getTrendRange(period, useToday());
   const weights = useWeights();
-  const intakesQuery = useDailyIntakesQuery();
+  const { days, query: intakesQuery } = useDailyIntakes();
   const isOnline = useIsOnline();
-  const hasUnsentWrites = useOutboxWrites(diaryCollection).length > 0;
 
   if (!intakesQuery.data || !weights.query.data) {
     return (
@@ -30,26 +28,18 @@ export function TrendsScreen(): ReactNode {
   }
   return (
     <Screen>
-      <SegmentedControl
-        label={t('trends.period')}
-        values={TREND_PERIODS}
-        selectedValue={period}
-        getLabel={(value) => t(`trends.periods.${value}`)}
-        onSelect={setPeriod}
-      />
+      <TrendPeriodControl period={period} onSelect={setPeriod} />
       <WeightChart
         weights={weights.records}
         range={range}
         fallback={<Notice title={t('trends.weight')} message={t('trends.noWeights')} />}
       />
       <CalorieChart
-        days={intakesQuery.data.days}
+        days={days}
         range={range}
         fallback={<Notice title={t('trends.calories')} message={t('trends.noCalories')} />}
       />
-      {(hasUnsentWrites || !isOnline || intakesQuery.isError) && (
-        <Notice message={t('trends.unsynced')} />
-      )}
+      {(!isOnline || intakesQuery.isError) && <Notice message={t('trends.stale')} />}
     </Screen>
   );
 }

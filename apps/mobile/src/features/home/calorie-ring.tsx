@@ -8,8 +8,8 @@ import { Column } from '../../components/layout.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useColors } from '../../theme/theme.ts';
 
-const RING_SIZE = 148;
-const MAX_RING_SCALE = 1.5;
+const RING_SIZE = 120;
+const MAX_RING_SCALE = 1.8;
 
 function createRingPath(filledRatio: number): string {
   const angles = { startAngle: 0, endAngle: 2 * Math.PI * Math.min(filledRatio, 1) };
@@ -45,5 +45,5 @@ export function CalorieRing({ eatenKcal, targetKcal }: CalorieRingProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  numeral: { fontSize: 36, lineHeight: 42 },
+  numeral: { fontSize: 30, lineHeight: 34 },
 });

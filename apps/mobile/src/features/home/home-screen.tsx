@@ -6,23 +6,22 @@ import {
   sumEatenNutrients,
 } from '@photo-calorie/domain';
 import { useNavigation } from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import Clock from 'lucide-react-native/icons/clock';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '../../components/button.tsx';
+import { Button } from '../../components/button.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { TabHeader } from '../../components/tab-header.tsx';
 import { TargetLimitNotice } from '../../components/target-limit-notice.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useHasLargeText } from '../../theme/theme.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { DaySyncNotice } from '../diary/day-sync-notice.tsx';
 import { useDiaryDay, useFavoriteMeals, useRecentMeals } from '../diary/diary-queries.ts';
 import { RejectedEntryNotice } from '../diary/rejected-entry-notice.tsx';
 import { RemainingScansText } from '../scans/remaining-scans-text.tsx';
+import { ScanButton, ScanHistoryButton } from '../scans/scan-buttons.tsx';
 import { DailyReferencesCard } from './daily-references-card.tsx';
 import { DaySummaryCard } from './day-summary-card.tsx';
 import { TodayMeals } from './today-meals.tsx';
@@ -45,51 +44,47 @@ function DayProgress({ day, profile }: { day: DiaryDay; profile: Profile }): Rea
 }
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation(['home', 'meals', 'scans']);
+  const { t } = useTranslation('home');
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const { profile } = useAccount();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const { day, query } = useDiaryDay(today);
   // Loaded here, so that both lists are on the phone before it goes offline.
   useRecentMeals();
   useFavoriteMeals();
 
-  return (
-    <Screen
-      isHeaderless
-      footer={
-        <Column gap="xs">
-          <Row>
-            <Column fills>
-              <Button
-                icon={Camera}
-                label={t('scans:title')}
-                onPress={() => navigation.navigate('Camera')}
-              />
-            </Column>
-            <IconButton
-              variant="secondary"
-              icon={Keyboard}
-              label={t('meals:typed.title')}
-              onPress={() => navigation.navigate('TypeMeal')}
-            />
-          </Row>
-          <RemainingScansText />
+  const typeButton = (
+    <Button
+      variant="secondary"
+      label={t('typeMeal')}
+      onPress={() => navigation.navigate('TypeMeal')}
+    />
+  );
+  const fullFooter = (
+    <Column gap="xs">
+      <Row align="stretch">
+        <Column fills>
+          <ScanButton />
         </Column>
-      }
-    >
+        {typeButton}
+      </Row>
+      <RemainingScansText />
+    </Column>
+  );
+
+  return (
+    <Screen isHeaderless footer={hasLargeText ? <ScanButton /> : fullFooter}>
       <TabHeader title={t('today')} subtitle={formatDate(today, 'full')}>
-        <IconButton
-          icon={Clock}
-          label={t('scans:history.title')}
-          onPress={() => navigation.navigate('ScanHistory')}
-        />
+        <ScanHistoryButton />
       </TabHeader>
+      {hasLargeText && typeButton}
       <RejectedEntryNotice onShowDay={() => navigation.navigate('Tabs', { screen: 'Diary' })} />
       <DaySyncNotice day={day} query={query} />
       {profile && <DayProgress day={day} profile={profile} />}
       <TodayMeals day={day} query={query} />
+      {hasLargeText && <RemainingScansText />}
     </Screen>
   );
 }

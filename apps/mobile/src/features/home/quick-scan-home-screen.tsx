@@ -1,35 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import Clock from 'lucide-react-native/icons/clock';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '../../components/button.tsx';
+import { Button } from '../../components/button.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { StateView } from '../../components/state-view.tsx';
 import { TabHeader } from '../../components/tab-header.tsx';
+import { ScanButton, ScanHistoryButton } from '../scans/scan-buttons.tsx';
 
 /** Home without the health consent: quick scans and their history only. */
 export function QuickScanHomeScreen(): ReactNode {
-  const { t } = useTranslation(['home', 'scans']);
+  const { t } = useTranslation('home');
   const navigation = useNavigation();
   return (
-    <Screen
-      isHeaderless
-      footer={
-        <Button
-          icon={Camera}
-          label={t('scans:title')}
-          onPress={() => navigation.navigate('Camera')}
-        />
-      }
-    >
+    <Screen isHeaderless footer={<ScanButton />}>
       <TabHeader title={t('quickScans.title')}>
-        <IconButton
-          icon={Clock}
-          label={t('scans:history.title')}
-          onPress={() => navigation.navigate('ScanHistory')}
-        />
+        <ScanHistoryButton />
       </TabHeader>
       <StateView
         icon={HeartPulse}

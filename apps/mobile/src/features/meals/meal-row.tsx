@@ -1,9 +1,9 @@
-import { type Meal, sumNutrients } from '@photo-calorie/domain';
+import type { Meal } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/list-row.tsx';
-import { useFormatters } from '../../i18n/use-formatters.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
 import { useCheckResults } from '../checks/use-check-results.ts';
+import { useMealKcalText } from './use-meal-kcal-text.ts';
 
 interface MealRowProps {
   meal: Meal;
@@ -15,13 +15,12 @@ interface MealRowProps {
 
 /** A meal in a list, rated for the member's current profile. */
 export function MealRow({ meal, caption, onPress, action }: MealRowProps): ReactNode {
-  const { formatTotal } = useFormatters();
+  const getKcalText = useMealKcalText();
   const results = useCheckResults(meal);
-  const kcalText = formatTotal(sumNutrients(meal.items).kcal, 'kcal');
   return (
     <ListRow
       title={meal.name}
-      subtitle={`${caption} · ${kcalText}`}
+      subtitle={`${caption} · ${getKcalText(meal)}`}
       onPress={onPress}
       action={action}
     >

@@ -1,6 +1,6 @@
 import { buildDoneReply } from '@photo-calorie/api/test/builders.ts';
-import { act, screen } from '@testing-library/react-native';
-import { launchAsMember } from '../../../test/launch-app.tsx';
+import { screen } from '@testing-library/react-native';
+import { createMemberPhone, launchApp, launchAsMember } from '../../../test/launch-app.tsx';
 import {
   enterText,
   expectHeading,
@@ -8,6 +8,7 @@ import {
   photographMeal,
   pressButton,
   pressControl,
+  setConnection,
 } from '../../../test/user-actions.ts';
 
 async function openScanResult(items, profile = {}) {
@@ -105,6 +106,16 @@ describe('editing a meal', () => {
     await expectHeading('Allergies: Unremarkable');
   });
 
+  it('cannot be saved before its checks are shown', async () => {
+    const { api, phone } = await createMemberPhone();
+    phone.services.loadFoodCatalog = () => new Promise(() => undefined);
+    await launchApp(phone);
+
+    await photographMeal(api, buildDoneReply());
+
+    expect(await screen.findByRole('button', { name: 'Save to diary' })).toBeDisabled();
+  });
+
   it("says that nothing was saved when the phone's storage is full", async () => {
     const { phone } = await openScanResult([{}]);
     phone.isStorageFull = true;
@@ -115,11 +126,63 @@ describe('editing a meal', () => {
   });
 });
 
+describe('a check card', () => {
+  it("names an item's allergens in one sentence", async () => {
+    await openScanResult([{ name: 'soy sauce' }], { allergens: ['wheat', 'gluten'] });
+
+    await expectText('“soy sauce” contains wheat and gluten.');
+  });
+
+  it('names the items that contribute the most to an amount', async () => {
+    const items = [
+      { name: 'rice', sodiumMg: 9 },
+      { name: 'ham', sodiumMg: 230 },
+      { name: 'soy sauce', sodiumMg: 600 },
+    ];
+
+    await openScanResult(items, { conditions: ['hypertension'] });
+
+    await expectText('Highest in “soy sauce” (600 mg) and “ham” (230 mg).');
+  });
+
+  it('shows a substitute once for all the findings that it resolves', async () => {
+    await openScanResult([{ name: 'soy sauce' }], { allergens: ['wheat', 'gluten'] });
+
+    expect(await screen.findAllByText('Instead of soy sauce: tamari')).toHaveLength(1);
+  });
+
+  it('reveals the doubts beside a finding on request', async () => {
+    const items = [
+      { name: 'peanuts' },
+      { name: 'rice', confidence: 50 },
+      { name: 'quinoa', confidence: 50 },
+    ];
+    await openScanResult(items, { allergens: ['peanuts'] });
+
+    await pressButton('2 more things we could not check');
+
+    await expectText('“quinoa” was hard to make out in the photo.');
+  });
+
+  it.each([
+    [1, {}],
+    [0, { conditions: ['celiac'] }],
+  ])(
+    'has %d notes that no allergies are set for the profile %j',
+    async (expectedCount, profile) => {
+      await openScanResult([{}], profile);
+
+      await expectHeading('Allergies: Unremarkable');
+      expect(screen.queryAllByText(/^You have set no allergies/)).toHaveLength(expectedCount);
+    },
+  );
+});
+
 describe('typing a meal', () => {
   it('works offline', async () => {
     const { phone } = await launchAsMember({ profile: { allergens: ['milk'] } });
     await expectText('6 full scans left today');
-    await act(async () => phone.setOnline(false));
+    await setConnection(phone, false);
 
     await typeMeal('2 Scheiben Vollkornbrot mit Butter, 1 Apfel');
 

@@ -1,35 +1,44 @@
+import { isWarningLevel } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionScreen } from '../../components/action-screen.tsx';
 import { AppText } from '../../components/app-text.tsx';
-import { Button } from '../../components/button.tsx';
 import { Card } from '../../components/card.tsx';
 import { Column } from '../../components/layout.tsx';
-import { Screen } from '../../components/screen.tsx';
+import { Notice } from '../../components/notice.tsx';
 import { LoadingView } from '../../components/state-view.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useDiscardGuard } from '../../navigation/use-discard-guard.ts';
+import { useHasLargeText } from '../../theme/theme.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { CheckCard } from '../checks/check-card.tsx';
+import { LevelSummary } from '../checks/level-badge.tsx';
 import { useCheckResults } from '../checks/use-check-results.ts';
 import { SkippedChecksNotice } from '../scans/skipped-checks-notice.tsx';
+import { SourcesButton } from '../settings/sources-button.tsx';
 import { MealHeader } from './meal-header.tsx';
 import { MealItemsSection } from './meal-items-section.tsx';
 import { MealNameSheet } from './meal-name-sheet.tsx';
 import { NutrientTable } from './nutrient-table.tsx';
 import { PortionControl } from './portion-control.tsx';
-import { SaveMealFooter } from './save-meal-footer.tsx';
+import { SaveMealButton } from './save-meal-button.tsx';
+import { SlotControl } from './slot-control.tsx';
 import { useMealEditor } from './use-meal-editor.ts';
+import { useMealSlot } from './use-meal-slot.ts';
 import { UsualPortions } from './usual-portions.tsx';
 
 /** The result of a scan or a typed meal, and the editor of a logged one. Each edit re-rates it. */
 export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNode {
-  const { meal: initialMeal, scanId, photoUri, remark } = route.params;
-  const { t } = useTranslation('meals');
+  const { meal: initialMeal, scanId, photoUri, remark, isOriginalScan } = route.params;
+  const { t } = useTranslation(['meals', 'scans']);
+  const hasLargeText = useHasLargeText();
   const { consents } = useAccount();
   const { meal, portionFactor, setPortionFactor, replaceMeal, enableAllChecks } =
     useMealEditor(initialMeal);
   const results = useCheckResults(meal);
-  const markSaved = useDiscardGuard(meal !== initialMeal);
+  const canSave = consents.health === true;
+  const markSaved = useDiscardGuard(canSave && meal !== initialMeal);
+  const [slot, setSlot] = useMealSlot(route.params);
   const [isRenaming, setIsRenaming] = useState(false);
   const isPhotoEstimate = initialMeal.source === 'photo' && !initialMeal.isPortionConfirmed;
 
@@ -39,15 +48,27 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
   }
 
   return (
-    <Screen
+    <ActionScreen
+      aboveFooter={canSave && <SlotControl slot={slot} onSelect={setSlot} />}
       footer={
-        consents.health && (
-          <SaveMealFooter params={{ ...route.params, meal }} onSaved={closeScreen} />
+        canSave && (
+          // Saving closes the screen, so it waits until the checks are shown.
+          <SaveMealButton
+            isDisabled={!results}
+            slot={slot}
+            params={{ ...route.params, meal }}
+            onSaved={closeScreen}
+          />
         )
       }
     >
       <Column gap="md">
+        {canSave && isOriginalScan && <Notice message={t('scans:history.asScannedMessage')} />}
         <Card>
+          {/* Large text pushes the check cards out of view. */}
+          {hasLargeText && (
+            <LevelSummary results={results?.filter(({ level }) => isWarningLevel(level))} />
+          )}
           <MealHeader meal={meal} photoUri={photoUri} onRename={() => setIsRenaming(true)} />
           <PortionControl
             isConfirmed={meal.isPortionConfirmed}
@@ -72,11 +93,7 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
         <AppText variant="caption" color="textMuted" isCentered>
           {t('disclaimer')}
         </AppText>
-        <Button
-          variant="text"
-          label={t('sources')}
-          onPress={() => navigation.navigate('Sources')}
-        />
+        <SourcesButton />
       </Column>
       {isRenaming && (
         <MealNameSheet
@@ -85,6 +102,6 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
           onClose={() => setIsRenaming(false)}
         />
       )}
-    </Screen>
+    </ActionScreen>
   );
 }

@@ -2,9 +2,9 @@ import type { Profile } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ActionScreen } from '../../components/action-screen.tsx';
 import { Button } from '../../components/button.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
-import { Screen } from '../../components/screen.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useDiscardGuard } from '../../navigation/use-discard-guard.ts';
 import { useAccount } from '../accounts/account-queries.ts';
@@ -36,10 +36,10 @@ export function EditProfileScreen({ route, navigation }: ScreenProps<'EditProfil
   });
 
   return (
-    <Screen
+    <ActionScreen
+      aboveFooter={<LiveTarget control={control} topic={topic} />}
       footer={
         <>
-          <LiveTarget control={control} topic={topic} />
           <ErrorNotice error={changeProfileMutation.error} />
           <Button
             label={t('save')}
@@ -50,6 +50,6 @@ export function EditProfileScreen({ route, navigation }: ScreenProps<'EditProfil
       }
     >
       <ProfileTopicFields topic={topic} control={control} />
-    </Screen>
+    </ActionScreen>
   );
 }

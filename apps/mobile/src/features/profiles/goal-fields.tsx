@@ -8,6 +8,7 @@ import { Field } from '../../components/field.tsx';
 import { OptionRow } from '../../components/list-row.tsx';
 import { SegmentedControl } from '../../components/segmented-control.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { SourcesButton } from '../settings/sources-button.tsx';
 import type { ProfileFieldsProps } from './profile-form.ts';
 
 const RATES_KG_PER_WEEK = [0.25, 0.5, 0.75, 1];
@@ -45,6 +46,7 @@ export function GoalFields({ control }: ProfileFieldsProps): ReactNode {
       <AppText variant="caption" color="textMuted">
         {t('target.method')}
       </AppText>
+      <SourcesButton />
     </>
   );
 }

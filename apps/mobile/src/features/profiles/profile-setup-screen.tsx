@@ -1,14 +1,15 @@
 import type { Profile } from '@photo-calorie/domain';
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type DefaultValues, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
+import { ActionScreen } from '../../components/action-screen.tsx';
 import { Button, IconButton } from '../../components/button.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { ProgressBar } from '../../components/progress-bar.tsx';
-import { Screen } from '../../components/screen.tsx';
 import { AccountOptionsButton } from '../account-data/account-options-button.tsx';
 import { useConsentsMutation } from '../consents/consent-mutations.ts';
 import { LiveTarget } from './live-target.tsx';
@@ -38,14 +39,16 @@ export function ProfileSetupScreen(): ReactNode {
   const stepCount = PROFILE_TOPICS.length;
   const previousTopic = PROFILE_TOPICS[stepNumber - 2];
   const nextTopic = PROFILE_TOPICS[stepNumber];
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    if (!isFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (previousTopic) setTopic(previousTopic);
       return previousTopic !== undefined;
     });
     return () => subscription.remove();
-  }, [previousTopic]);
+  }, [isFocused, previousTopic]);
 
   const submitStep = handleSubmit((profile) => {
     if (nextTopic) setTopic(nextTopic);
@@ -54,12 +57,12 @@ export function ProfileSetupScreen(): ReactNode {
 
   return (
     // The key resets the scroll position for each step.
-    <Screen
+    <ActionScreen
       key={topic}
       isHeaderless
+      aboveFooter={<LiveTarget control={control} topic={topic} />}
       footer={
         <>
-          <LiveTarget control={control} topic={topic} />
           <ErrorNotice error={saveProfileMutation.error ?? consentsMutation.error} />
           <Row>
             {previousTopic && (
@@ -95,6 +98,6 @@ export function ProfileSetupScreen(): ReactNode {
         />
       )}
       {!previousTopic && <AccountOptionsButton />}
-    </Screen>
+    </ActionScreen>
   );
 }

@@ -3,6 +3,7 @@ import { MAX_MEAL_NOTE_LENGTH } from '@photo-calorie/domain';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button.tsx';
 import { Column } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { TextField } from '../../components/text-field.tsx';
@@ -61,6 +62,14 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     else navigation.setParams({ mode: newMode });
   }
 
+  const typeButton = consents.health && (
+    <Button
+      variant="text"
+      label={t('typeInstead')}
+      onPress={() => navigation.navigate('TypeMeal', { position })}
+    />
+  );
+
   if (scanState.photoBase64) {
     return (
       <ScanProgress
@@ -68,6 +77,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
         photoBase64={scanState.photoBase64}
         mode={mode}
         onRetry={scanPhoto}
+        fallbackAction={typeButton}
       />
     );
   }
@@ -75,7 +85,9 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     <PhotoCapture maxSidePx={MEAL_PHOTO_MAX_SIDE_PX} onPhoto={scanPhoto}>
       <Column gap="md">
         {!isOnline && (
-          <Notice icon={WifiOff} title={t('offline.title')} message={t('offline.beforePhoto')} />
+          <Notice icon={WifiOff} title={t('offline.title')} message={t('offline.beforePhoto')}>
+            {typeButton}
+          </Notice>
         )}
         {consents.health && <ScanModeControl mode={mode} onSelect={selectMode} />}
         <TextField

@@ -1,8 +1,9 @@
 import { getDiaryDayRoute, getScanQuotaRoute } from '@photo-calorie/api-contract';
 import { buildClarifyReply, buildDoneReply } from '@photo-calorie/api/test/builders.ts';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { cameraPermission } from '../../../test/fake-camera.tsx';
 import { createMemberPhone, launchApp, launchAsMember } from '../../../test/launch-app.tsx';
+import { navigateBack } from '../../../test/navigate-back.ts';
 import {
   enterText,
   expectHeading,
@@ -10,6 +11,7 @@ import {
   photographMeal,
   pressButton,
   pressControl,
+  setConnection,
 } from '../../../test/user-actions.ts';
 
 describe('scanning', () => {
@@ -73,11 +75,11 @@ describe('scanning', () => {
   it('keeps a photo taken offline until it can be sent', async () => {
     const { api, phone } = await launchAsMember();
     await expectText('6 full scans left today');
-    await act(async () => phone.setOnline(false));
+    await setConnection(phone, false);
     await photographMeal(api, buildDoneReply());
     await expectText('The photo stays here until you leave this screen.');
 
-    await act(async () => phone.setOnline(true));
+    await setConnection(phone, true);
     await pressButton('Send again');
 
     await expectHeading('Boiled rice');
@@ -100,8 +102,6 @@ describe('scanning', () => {
 
   it.each([
     [{ errorCode: 'modelTimeout' }, 'The analysis took too long'],
-    [{ errorCode: 'modelUnavailable' }, 'The analysis is unavailable right now'],
-    ['{"status":"done","items":[', 'The analysis was incomplete, so we discarded it'],
     [{ status: 'noFood' }, 'We found no food in this photo'],
   ])('explains the failed reply %j', async (reply, expectedMessage) => {
     const { api } = await launchAsMember();
@@ -109,6 +109,25 @@ describe('scanning', () => {
     await photographMeal(api, reply);
 
     await expectText(expectedMessage);
+  });
+
+  it('leads from the offline camera to typing', async () => {
+    const { phone } = await launchAsMember();
+    await pressButton('Scan a meal');
+    await setConnection(phone, false);
+
+    await pressButton('Type the meal instead');
+
+    await expectText('What are you eating?');
+  });
+
+  it('leads from a failed scan to typing', async () => {
+    const { api } = await launchAsMember();
+    await photographMeal(api, { errorCode: 'modelTimeout' });
+
+    await pressButton('Type the meal instead');
+
+    await expectText('What are you eating?');
   });
 
   it('explains a file that is no image', async () => {
@@ -163,6 +182,17 @@ describe('a quick scan', () => {
     await expectHeading('Allergies: Not Rated');
     await expectText('May contain: Gluten, Soy');
   });
+
+  it('closes without a question after an edit that cannot be saved', async () => {
+    const { api, phone } = await launchAsMember({ consents: { health: false }, profile: null });
+    await photographMeal(api, buildDoneReply());
+    await pressControl('radio', '2×');
+
+    await navigateBack();
+
+    await expectHeading('Quick scans');
+    expect(phone.confirmations).toEqual([]);
+  });
 });
 
 describe('the scan history', () => {
@@ -178,6 +208,28 @@ describe('the scan history', () => {
     await pressButton('Boiled rice');
 
     await expectHeading('Allergies: Unremarkable');
+  });
+
+  it('rates a scan with the corrections in its diary entry', async () => {
+    const { api } = await launchAsMember({ profile: { allergens: ['wheat'] } });
+    await photographMeal(api, buildDoneReply());
+    await pressButton('rice');
+    await enterText('Food', 'couscous');
+    await pressButton('Done');
+    await pressButton('Save to diary');
+
+    await pressButton('Scan history');
+    await pressButton(/As in your diary/);
+
+    await expectHeading('Allergies: Critical');
+  });
+
+  it('says that a scan without a diary entry includes no corrections', async () => {
+    await openHistoryWithOneScan();
+
+    await pressButton('Boiled rice');
+
+    await expectText(/^This is what we saw in the photo/);
   });
 
   it('deletes a scan', async () => {

@@ -3,16 +3,15 @@ import Camera from 'lucide-react-native/icons/camera';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '../../components/button.tsx';
+import { IconButton } from '../../components/button.tsx';
 import { ListCard } from '../../components/card.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { ListScreen } from '../../components/screen.tsx';
 import { StateView } from '../../components/state-view.tsx';
 import { useErrorToast } from '../../i18n/use-error-message.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
-import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useServices } from '../../services/services.ts';
-import { MealRow } from '../meals/meal-row.tsx';
+import { ScanButton } from './scan-buttons.tsx';
+import { ScanHistoryRow } from './scan-history-row.tsx';
 import { useDeleteScanMutation, useScanHistoryQuery } from './scan-queries.ts';
 
 function DeleteScanButton({ scan }: { scan: ScanHistoryEntry }): ReactNode {
@@ -41,14 +40,13 @@ function DeleteScanButton({ scan }: { scan: ScanHistoryEntry }): ReactNode {
   );
 }
 
-export function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>): ReactNode {
+export function ScanHistoryScreen(): ReactNode {
   const { t } = useTranslation('scans');
-  const { formatDateTime } = useFormatters();
   const historyQuery = useScanHistoryQuery();
 
   const emptyState = (
     <StateView icon={Camera} title={t('history.emptyTitle')} message={t('history.emptyMessage')}>
-      <Button label={t('title')} onPress={() => navigation.navigate('Camera')} />
+      <ScanButton />
     </StateView>
   );
 
@@ -57,12 +55,7 @@ export function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>): R
       data={historyQuery.data}
       renderItem={({ item: scan }) => (
         <ListCard>
-          <MealRow
-            meal={scan.meal}
-            caption={formatDateTime(scan.createdAt)}
-            onPress={() => navigation.navigate('Meal', { meal: scan.meal, scanId: scan.id })}
-            action={<DeleteScanButton scan={scan} />}
-          />
+          <ScanHistoryRow scan={scan} action={<DeleteScanButton scan={scan} />} />
         </ListCard>
       )}
       onEndReached={() => {

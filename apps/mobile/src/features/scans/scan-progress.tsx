@@ -2,12 +2,15 @@ import type { ScanMode } from '@photo-calorie/api-contract';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionScreen } from '../../components/action-screen.tsx';
 import { Button } from '../../components/button.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
+import { Column } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { LoadingView } from '../../components/state-view.tsx';
 import { getErrorCode } from '../../services/app-error.ts';
+import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { PhotoPreview } from '../photos/photo-frame.tsx';
 import { usePremium } from '../subscriptions/use-premium.ts';
 import { ClarifySheet } from './clarify-sheet.tsx';
@@ -42,6 +45,8 @@ interface ScanProgressProps {
   photoBase64: string;
   mode: ScanMode;
   onRetry: (photoBase64: string) => void;
+  /** Offered after a failure, beside retrying and retaking. */
+  fallbackAction: ReactNode;
 }
 
 /** Shows the photo while it is analyzed, under a question, or with the reason that it failed. */
@@ -50,24 +55,41 @@ export function ScanProgress({
   photoBase64,
   mode,
   onRetry,
+  fallbackAction,
 }: ScanProgressProps): ReactNode {
   const { scan, error, answerQuestion, discardScan } = scanState;
   const { t } = useTranslation('scans');
+  // Loads during the analysis, so that the result appears together with its checks.
+  useFoodCatalog();
   const hasFailed = error !== null || scan?.status === 'failed';
   const canRetry = !PHOTO_FAILURES.includes(
     scan?.status === 'failed' ? scan.failure : getErrorCode(error),
   );
 
-  const failureFooter = (
-    <>
-      <FailureNotice scanState={scanState} />
-      {canRetry && <Button label={t(`modes.${mode}.retry`)} onPress={() => onRetry(photoBase64)} />}
+  if (hasFailed) {
+    const retryButton = (
+      <Button label={t(`modes.${mode}.retry`)} onPress={() => onRetry(photoBase64)} />
+    );
+    const retakeButton = (
       <Button variant={canRetry ? 'text' : 'primary'} label={t('retake')} onPress={discardScan} />
-    </>
-  );
-
+    );
+    return (
+      <ActionScreen
+        footer={canRetry ? retryButton : retakeButton}
+        belowFooter={
+          <Column>
+            {canRetry && retakeButton}
+            {fallbackAction}
+          </Column>
+        }
+      >
+        <FailureNotice scanState={scanState} />
+        <PhotoPreview photoBase64={photoBase64} />
+      </ActionScreen>
+    );
+  }
   return (
-    <Screen footer={hasFailed ? failureFooter : <LoadingView message={t('analyzing')} />}>
+    <Screen footer={<LoadingView message={t('analyzing')} />}>
       <PhotoPreview photoBase64={photoBase64} />
       {scan?.status === 'clarifying' && (
         <ClarifySheet

@@ -14,18 +14,24 @@ const REQUEST_OPTIONS = { timeoutMs: MODEL_REQUEST_TIMEOUT_MS };
 
 export type SettledScan = Exclude<Scan, { status: 'pending' }>;
 
-/** Retries once after a network error. If the first attempt did arrive, waits for its outcome. */
+/** Retries once after a network error. */
+function sendWithRetry(sendRequest: () => Promise<Scan>): Promise<Scan> {
+  return sendRequest().catch((error: unknown) => {
+    if (getErrorCode(error) !== 'networkError') throw error;
+    return sendRequest();
+  });
+}
+
+/** The scan is pending if the attempt before a retry did arrive; this polls for its outcome. */
 async function sendUntilSettled(
   callApi: CallApi,
   sendRequest: () => Promise<Scan>,
 ): Promise<SettledScan> {
-  let scan = await sendRequest().catch((error: unknown) => {
-    if (getErrorCode(error) !== 'networkError') throw error;
-    return sendRequest();
-  });
+  let scan = await sendWithRetry(sendRequest);
+  const params = { id: scan.id };
   while (scan.status === 'pending') {
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    scan = await callApi(getScanRoute, { params: { id: scan.id } });
+    scan = await sendWithRetry(() => callApi(getScanRoute, { params }));
   }
   return scan;
 }

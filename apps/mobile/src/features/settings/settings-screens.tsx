@@ -6,6 +6,13 @@ import { ConsentSettingsScreen } from '../consents/consent-settings-screen.tsx';
 import { EditProfileScreen } from '../profiles/edit-profile-screen.tsx';
 import { SourcesScreen } from './sources-screen.tsx';
 
+/** The consent and the profile setup link to it too. */
+export function renderSourcesScreen(t: TFunction<'settings'>): ReactNode {
+  return (
+    <RootStack.Screen name="Sources" component={SourcesScreen} options={{ title: t('sources') }} />
+  );
+}
+
 export function renderSettingsScreens(t: TFunction<'settings'>): ReactNode {
   return (
     <>
@@ -29,11 +36,7 @@ export function renderSettingsScreens(t: TFunction<'settings'>): ReactNode {
         component={TimeZoneScreen}
         options={{ title: t('timeZone') }}
       />
-      <RootStack.Screen
-        name="Sources"
-        component={SourcesScreen}
-        options={{ title: t('sources') }}
-      />
+      {renderSourcesScreen(t)}
     </>
   );
 }

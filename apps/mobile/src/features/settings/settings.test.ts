@@ -1,13 +1,15 @@
 import { buildDoneReply } from '@photo-calorie/api/test/builders.ts';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { launchAsMember } from '../../../test/launch-app.tsx';
 import {
   enterText,
+  expectHeading,
   expectText,
   openTab,
   photographMeal,
   pressButton,
   pressControl,
+  setConnection,
 } from '../../../test/user-actions.ts';
 
 describe('the profile', () => {
@@ -36,6 +38,19 @@ describe('the profile', () => {
     await enterText('Anything else?', text);
 
     await expectText(expectedMessage);
+  });
+});
+
+describe('the sources', () => {
+  it.each([
+    ['the calorie target', {}, 'How the target is calculated'],
+    ['the consent', { consents: {}, profile: null }, 'Sources and methods'],
+  ])('open from %s', async (_origin, memberOverrides, buttonName) => {
+    await launchAsMember(memberOverrides);
+
+    await pressButton(buttonName);
+
+    await expectHeading('Calorie target');
   });
 });
 
@@ -71,7 +86,7 @@ describe('signing out', () => {
     const { api, phone } = await launchAsMember();
     await photographMeal(api, buildDoneReply());
     await expectText('Save to diary');
-    await act(async () => phone.setOnline(false));
+    await setConnection(phone, false);
     await pressButton('Save to diary');
     phone.confirmationAnswer = false;
     await openTab('Settings');

@@ -37,11 +37,11 @@ export function SourcesScreen(): ReactNode {
 
   return (
     <Screen>
-      <Section title={t('nutrientsTitle')} description={t('nutrientsDescription')}>
-        {renderSources(['bls', 'swiss', 'usda'])}
-      </Section>
       <Section title={t('targetTitle')} description={t('targetDescription')}>
         {renderSources(['mifflin'])}
+      </Section>
+      <Section title={t('nutrientsTitle')} description={t('nutrientsDescription')}>
+        {renderSources(['bls', 'swiss', 'usda'])}
       </Section>
       <Section title={t('checksTitle')} description={t('checksDescription')}>
         {renderSources(['allergens', 'lactose', 'histamine', 'vitaminK', 'liquorice'])}

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionScreen } from '../../components/action-screen.tsx';
 import { AppText } from '../../components/app-text.tsx';
 import { Button } from '../../components/button.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
-import { Screen } from '../../components/screen.tsx';
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { LegalLinks } from '../app-config/legal-links.tsx';
@@ -44,16 +44,20 @@ export function OffersView({ reason, onQuickScan }: OffersViewProps): ReactNode 
           />
         </>
       )}
-      <Button
-        variant={offer ? 'text' : 'primary'}
-        label={t('useQuickScan')}
-        onPress={onQuickScan}
-      />
     </>
   );
 
   return (
-    <Screen footer={footer}>
+    <ActionScreen
+      footer={footer}
+      belowFooter={
+        <Button
+          variant={offer ? 'text' : 'primary'}
+          label={t('useQuickScan')}
+          onPress={onQuickScan}
+        />
+      }
+    >
       <PremiumHeader title={t(`${reason}.title`)} message={t(`${reason}.message`)} />
       {!consents.health && <Notice message={t('consentNeeded')} />}
       {offersQuery.data ? (
@@ -83,6 +87,6 @@ export function OffersView({ reason, onQuickScan }: OffersViewProps): ReactNode 
         </Row>
         <LegalLinks />
       </Column>
-    </Screen>
+    </ActionScreen>
   );
 }

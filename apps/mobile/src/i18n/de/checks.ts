@@ -99,9 +99,8 @@ export const checks: typeof english = {
     unansweredQuestion:
       'Eine Frage zu dieser Mahlzeit ist offen geblieben. Frag nach oder lies das Etikett.',
     lowConfidence: '„{{subject}}“ war auf dem Foto schwer zu erkennen.',
-    variableRecipe:
-      'Die Rezepte für „{{subject}}“ unterscheiden sich. Frag nach oder lies das Etikett.',
-    unrecognizedWords: 'In „{{subject}}“ kennen wir nicht: {{words}}.',
+    variableRecipe: 'Bei „{{subject}}“ kommt es aufs Rezept an. Frag nach oder lies das Etikett.',
+    unrecognizedWords: 'In „{{subject}}“ nicht erkannt: {{words}}.',
     unmatchedAllergen: 'Nach „{{text}}“ können wir nur dem Namen nach suchen.',
     unknownAmount: '{{nutrient}}: für „{{subject}}“ unbekannt.',
     noProfile:
@@ -116,6 +115,8 @@ export const checks: typeof english = {
     satFat: 'Gesättigte Fettsäuren',
     vitaminKUg: 'Vitamin K',
   },
+  mainSources: 'Am meisten steckt in {{items}}.',
+  itemAmount: '„{{subject}}“ ({{amount}})',
   thresholds: 'Zu beachten ab {{noteworthy}}, kritisch ab {{critical}}.',
   checkPortion: 'Prüfe die Portion: Eine größere würde die nächste Stufe erreichen.',
   steadyVitaminK: 'Halte deine Vitamin-K-Zufuhr gleichmäßig. Auf Gemüse musst du nicht verzichten.',
@@ -134,8 +135,8 @@ export const checks: typeof english = {
     omit: 'Lass es weg',
   },
   nothingFound: 'In den aufgeführten Zutaten nichts gefunden.',
-  showDoubts_one: '{{count}} offenen Punkt anzeigen',
-  showDoubts_other: '{{count}} offene Punkte anzeigen',
+  noAllergies: 'Du hast keine Allergien angegeben. Das kannst du im Profil ändern.',
+  showDoubts: '{{count}} weitere Punkte konnten wir nicht prüfen',
   allergyDisclaimer:
     'Spuren sind nicht erkennbar. Verbindlich sind Etikett und Auskunft des Personals.',
 };

@@ -83,6 +83,8 @@ export const coaches: typeof english = {
     meal: 'Mahlzeit',
     noEntries: 'An diesem Tag wurde nichts eingetragen.',
     noWeights: 'In diesem Zeitraum wurde kein Gewicht eingetragen.',
+    uncorrectedScans:
+      'Scans zeigen, was auf dem Foto erkannt wurde. Korrekturen des Mitglieds stehen nur im Tagebuch.',
     noScans: 'Bisher wurde keine Mahlzeit gescannt.',
     noLabValues: 'Bisher wurde kein Laborwert gespeichert.',
     noPlan: 'Für diese Woche ist nichts geplant.',

@@ -11,6 +11,7 @@ export const common: typeof english = {
   save: 'Speichern',
   undo: 'Rückgängig',
   atLeast: 'mindestens {{amount}}',
+  listEnd: '{{start}} und {{last}}',
   unknownAmount: 'unbekannt',
   numberOutOfRange: 'Gib eine Zahl von {{min}} bis {{max}} {{unit}} ein.',
   integerOutOfRange: 'Gib eine ganze Zahl von {{min}} bis {{max}} {{unit}} ein.',

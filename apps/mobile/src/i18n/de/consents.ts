@@ -5,7 +5,7 @@ export const consents: typeof english = {
   introduction:
     'Deine Daten liegen in der EU. Fotos werden nach dem Scan gelöscht. Jede Einwilligung kannst du jederzeit widerrufen.',
   health: {
-    title: 'Meine Gesundheitsdaten verarbeiten',
+    title: 'Meine Gesundheits\u00addaten verarbeiten',
     text: 'Ich willige ein, dass meine Körperdaten, Allergien, Erkrankungen, Medikamente, mein Tagebuch und meine Laborwerte für persönliche Checks, Pläne und den Chat verarbeitet werden.',
     withdrawal:
       'Deine persönlichen Checks enden, auch der Allergie-Check. Es bleiben nur Schnellscans, und Coaches verlieren ihren Zugriff. Deine Gesundheitsdaten werden von diesem Handy entfernt, dein Chat endgültig. Was in deinem Konto liegt, kannst du danach exportieren oder löschen.',
@@ -23,10 +23,10 @@ export const consents: typeof english = {
   quickScansOnly: 'Nur Schnellscans nutzen',
   withdrawTitle: 'Einwilligung widerrufen?',
   withdraw: 'Widerrufen',
-  unsentTitle: 'Nicht alles ist synchronisiert',
+  unsentTitle: 'Nicht alles ist übertragen',
   unsent_one:
-    '{{count}} Änderung ließ sich nicht synchronisieren. Wenn du jetzt widerrufst, geht sie verloren.',
+    '{{count}} Änderung ließ sich nicht übertragen. Wenn du jetzt widerrufst, geht sie verloren.',
   unsent_other:
-    '{{count}} Änderungen ließen sich nicht synchronisieren. Wenn du jetzt widerrufst, gehen sie verloren.',
+    '{{count}} Änderungen ließen sich nicht übertragen. Wenn du jetzt widerrufst, gehen sie verloren.',
   withdrawAnyway: 'Trotzdem widerrufen',
 };

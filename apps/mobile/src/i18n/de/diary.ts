@@ -82,7 +82,7 @@ export const diary: typeof english = {
     empty: {
       recent: {
         title: 'Noch keine Mahlzeiten',
-        message: 'Was du einträgst, kannst du hier mit einem Tipp wiederholen.',
+        message: 'Was du einträgst, kannst du hier mit einem Fingertipp wiederholen.',
       },
       favorites: {
         title: 'Noch keine Favoriten',
@@ -107,6 +107,6 @@ export const diary: typeof english = {
     targetSummary: 'Ziel im Schnitt (gestrichelt): {{target}}.',
     calorieLegend: 'Die Linie ist der 7-Tage-Schnitt, eine Raute ein unvollständiger Tag.',
     noCalories: 'Keine Mahlzeiten in diesem Zeitraum. Trag eine im Tagebuch ein.',
-    unsynced: 'Deine letzten Änderungen zählen bei den Kalorien mit, sobald sie übertragen sind.',
+    stale: 'Keine Verbindung. Die Diagramme sind vielleicht nicht aktuell.',
   },
 };

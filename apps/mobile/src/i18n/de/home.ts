@@ -7,10 +7,12 @@ export const home: typeof english = {
   eatenOfTarget: 'Gegessen: {{eaten}} von {{target}}',
   macros: {
     protein: 'Eiweiß',
-    carbs: 'Kohlenh.',
+    carbs: 'Kohlenhydrate',
     fat: 'Fett',
-    fibre: 'Ballastst.',
+    fibre: 'Ballaststoffe',
   },
+  targetSources: 'So berechnen wir dein Ziel',
+  typeMeal: 'Eintippen',
   meals: 'Mahlzeiten',
   emptyTitle: 'Noch nichts eingetragen',
   emptyMessage: 'Scanne deine erste Mahlzeit oder tipp sie ein.',
@@ -19,7 +21,7 @@ export const home: typeof english = {
   references: {
     salt: 'Salz',
     sugar: 'Zucker',
-    satFat: 'Gesättigtes Fett',
+    satFat: 'Gesättigte Fettsäuren',
     amount: '{{amount}} · Tagesrichtwert {{reference}}',
     sugarNote: 'Der Richtwert gilt für freien Zucker. Wir zählen auch den aus Obst und Milch mit.',
   },

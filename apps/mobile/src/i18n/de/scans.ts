@@ -24,10 +24,11 @@ export const scans: typeof english = {
   noteLimit: 'Der Hinweis endet hier: Es passen {{maxLength}} Zeichen hinein.',
   analyzing: 'Wir sehen uns dein Essen an …',
   retake: 'Neues Foto aufnehmen',
+  typeInstead: 'Stattdessen eintippen',
   notCounted: 'Dieser Scan wurde nicht gezählt.',
   offline: {
     title: 'Zum Scannen brauchst du Internet',
-    beforePhoto: 'Eintippen geht auch offline.',
+    beforePhoto: 'Du kannst jetzt fotografieren und das Foto senden, sobald du wieder online bist.',
     afterPhoto: 'Das Foto bleibt hier, bis du diese Ansicht verlässt.',
   },
   failures: {
@@ -50,6 +51,10 @@ export const scans: typeof english = {
   },
   history: {
     title: 'Scan-Verlauf',
+    asLogged: 'Wie im Tagebuch',
+    asScanned: 'Wie gescannt',
+    asScannedMessage:
+      'Das haben wir auf dem Foto erkannt. Spätere Korrekturen fehlen hier, auch in den Checks.',
     emptyTitle: 'Noch keine Scans',
     emptyMessage: 'Hier erscheinen deine Ergebnisse. Die Fotos bewahren wir nicht auf.',
     delete: 'Scan {{name}} löschen',

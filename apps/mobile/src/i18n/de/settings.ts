@@ -1,7 +1,7 @@
 import type { settings as english } from '../en/settings.ts';
 
 export const settings: typeof english = {
-  title: 'Einstellungen',
+  title: 'Profil und Konto',
   profile: 'Profil',
   labs: 'Laborwerte',
   account: 'Konto',

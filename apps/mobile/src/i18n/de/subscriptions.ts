@@ -5,7 +5,7 @@ export const subscriptions: typeof english = {
   productName: 'Photo Calorie Premium',
   levels: { free: 'Kostenlos', premium: 'Premium' },
   status: {
-    free: 'Hol dir Vollscans ohne Limit',
+    free: 'Vollscans mit Tageslimit',
     renews: 'Verlängert sich am {{date}}',
     ends: 'Endet am {{date}}',
   },
@@ -24,7 +24,7 @@ export const subscriptions: typeof english = {
     allChecks: 'Alle deine Checks für jedes Foto',
   },
   consentNeeded:
-    'Vollscans brauchen auch mit Premium deine Einwilligung zu Gesundheitsdaten. Du kannst sie in den Einstellungen erteilen.',
+    'Vollscans brauchen auch mit Premium deine Einwilligung zu Gesundheitsdaten. Du kannst sie im Profil erteilen.',
   plans: 'Tarife',
   prices: {
     day_one: '{{price}} pro Tag',

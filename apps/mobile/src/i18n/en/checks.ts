@@ -111,6 +111,8 @@ export const checks = {
     satFat: 'Saturated fat',
     vitaminKUg: 'Vitamin K',
   },
+  mainSources: 'Highest in {{items}}.',
+  itemAmount: '“{{subject}}” ({{amount}})',
   thresholds: 'Noteworthy from {{noteworthy}}, critical from {{critical}}.',
   checkPortion: 'Check the portion: a larger one would reach the next level.',
   steadyVitaminK: 'Keep your vitamin K intake steady; there is no need to avoid vegetables.',
@@ -129,7 +131,7 @@ export const checks = {
     omit: 'Leave it out',
   },
   nothingFound: 'Nothing found in the listed items.',
-  showDoubts_one: 'Show {{count}} open point',
-  showDoubts_other: 'Show {{count}} open points',
+  noAllergies: 'You have set no allergies. You can add them in Settings.',
+  showDoubts: '{{count}} more things we could not check',
   allergyDisclaimer: 'Traces cannot be seen. Labels and what staff tell you are binding.',
 };

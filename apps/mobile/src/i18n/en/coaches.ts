@@ -76,6 +76,8 @@ export const coaches = {
     meal: 'Meal',
     noEntries: 'Nothing was logged on this day.',
     noWeights: 'No weight was logged in this period.',
+    uncorrectedScans:
+      'Scans show what was recognized in the photo. The client’s corrections are only in the diary.',
     noScans: 'No meal has been scanned yet.',
     noLabValues: 'No lab value has been saved yet.',
     noPlan: 'Nothing is planned for this week.',

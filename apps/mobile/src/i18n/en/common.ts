@@ -9,6 +9,7 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   atLeast: 'at least {{amount}}',
+  listEnd: '{{start}} and {{last}}',
   unknownAmount: 'unknown',
   numberOutOfRange: 'Enter a number from {{min}} to {{max}} {{unit}}.',
   integerOutOfRange: 'Enter a whole number from {{min}} to {{max}} {{unit}}.',

@@ -100,6 +100,6 @@ export const diary = {
     targetSummary: 'Average target (dashed): {{target}}.',
     calorieLegend: 'The line is the 7-day average; a diamond is an incomplete day.',
     noCalories: 'No meals in this period. Log one to see your trend.',
-    unsynced: 'The calories include your latest changes once they have synced.',
+    stale: 'No connection. The charts may be out of date.',
   },
 };

@@ -9,6 +9,8 @@ export const home = {
     fat: 'Fat',
     fibre: 'Fibre',
   },
+  targetSources: 'How the target is calculated',
+  typeMeal: 'Type a meal',
   meals: 'Meals',
   emptyTitle: 'Nothing logged yet',
   emptyMessage: 'Scan or type your first meal of the day.',

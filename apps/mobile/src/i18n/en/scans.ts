@@ -22,10 +22,11 @@ export const scans = {
   noteLimit: 'The note ends here: it holds {{maxLength}} characters.',
   analyzing: 'Looking at your meal …',
   retake: 'Take a new photo',
+  typeInstead: 'Type the meal instead',
   notCounted: 'This scan was not counted.',
   offline: {
     title: 'Scanning needs a connection',
-    beforePhoto: 'Typing a meal works offline.',
+    beforePhoto: 'You can take the photo now and send it once you are connected.',
     afterPhoto: 'The photo stays here until you leave this screen.',
   },
   failures: {
@@ -48,6 +49,10 @@ export const scans = {
   },
   history: {
     title: 'Scan history',
+    asLogged: 'As in your diary',
+    asScanned: 'As scanned',
+    asScannedMessage:
+      'This is what we saw in the photo. Neither the items nor the checks include later corrections.',
     emptyTitle: 'No scans yet',
     emptyMessage: 'Your results appear here. The photos are never kept.',
     delete: 'Delete the scan {{name}}',

@@ -3,7 +3,7 @@ export const subscriptions = {
   productName: 'Photo Calorie Premium',
   levels: { free: 'Free', premium: 'Premium' },
   status: {
-    free: 'Get unlimited full scans',
+    free: 'Full scans have a daily limit',
     renews: 'Renews on {{date}}',
     ends: 'Ends on {{date}}',
   },

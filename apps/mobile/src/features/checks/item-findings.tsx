@@ -1,0 +1,88 @@
+import type { Finding, Substitute } from '@photo-calorie/domain';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
+import { Icon } from '../../components/icon.tsx';
+import { Column, Row } from '../../components/layout.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { type FindingGroup, groupFindings } from './group-findings.ts';
+import { MAX_QUOTE_LENGTH } from './use-reason-text.ts';
+
+function SubstituteTip({ substitute }: { substitute: Substitute }): ReactNode {
+  const { t } = useTranslation('checks');
+  const { language } = useFormatters();
+  return (
+    <Row>
+      <Icon source={ArrowRightLeft} color="accent" size={15} />
+      <AppText variant="captionStrong" color="accent">
+        {substitute.kind === 'omit'
+          ? t('substitute.omit')
+          : t('substitute.replace', {
+              food: substitute.food.name[language],
+              replacedFood: substitute.replacedFood.name[language],
+            })}
+      </AppText>
+    </Row>
+  );
+}
+
+interface ItemFindingsProps {
+  /** All of one subject, the most severe first. */
+  findings: readonly Finding[];
+  renderAction?: (finding: Finding) => ReactNode;
+}
+
+/** Shows one sentence for each kind of evidence, and each hidden source and substitute once. */
+export function ItemFindings({ findings, renderAction }: ItemFindingsProps): ReactNode {
+  const { t } = useTranslation('checks');
+  const { language, formatList } = useFormatters();
+  const statementGroups = groupFindings(findings, ({ level, evidence }) => `${level}:${evidence}`);
+  const substituteGroups = groupFindings(findings, ({ substitute }) => JSON.stringify(substitute));
+  const pathTexts = findings
+    .filter(hasHiddenSource)
+    .map(({ foodPath }) => foodPath.map(({ name }) => name[language]).join(' → '));
+
+  function getConcernName({ concern }: Finding): string {
+    return concern.kind === 'trigger' ? t(`triggers.${concern.trigger}`) : concern.text;
+  }
+
+  /** "pad thai → peanuts" would only repeat the sentence. */
+  function hasHiddenSource(finding: Finding): boolean {
+    const concernName = getConcernName(finding);
+    return finding.foodPath.slice(1).some(({ name }) => name[language] !== concernName);
+  }
+
+  function describeFindings(group: FindingGroup): string {
+    const [{ evidence, subject }] = group;
+    const concern = formatList(group.map(getConcernName));
+    if (evidence !== 'note' || subject.length <= MAX_QUOTE_LENGTH) {
+      return t(`evidence.${evidence}`, { subject, concern });
+    }
+    const foodNames = group.map(
+      (finding) => finding.foodPath[0]?.name[language] ?? getConcernName(finding),
+    );
+    return t('longNote', { food: formatList([...new Set(foodNames)]), concern });
+  }
+
+  return (
+    <Column gap="xs">
+      {statementGroups.map((group, index) => (
+        <AppText key={index} variant={group[0].level === 'critical' ? 'label' : 'body'}>
+          {describeFindings(group)}
+        </AppText>
+      ))}
+      {[...new Set(pathTexts)].map((pathText) => (
+        <AppText key={pathText} variant="caption" color="textMuted">
+          {pathText}
+        </AppText>
+      ))}
+      {substituteGroups.map(([finding], index) => (
+        <Fragment key={index}>
+          {finding.substitute && <SubstituteTip substitute={finding.substitute} />}
+          {renderAction?.(finding)}
+        </Fragment>
+      ))}
+    </Column>
+  );
+}

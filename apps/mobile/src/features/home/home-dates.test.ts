@@ -1,0 +1,49 @@
+import { buildWaterEntry } from '@photo-calorie/api/test/builders.ts';
+import { listEntries, saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
+import { createMemberPhone, launchApp } from '../../../test/launch-app.tsx';
+import { waitForOutboxSize } from '../../../test/sync-controls.ts';
+import { expectText, pressButton, setAppState } from '../../../test/user-actions.ts';
+
+const { timeZone: systemTimeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+afterEach(() => globalThis.setSystemTimeZone(systemTimeZone));
+
+async function setTime({ api, phone }, isoTime) {
+  phone.time = new Date(isoTime);
+  await api.setClock(isoTime);
+}
+
+it('uses the local date on a phone in Los Angeles', async () => {
+  globalThis.setSystemTimeZone('America/Los_Angeles');
+  const { api, member, phone } = await createMemberPhone({ timeZone: 'America/Los_Angeles' });
+  await setTime({ api, phone }, '2027-02-11T05:00:00Z');
+  await launchApp(phone);
+
+  await pressButton('Add 250 ml of water');
+
+  expect(phone.time.getHours()).toBe(21);
+  await expectText(/10 February/);
+  await expectText('250 of 1,500 ml');
+  await waitForOutboxSize(phone, 0);
+  expect(await listEntries(api, member, '2027-02-10')).toMatchObject([{ date: '2027-02-10' }]);
+});
+
+it('logs into the new day after two days in the background', async () => {
+  const { api, member, phone } = await createMemberPhone();
+  await setTime({ api, phone }, '2027-05-03T08:00:00Z');
+  await saveEntries(api, member, [buildWaterEntry({ date: '2027-05-03', ml: 500 })]);
+  await api.runFullScans(member, 1);
+  await launchApp(phone);
+  await expectText('500 of 1,500 ml');
+  await expectText('5 full scans left today');
+
+  await setAppState('background');
+  await setTime({ api, phone }, '2027-05-05T08:00:00Z');
+  await setAppState('active');
+  await pressButton('Add 250 ml of water');
+
+  await expectText('250 of 1,500 ml');
+  await expectText('6 full scans left today');
+  await waitForOutboxSize(phone, 0);
+  expect(await listEntries(api, member, '2027-05-05')).toMatchObject([{ ml: 250 }]);
+});
