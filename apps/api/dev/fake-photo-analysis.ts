@@ -6,7 +6,8 @@ import {
 } from '@photo-calorie/domain';
 import sharp from 'sharp';
 import type { CompletionRequest } from '../src/adapters/vision-model/completion-client.ts';
-import { type Clarification, LANGUAGE_NAMES } from '../src/adapters/vision-model/photo-prompt.ts';
+import { LANGUAGE_NAMES } from '../src/adapters/vision-model/language-names.ts';
+import type { Clarification } from '../src/adapters/vision-model/photo-prompt.ts';
 import { SAMPLE_MEALS, SAMPLE_QUESTION, type SampleMeal } from './sample-meals.ts';
 
 const MIN_SHARPNESS = 0.3;

@@ -1,7 +1,7 @@
 import { type Language, parseIngredientLine } from '@photo-calorie/domain';
 import type { CompletionRequest } from '../src/adapters/vision-model/completion-client.ts';
 import type { ParsedRecipe } from '../src/adapters/vision-model/parse-recipe.ts';
-import { LANGUAGE_NAMES } from '../src/adapters/vision-model/photo-prompt.ts';
+import { LANGUAGE_NAMES } from '../src/adapters/vision-model/language-names.ts';
 import { listStatedServings } from '../src/features/recipe-imports/stated-servings.ts';
 
 const SAMPLE_RECIPES: Record<Language, ParsedRecipe> = {

@@ -1,4 +1,5 @@
 import type { CalendarDate, Language, NutrientKey, Profile } from '@photo-calorie/domain';
+import { LANGUAGE_NAMES } from './language-names.ts';
 
 export interface ChatDay {
   date: CalendarDate;
@@ -15,8 +16,6 @@ export interface ChatContext {
   /** Ascending; the last one is today. */
   days: ChatDay[];
 }
-
-const LANGUAGE_NAMES: Record<Language, string> = { de: 'German', en: 'English' };
 
 const INSTRUCTIONS = `You are the AI nutrition assistant of a food diary app. Answer questions about food, nutrition and eating habits, and decline other topics in one sentence.
 

@@ -1,3 +1,6 @@
+/** Fits 5,000 tokens at 45 a second, and ends before the app's request timeout of 135 s. */
+export const LONG_REPLY_TIMEOUT_MS = 120_000;
+
 export interface CompletionRequest {
   /** Constant text, which the model server caches. */
   systemPrompt: string;
@@ -5,6 +8,8 @@ export interface CompletionRequest {
   jpegImages: Buffer[];
   replySchema: { name: string; schema: Record<string, unknown> };
   maxTokens: number;
+  /** Overrides the client's default timeout. */
+  timeoutMs?: number;
 }
 
 export interface StreamRequest {

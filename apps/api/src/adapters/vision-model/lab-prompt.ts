@@ -1,5 +1,5 @@
 import { LAB_CELL_MAX_LENGTHS } from '@photo-calorie/domain';
-import type { CompletionRequest } from './completion-client.ts';
+import { type CompletionRequest, LONG_REPLY_TIMEOUT_MS } from './completion-client.ts';
 import { createObjectSchema, createTextSchema } from './reply-schema.ts';
 
 /** `rowCount` exceeds what a printed page holds, so that the schema never cuts a page short. */
@@ -7,7 +7,7 @@ export const LAB_REPLY_LIMITS = { rowCount: 100, dateLength: 40 };
 
 const MAX_TOKENS = 5000;
 
-const SYSTEM_PROMPT = `You transcribe one photographed page of a laboratory report. Reply with JSON only:
+const SYSTEM_PROMPT = `You transcribe one photographed page of a laboratory report. Reply with one compact JSON object:
 {"samplingDate": string, "rows": [{"marker": string, "value": string, "unit": string, "reference": string}]}
 
 Copy each result row from top to bottom, character for character. Never translate, convert, round, correct or interpret.
@@ -41,5 +41,6 @@ export function createLabCompletionRequest(jpegImage: Buffer): CompletionRequest
     jpegImages: [jpegImage],
     replySchema: { name: 'lab_report', schema: REPLY_SCHEMA },
     maxTokens: MAX_TOKENS,
+    timeoutMs: LONG_REPLY_TIMEOUT_MS,
   };
 }

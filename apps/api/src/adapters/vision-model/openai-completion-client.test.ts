@@ -93,6 +93,16 @@ describe('the OpenAI-compatible client', () => {
     await expect(client.requestCompletion(REQUEST)).rejects.toMatchObject({ code: 'modelTimeout' });
   });
 
+  it("prefers the request's timeout to its default", async () => {
+    const client = await createClient((_request, response) => response.write('{'), {
+      timeoutMs: 3_600_000,
+    });
+
+    await expect(client.requestCompletion({ ...REQUEST, timeoutMs: 50 })).rejects.toMatchObject({
+      code: 'modelTimeout',
+    });
+  });
+
   it('answers "busy" past the concurrency limit', async () => {
     const client = await createClient((_request, response) => sendCompletion(response, '{}'), {
       VISION_MODEL_CONCURRENCY: 1,
@@ -156,6 +166,20 @@ describe('streaming', () => {
     });
 
     await expect(text(openStream(client))).rejects.toMatchObject({ code: 'modelTimeout' });
+  });
+
+  it('times out after 120 s in all', async () => {
+    const client = await createClient((_request, response) => writeChunk(response, 'Eat'), {
+      timeoutMs: 3_600_000,
+    });
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => vi.useRealTimers());
+    const stream = openStream(client);
+    await stream.next();
+
+    vi.advanceTimersByTime(120_000);
+
+    await expect(stream.next()).rejects.toMatchObject({ code: 'modelTimeout' });
   });
 
   it('does not log a malformed chunk', async () => {

@@ -3,6 +3,7 @@ import type { Config } from '../../config.ts';
 import {
   type CompletionClient,
   type CompletionRequest,
+  LONG_REPLY_TIMEOUT_MS,
   ModelError,
   type StreamRequest,
 } from './completion-client.ts';
@@ -10,7 +11,6 @@ import {
 export type ModelConfig = Pick<Config, Extract<keyof Config, `VISION_MODEL_${string}`>>;
 
 const BUSY_STATUSES = [429, 503];
-const MAX_STREAM_DURATION_MS = 120_000;
 
 function createMessages({
   systemPrompt,
@@ -40,7 +40,7 @@ function toModelError(error: unknown, timeoutSignal: AbortSignal): ModelError {
 /** Talks to the operator's own OpenAI-compatible server: vLLM, llama-server or Ollama. */
 export function createOpenAiCompletionClient(
   config: ModelConfig,
-  timeoutMs: number,
+  defaultTimeoutMs: number,
 ): CompletionClient {
   const openAi = new OpenAI({
     baseURL: config.VISION_MODEL_URL,
@@ -82,7 +82,7 @@ export function createOpenAiCompletionClient(
   async function requestCompletion(request: CompletionRequest): Promise<string> {
     acquireSlot();
     // Unlike the client's timeout option, a signal also covers reading the response body.
-    const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    const timeoutSignal = AbortSignal.timeout(request.timeoutMs ?? defaultTimeoutMs);
     try {
       return await sendRequest(request, timeoutSignal);
     } catch (error) {
@@ -120,25 +120,24 @@ export function createOpenAiCompletionClient(
     throw new ModelError('invalidModelReply', 'The reply is truncated');
   }
 
-  /** Here `timeoutMs` limits the wait for each chunk of text, not the whole reply. */
+  /** Here `defaultTimeoutMs` limits the wait for each chunk of text, not the whole reply. */
   async function* streamCompletion(request: StreamRequest): AsyncIterable<string> {
     acquireSlot();
-    const stallController = new AbortController();
-    const stallTimer = setTimeout(() => stallController.abort(), timeoutMs);
-    const timeoutSignal = AbortSignal.any([
-      stallController.signal,
-      AbortSignal.timeout(MAX_STREAM_DURATION_MS),
-    ]);
-    const signal = AbortSignal.any([request.signal, timeoutSignal]);
+    const timeoutController = new AbortController();
+    const stallTimer = setTimeout(() => timeoutController.abort(), defaultTimeoutMs);
+    // Node 20 garbage-collects an AbortSignal.timeout() that only AbortSignal.any() refers to.
+    const replyTimer = setTimeout(() => timeoutController.abort(), LONG_REPLY_TIMEOUT_MS);
+    const signal = AbortSignal.any([request.signal, timeoutController.signal]);
     try {
       for await (const text of sendStreamRequest(request, signal)) {
         stallTimer.refresh();
         yield text;
       }
     } catch (error) {
-      throw toModelError(error, timeoutSignal);
+      throw toModelError(error, timeoutController.signal);
     } finally {
       clearTimeout(stallTimer);
+      clearTimeout(replyTimer);
       activeCallCount -= 1;
     }
   }

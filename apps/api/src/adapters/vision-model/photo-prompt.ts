@@ -5,6 +5,7 @@ import {
   MAX_MEAL_NAME_LENGTH,
 } from '@photo-calorie/domain';
 import type { CompletionRequest } from './completion-client.ts';
+import { LANGUAGE_NAMES } from './language-names.ts';
 import { createObjectSchema, createTextSchema } from './reply-schema.ts';
 
 export const PHOTO_REPLY_LIMITS = {
@@ -33,8 +34,6 @@ export interface PhotoRequest {
   clarifications: Clarification[];
   profile: HealthProfile | null;
 }
-
-export const LANGUAGE_NAMES: Record<Language, string> = { de: 'German', en: 'English' };
 
 const SYSTEM_PROMPT = `You identify the food and drink in a photo and estimate the portion shown. People with severe allergies read your answer, so leave nothing out. You never rate a meal and never give advice.
 

@@ -1,6 +1,6 @@
 import { type Language, MAX_MEAL_NAME_LENGTH } from '@photo-calorie/domain';
-import type { CompletionRequest } from './completion-client.ts';
-import { LANGUAGE_NAMES } from './photo-prompt.ts';
+import { type CompletionRequest, LONG_REPLY_TIMEOUT_MS } from './completion-client.ts';
+import { LANGUAGE_NAMES } from './language-names.ts';
 import { createObjectSchema, createTextSchema } from './reply-schema.ts';
 
 // The reply copies at most the 8,000 characters of the source, at two or more characters a token.
@@ -39,5 +39,6 @@ export function createRecipeCompletionRequest(request: RecipeRequest): Completio
     jpegImages: 'screenshot' in request ? [request.screenshot] : [],
     replySchema: { name: 'recipe', schema: REPLY_SCHEMA },
     maxTokens: MAX_TOKENS,
+    timeoutMs: LONG_REPLY_TIMEOUT_MS,
   };
 }
