@@ -15,6 +15,8 @@ export function registerAccountDataRoutes(app: FastifyInstance, dependencies: De
   registerRoute(app, exportDiaryRoute, ({ caller, query }) =>
     exportDiary(dependencies, caller.id, query.language),
   );
-  registerRoute(app, deleteHealthDataRoute, ({ caller }) => deleteHealthData(dependencies, caller));
+  registerRoute(app, deleteHealthDataRoute, ({ caller }) =>
+    deleteHealthData(dependencies, caller.id),
+  );
   registerRoute(app, deleteAccountRoute, ({ caller }) => deleteAccount(dependencies, caller));
 }

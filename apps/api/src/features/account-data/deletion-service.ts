@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
+import { getUser, runWithUserLock } from '../accounts/user-repository.ts';
 import type { User } from '../accounts/user-tables.ts';
 import { queueAppleRevocation } from '../auth/apple-revocations.ts';
 import { hashText } from '../auth/signing-keys.ts';
@@ -32,15 +32,16 @@ async function deletePhotos(dependencies: Dependencies, scans: ScanKey[]): Promi
   await Promise.all(scans.map((scan) => deletePhoto(dependencies, scan)));
 }
 
-export async function deleteHealthData(dependencies: Dependencies, user: User): Promise<void> {
-  if (user.healthConsent) {
-    throw new ApiError('invalidRequest', 'The health consent must be withdrawn first');
-  }
-  const scans = await runWithUserLock(dependencies.database, user.id, async (transaction) => {
-    for (const table of HEALTH_TABLES) {
-      await transaction.deleteFrom(table).where('userId', '=', user.id).execute();
+export async function deleteHealthData(dependencies: Dependencies, userId: string): Promise<void> {
+  const scans = await runWithUserLock(dependencies.database, userId, async (transaction) => {
+    const { healthConsent } = await getUser(transaction, userId);
+    if (healthConsent) {
+      throw new ApiError('invalidRequest', 'The health consent must be withdrawn first');
     }
-    return deleteScanRows(transaction, user.id);
+    for (const table of HEALTH_TABLES) {
+      await transaction.deleteFrom(table).where('userId', '=', userId).execute();
+    }
+    return deleteScanRows(transaction, userId);
   });
   await deletePhotos(dependencies, scans);
 }

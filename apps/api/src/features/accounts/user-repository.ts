@@ -1,5 +1,6 @@
 import type { AccountChanges, Registration } from '@photo-calorie/api-contract';
 import type { Database } from '../../database/database.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { User } from './user-tables.ts';
 
 /** Finds the user by `email`; without one it always creates a user. */
@@ -16,6 +17,15 @@ export function findOrCreateUser(
       .returningAll()
       .executeTakeFirstOrThrow()
   );
+}
+
+/** Unlike a request's `caller`, this shows a withdrawal that committed after the access check. */
+export function getUser(database: Database, userId: string): Promise<User> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The account is deleted'));
 }
 
 export async function updateUser(

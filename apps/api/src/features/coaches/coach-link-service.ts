@@ -10,7 +10,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { assertAccess } from '../../http/access-control.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
+import { getUser, runWithUserLock } from '../accounts/user-repository.ts';
 import type { User } from '../accounts/user-tables.ts';
 import {
   deleteUnusableInvites,
@@ -50,11 +50,7 @@ export function createInvite({ database, clock }: Dependencies, key: LinkKey): P
   const now = clock.getTime();
   return runWithUserLock(database, key.userId, async (transaction) => {
     // A withdrawal that committed after the access check would not have revoked this invite.
-    const member = await transaction
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', key.userId)
-      .executeTakeFirstOrThrow();
+    const member = await getUser(transaction, key.userId);
     assertAccess(member, 'sharingMember');
     assertDisplayName(member);
 

@@ -1,6 +1,6 @@
 import { CONSENT_KINDS, type ConsentRequest } from '@photo-calorie/api-contract';
 import type { Dependencies } from '../../dependencies.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
+import { getUser, runWithUserLock } from '../accounts/user-repository.ts';
 import type { User } from '../accounts/user-tables.ts';
 import { revokeLinks } from '../coaches/coach-link-repository.ts';
 
@@ -27,10 +27,6 @@ export function recordConsents(
       // Coach access needs both consents, and consenting again does not restore it.
       if (!isGranted) await revokeLinks(transaction, { userId });
     }
-    return transaction
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
+    return getUser(transaction, userId);
   });
 }

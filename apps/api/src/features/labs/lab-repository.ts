@@ -1,8 +1,9 @@
 import { type LabValue, MAX_LAB_VALUE_COUNT } from '@photo-calorie/api-contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { assertAccess } from '../../http/access-control.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
+import { getUser, runWithUserLock } from '../accounts/user-repository.ts';
 
 export function listLabValues(database: Database, userId: string): Promise<LabValue[]> {
   return database
@@ -61,6 +62,7 @@ export function saveLabValues(
   labValues: LabValue[],
 ): Promise<void> {
   return runWithUserLock(database, userId, async (transaction) => {
+    assertAccess(await getUser(transaction, userId), 'consentingMember');
     await replaceLabValues(transaction, userId, labValues);
 
     const { valueCount } = await transaction

@@ -1,0 +1,67 @@
+import { Readable } from 'node:stream';
+import {
+  deleteAccountRoute,
+  deleteHealthDataRoute,
+  getAccountRoute,
+  recordConsentsRoute,
+  saveLabValuesRoute,
+} from '@photo-calorie/api-contract';
+import { describe, expect } from 'vitest';
+import { it } from '../../../test/fixtures.ts';
+import { buildLabValue } from '../../../test/lab-builders.ts';
+
+function setHealthConsent(api, member, health) {
+  const body = { decisions: { health }, textVersion: '2', language: 'de' };
+  return api.callRoute(member, recordConsentsRoute, { body });
+}
+
+/** Runs `operation` after the request has passed the access check and before its body arrives. */
+function callRouteAround(api, member, route, body, operation) {
+  async function* streamBody() {
+    await operation();
+    yield JSON.stringify(body);
+  }
+  return api.app.inject({
+    method: route.method,
+    url: route.path,
+    headers: {
+      authorization: `Bearer ${member.tokens.accessToken}`,
+      'content-type': 'application/json',
+      'transfer-encoding': 'chunked',
+    },
+    payload: Readable.from(streamBody(), { objectMode: false }),
+  });
+}
+
+describe('a pending write of lab values', () => {
+  const body = { values: [buildLabValue()] };
+
+  it('is refused after a withdrawal of the consent', async ({ api, member }) => {
+    const response = await callRouteAround(api, member, saveLabValuesRoute, body, () =>
+      setHealthConsent(api, member, false),
+    );
+
+    expect(response.json().code).toBe('healthConsentRequired');
+  });
+
+  it('is refused after the deletion of the account', async ({ api, member }) => {
+    const response = await callRouteAround(api, member, saveLabValuesRoute, body, () =>
+      api.callRoute(member, deleteAccountRoute),
+    );
+
+    expect(response.json()).toEqual({ code: 'unauthenticated', message: 'The account is deleted' });
+  });
+});
+
+describe('a pending deletion of the health data', () => {
+  it('deletes nothing after a new consent', async ({ api, member }) => {
+    await setHealthConsent(api, member, false);
+
+    await callRouteAround(api, member, deleteHealthDataRoute, {}, () =>
+      setHealthConsent(api, member, true),
+    );
+
+    const { body } = await api.callRoute(member, getAccountRoute);
+    expect(body.profile).toEqual(member.account.profile);
+  });
+});
