@@ -22,6 +22,7 @@ async function createVerifier({
   transaction,
   renewalInfo,
   httpStatus,
+  errorCode,
 } = {}) {
   const currentTransaction = { ...TRANSACTION, ...transaction };
   const { environment } = currentTransaction;
@@ -34,7 +35,7 @@ async function createVerifier({
   const { url } = await startJsonServer({
     [`/${environment}/inApps/v1/subscriptions/1000`]: {
       status: httpStatus,
-      body: { data: [{ lastTransactions: [item] }] },
+      body: errorCode ? { errorCode } : { data: [{ lastTransactions: [item] }] },
     },
   });
 
@@ -114,6 +115,16 @@ describe('the App Store verifier', () => {
     const subscription = await verifier.getSubscription(reference);
 
     expect(subscription).toMatchObject({ reference: 'Sandbox:1000', status: 'active' });
+  });
+
+  it.each([
+    [4040010, 'invalidPurchase'],
+    [4040005, 'invalidPurchase'],
+    [4040006, 'storeUnavailable'],
+  ])('maps errorCode %i for a stored reference to %s', async (errorCode, code) => {
+    const verifier = await createVerifier({ httpStatus: 404, errorCode });
+
+    await expect(verifier.getSubscription('Production:1000')).rejects.toMatchObject({ code });
   });
 
   it.each([

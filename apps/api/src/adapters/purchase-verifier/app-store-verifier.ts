@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import {
+  APIError,
+  APIException,
   type AppStoreServerAPIClient,
   AutoRenewStatus,
   Environment,
@@ -21,6 +23,11 @@ import {
 
 // App Review buys in the sandbox. The library checks no signature in its other environments.
 const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
+
+const UNKNOWN_TRANSACTION_ERRORS: APIException['apiError'][] = [
+  APIError.TRANSACTION_ID_NOT_FOUND,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
+];
 
 interface AppStoreOptions {
   bundleId: string;
@@ -145,7 +152,17 @@ export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifi
       reference.startsWith(referencePrefix),
     );
     if (!connection) throw new ApiError('invalidPurchase', 'reference names no environment');
-    return fetchSubscription(connection, reference.slice(connection.referencePrefix.length));
+    try {
+      return await fetchSubscription(
+        connection,
+        reference.slice(connection.referencePrefix.length),
+      );
+    } catch (error) {
+      if (error instanceof APIException && UNKNOWN_TRANSACTION_ERRORS.includes(error.apiError)) {
+        throw new ApiError('invalidPurchase', 'reference is unknown to the App Store');
+      }
+      throw error;
+    }
   }
 
   return {

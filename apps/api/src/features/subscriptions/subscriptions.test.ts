@@ -209,6 +209,18 @@ describe('the cleanup job', () => {
     expect(body.entitlement.renewsAt).toBe('2027-08-17T10:00:00.000Z');
   });
 
+  it('stops verifying a subscription that the store no longer knows', async ({ api, member }) => {
+    await sendPurchase(api, member);
+    const getSubscription = spyOnStore(api).mockRejectedValue(
+      new ApiError('invalidPurchase', 'unknown'),
+    );
+
+    await runCleanupAt(api, '2027-07-11T10:00:00Z');
+    await runCleanupAt(api, '2027-07-12T10:00:00Z');
+
+    expect(getSubscription).toHaveBeenCalledTimes(1);
+  });
+
   it('asks the store once when several processes run it', async ({ api, member }) => {
     await sendPurchase(api, member);
     const getSubscription = spyOnStore(api);
