@@ -33,7 +33,8 @@ const DEMO_PROFILE: Profile = {
   dislikes: [],
 };
 
-async function seedDemoMember(dependencies: Dependencies): Promise<void> {
+/** Creates the demo accounts once; later starts keep what was changed in them. */
+export async function seedDemoAccounts(dependencies: Dependencies): Promise<void> {
   const user = await findOrCreateUser(dependencies.database, {
     email: DEMO_MEMBER_EMAIL,
     displayName: 'Demo Member',
@@ -53,9 +54,4 @@ async function seedDemoMember(dependencies: Dependencies): Promise<void> {
   });
   await seedDemoDiary(dependencies, member, DEMO_PROFILE);
   await seedDemoCoach(dependencies, member);
-}
-
-/** Creates the demo accounts once; later starts keep what was changed in them. */
-export async function seedDemoAccounts(dependencies: Dependencies): Promise<void> {
-  await seedDemoMember(dependencies);
 }
