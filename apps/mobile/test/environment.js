@@ -5,5 +5,9 @@ module.exports = class extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
     this.global.nodeFetch = fetch;
+    // A test's `process.env` is a copy, in which TZ has no effect.
+    this.global.setSystemTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
   }
 };
