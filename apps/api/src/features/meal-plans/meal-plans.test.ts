@@ -4,6 +4,7 @@ import {
   generateMealPlanRoute,
   getMealPlanRoute,
   listMealAlternativesRoute,
+  recordConsentsRoute,
   savePlannedMealRoute,
   saveRecipeRoute,
 } from '@photo-calorie/api-contract';
@@ -13,6 +14,8 @@ import { describe, expect } from 'vitest';
 import { TEST_DATE } from '../../../test/builders.ts';
 import { it } from '../../../test/fixtures.ts';
 import { buildImportedRecipe } from '../../../test/recipe-builders.ts';
+import { getUser } from '../accounts/user-repository.ts';
+import { replacePlannedMeal } from './meal-plan-service.ts';
 
 // TEST_DATE is the Saturday of this week.
 const WEEK_START = '2027-07-05';
@@ -143,6 +146,18 @@ describe('a planned meal', () => {
     );
 
     expect(await listMeals(api, member)).toHaveLength(3);
+  });
+
+  it('is refused if the consent is withdrawn during the request', async ({ api, member }) => {
+    const caller = await getUser(api.dependencies.database, member.account.id);
+    const meal = { ...LUNCH, recipe: buildImportedRecipe(), portion: 1, substitutions: [] };
+    await api.callRoute(member, recordConsentsRoute, {
+      body: { decisions: { health: false }, textVersion: '1', language: 'en' },
+    });
+
+    const plan = replacePlannedMeal(api.dependencies, caller, LUNCH, meal);
+
+    await expect(plan).rejects.toMatchObject({ code: 'healthConsentRequired' });
   });
 
   it('can be removed', async ({ api, member }) => {
