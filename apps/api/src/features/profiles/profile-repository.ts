@@ -26,7 +26,7 @@ export async function findProfile(database: Database, user: User): Promise<Profi
   return profile ?? null;
 }
 
-function toTargetInput(profile: Profile): TargetInput {
+export function toTargetInput(profile: Profile): TargetInput {
   const { sex, birthDate, heightCm, weightKg, activityFactor, goal, rateKgPerWeek } = profile;
   const conditions = profile.conditions.filter((condition) => condition === 'pregnancy');
   return { sex, birthDate, heightCm, weightKg, activityFactor, goal, rateKgPerWeek, conditions };
