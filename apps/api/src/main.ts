@@ -25,20 +25,24 @@ import { readFoodCatalog } from './read-food-catalog.ts';
 import { startServer } from './server.ts';
 
 const MODEL_TIMEOUT_MS = 20_000;
+const QUERY_TIMEOUT_MS = 30_000;
 
 async function startProductionApi(): Promise<void> {
   const environment = loadEnvironment();
   const config = parseConfig(configSchema, environment);
   const groups = parseOptionalGroups(environment);
   const logger = createLogger('info');
-  const pool = createPool(config.DATABASE_URL, logger);
-  const database = createDatabase(pool);
-  await migrateDatabase(database);
 
+  // A migration may take longer than a request's query.
+  const migrationPool = createPool(config.DATABASE_URL, logger);
+  await migrateDatabase(createDatabase(migrationPool));
+  await migrationPool.end();
+
+  const pool = createPool(config.DATABASE_URL, logger, QUERY_TIMEOUT_MS);
   const catalog = readFoodCatalog();
   const dependencies: Dependencies = {
     pool,
-    database,
+    database: createDatabase(pool),
     logger,
     clock: systemClock,
     catalog,

@@ -4,7 +4,7 @@ import { buildMeal } from '@photo-calorie/domain/test';
 export const TEST_TIME = '2027-07-10T10:00:00.000Z';
 export const TEST_DATE = '2027-07-10';
 
-export function buildModelItem(overrides = {}) {
+function buildModelItem(overrides = {}) {
   return {
     name: 'rice',
     grams: 240,

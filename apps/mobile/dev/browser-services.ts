@@ -23,6 +23,7 @@ export const browserServices = {
   },
   readPhoto: async (uri, maxSidePx) => (await resizePhoto(uri, maxSidePx)).base64,
   shareFile: downloadFile,
+  deleteSharedFiles: () => undefined,
   showConfirmation: ({ title, message }) => Promise.resolve(confirm(`${title}\n\n${message}`)),
   DatePicker: TypedDatePicker,
 } satisfies Partial<Services>;

@@ -72,6 +72,7 @@ export function createFakePhone(api, { user, language = 'en' } = {}) {
     pickPhoto: async () => 'file:///cache/picked.jpg',
     readPhoto: async () => phone.photoBase64,
     shareFile: async (file) => void phone.sharedFiles.push(file),
+    deleteSharedFiles: () => void phone.sharedFiles.splice(0),
     async showConfirmation(confirmation) {
       phone.confirmations.push(confirmation);
       return phone.confirmationAnswer;

@@ -4,6 +4,7 @@ import { type } from 'arktype';
 export const ERROR_STATUSES = {
   invalidRequest: 400,
   unauthenticated: 401,
+  accountDeleted: 401,
   quotaExceeded: 402,
   forbidden: 403,
   healthConsentRequired: 403,

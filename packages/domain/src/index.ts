@@ -9,15 +9,7 @@ export type { FoodCatalog } from './foods/food-catalog.ts';
 export * from './foods/food.ts';
 export * from './foods/search-foods.ts';
 export * from './foods/triggers.ts';
-export { getIngredientGrams } from './ingredients/ingredient-grams.ts';
-export {
-  type Ingredient,
-  INGREDIENT_UNITS,
-  type IngredientSize,
-  type IngredientUnit,
-  scaleIngredient,
-} from './ingredients/ingredient.ts';
-export { matchIngredient } from './ingredients/match-ingredient.ts';
+export { type IngredientSize, type IngredientUnit } from './ingredients/ingredient.ts';
 export * from './ingredients/parse-ingredient-line.ts';
 export * from './ingredients/text-length.ts';
 export { matchFoods } from './matching/match-foods.ts';

@@ -72,8 +72,9 @@ export interface Services {
   pickPhoto: () => Promise<string | null>;
   /** Returns the photo as a base64 JPEG of at most `maxSidePx`, and deletes the cache file. */
   readPhoto: (uri: string, maxSidePx: number) => Promise<string>;
-  /** Opens the share sheet for a file that is deleted at the next start at the latest. */
+  /** Opens the share sheet. The file may stay in the cache directory until `deleteSharedFiles`. */
   shareFile: (file: SharedFile) => Promise<void>;
+  deleteSharedFiles: () => void;
   /** Asks before a destructive action. */
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   playHaptic: (feedback: 'success' | 'warning') => void;

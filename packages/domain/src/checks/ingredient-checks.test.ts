@@ -89,6 +89,8 @@ describe('IBS check', () => {
 describe('pregnancy check', () => {
   it.each([
     [{ name: 'Mett' }, 'critical'],
+    [{ name: 'Speck' }, 'noteworthy'],
+    [{ name: 'Gehacktes mit Zwiebeln' }, 'noteworthy'],
     [{ name: 'Räucherlachs' }, 'critical'],
     [{ name: 'rohes Ei' }, 'critical'],
     [{ name: 'Sprossen' }, 'critical'],

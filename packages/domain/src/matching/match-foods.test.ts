@@ -291,6 +291,12 @@ describe('preparations', () => {
   });
 });
 
+describe('menu shorthand', () => {
+  it.each(['Funghi', 'Tonno'])('warns that %s may be a pizza', (name) => {
+    expect(getAllergyLevel(name, 'gluten')).toBe('noteworthy');
+  });
+});
+
 describe('shapes', () => {
   it.each([
     'Kokoswürfel',

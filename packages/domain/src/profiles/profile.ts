@@ -28,7 +28,7 @@ export const AGE_YEARS_RANGE: NumberRange = { min: 16, max: 120 };
 export const HEIGHT_CM_RANGE: NumberRange = { min: 100, max: 250 };
 export const WEIGHT_KG_RANGE: NumberRange = { min: 30, max: 300 };
 export const MAX_ALLERGEN_LENGTH = 60;
-export const MAX_ALLERGEN_COUNT = 100;
+const MAX_ALLERGEN_COUNT = 100;
 
 export const profileSchema = type({
   sex: type.enumerated(...SEXES),

@@ -25,7 +25,7 @@ export function getUser(database: Database, userId: string): Promise<User> {
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The account is deleted'));
+    .executeTakeFirstOrThrow(() => new ApiError('accountDeleted', 'The account is deleted'));
 }
 
 export async function updateUser(

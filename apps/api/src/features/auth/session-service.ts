@@ -5,6 +5,7 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { getAccount } from '../accounts/account-service.ts';
+import { getUser } from '../accounts/user-repository.ts';
 import type { User } from '../accounts/user-tables.ts';
 import { issueTokens, verifyToken } from './session-tokens.ts';
 
@@ -31,7 +32,7 @@ export async function startSession(dependencies: Dependencies, user: User): Prom
     .returningAll()
     .executeTakeFirstOrThrow();
   return {
-    tokens: await issueTokens(dependencies, session),
+    tokens: issueTokens(dependencies, session),
     account: await getAccount(dependencies, user),
   };
 }
@@ -61,7 +62,7 @@ export async function refreshTokens(
   refreshToken: string,
 ): Promise<Tokens> {
   const { database } = dependencies;
-  const { sessionId, generation } = verifyToken(dependencies, refreshToken, 'refresh');
+  const { sub: userId, sessionId, generation } = verifyToken(dependencies, refreshToken, 'refresh');
   const session = await database
     .updateTable('sessions')
     .set({ generation: generation + 1 })
@@ -71,6 +72,8 @@ export async function refreshTokens(
     .executeTakeFirst();
   if (session) return issueTokens(dependencies, session);
 
+  // Throws accountDeleted, on which the app wipes the phone; after an ended session it keeps data.
+  await getUser(database, userId);
   await endSession(database, sessionId);
   throw new ApiError('unauthenticated', 'The session has ended');
 }

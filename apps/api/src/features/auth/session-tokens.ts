@@ -1,16 +1,19 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Tokens } from '@photo-calorie/api-contract';
 import { addMinutes } from 'date-fns/addMinutes';
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { decodeJwt, SignJWT } from 'jose';
+// Synchronous, unlike jose, whose HMAC would wait in the thread pool behind the photos of scans.
+import jwt from 'jsonwebtoken';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 
 type TokenAudience = 'access' | 'refresh';
+type TokenDependencies = Pick<Dependencies, 'signingKeys' | 'clock'>;
 
 interface TokenClaims {
+  /** The user's id. */
+  sub: string;
   sessionId: string;
   generation: number;
 }
@@ -22,47 +25,37 @@ interface Session {
   expiresAt: Date;
 }
 
-export async function issueTokens(
-  { signingKeys, clock }: Pick<Dependencies, 'signingKeys' | 'clock'>,
-  session: Session,
-): Promise<Tokens> {
-  const signToken = (audience: TokenAudience, expiresAt: Date): Promise<string> =>
-    new SignJWT({ sessionId: session.id, generation: session.generation })
-      .setProtectedHeader({ alg: 'HS256' })
-      .setSubject(session.userId)
-      .setAudience(audience)
-      .setExpirationTime(expiresAt)
-      .sign(signingKeys.tokenKey);
+export function issueTokens({ signingKeys, clock }: TokenDependencies, session: Session): Tokens {
+  const claims: TokenClaims = {
+    sub: session.userId,
+    sessionId: session.id,
+    generation: session.generation,
+  };
+  const signToken = (audience: TokenAudience, expiresAt: Date): string =>
+    jwt.sign({ ...claims, exp: getUnixTime(expiresAt) }, signingKeys.tokenKey, {
+      algorithm: 'HS256',
+      audience,
+      noTimestamp: true,
+    });
 
-  const accessExpiresAt = addMinutes(clock.getTime(), ACCESS_TOKEN_LIFETIME_MINUTES);
   return {
-    accessToken: await signToken('access', accessExpiresAt),
-    refreshToken: await signToken('refresh', session.expiresAt),
+    accessToken: signToken('access', addMinutes(clock.getTime(), ACCESS_TOKEN_LIFETIME_MINUTES)),
+    refreshToken: signToken('refresh', session.expiresAt),
   };
 }
 
-/**
- * Checks HS256 whatever the header says. jose's `jwtVerify` runs the HMAC in the thread pool, where
- * every request would wait behind the photos that sharp is decoding.
- */
-function hasValidSignature(token: string, tokenKey: Buffer): boolean {
-  const signingInput = token.slice(0, token.lastIndexOf('.'));
-  const signature = createHmac('sha256', tokenKey).update(signingInput).digest('base64url');
-  const expectedToken = Buffer.from(`${signingInput}.${signature}`);
-  const receivedToken = Buffer.from(token);
-  return (
-    receivedToken.length === expectedToken.length && timingSafeEqual(receivedToken, expectedToken)
-  );
-}
-
 export function verifyToken(
-  { signingKeys, clock }: Dependencies,
+  { signingKeys, clock }: TokenDependencies,
   token: string,
   audience: TokenAudience,
 ): TokenClaims {
-  if (hasValidSignature(token, signingKeys.tokenKey)) {
-    const { aud, exp = 0, sessionId, generation } = decodeJwt<TokenClaims>(token);
-    if (aud === audience && exp > getUnixTime(clock.getTime())) return { sessionId, generation };
+  try {
+    return jwt.verify(token, signingKeys.tokenKey, {
+      algorithms: ['HS256'],
+      audience,
+      clockTimestamp: getUnixTime(clock.getTime()),
+    }) as TokenClaims;
+  } catch {
+    throw new ApiError('unauthenticated', `The ${audience} token is missing, invalid or expired`);
   }
-  throw new ApiError('unauthenticated', `The ${audience} token is missing, invalid or expired`);
 }

@@ -1,8 +1,8 @@
-import { createHmac, hkdfSync } from 'node:crypto';
+import { createHmac, createSecretKey, hkdfSync, type KeyObject } from 'node:crypto';
 import { compactDecrypt, CompactEncrypt } from 'jose';
 
 export interface SigningKeys {
-  tokenKey: Buffer;
+  tokenKey: KeyObject;
   hashKey: Buffer;
   encryptionKey: Buffer;
 }
@@ -13,7 +13,7 @@ function deriveKey(secret: string, purpose: string): Buffer {
 
 export function createSigningKeys(secret: string): SigningKeys {
   return {
-    tokenKey: deriveKey(secret, 'token'),
+    tokenKey: createSecretKey(deriveKey(secret, 'token')),
     hashKey: deriveKey(secret, 'hash'),
     encryptionKey: deriveKey(secret, 'encryption'),
   };

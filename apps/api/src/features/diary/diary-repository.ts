@@ -31,20 +31,22 @@ const GET_DAY_SQL = `
 
 const UPSERT_ENTRY_SQL = `
   -- name: upsertEntry
-  WITH day AS (
+  WITH consenting_user AS (
+    SELECT FROM users WHERE id = $1 AND health_consent FOR SHARE
+  ), day AS (
     SELECT count(*) < ${MAX_DAY_ENTRY_COUNT} OR bool_or(id = $2) AS is_within_limit
     FROM diary_entries
     WHERE user_id = $1 AND date = $3
   ), upsert AS (
     INSERT INTO diary_entries AS stored
       (user_id, id, date, updated_at, entry, kcal, is_kcal_complete)
-    SELECT $1, $2, $3, $4, $5, $6, $7 FROM day WHERE is_within_limit
+    SELECT $1, $2, $3, $4, $5, $6, $7 FROM consenting_user, day WHERE is_within_limit
     ON CONFLICT (user_id, id) DO UPDATE
     SET date = excluded.date, updated_at = excluded.updated_at, entry = excluded.entry,
       kcal = excluded.kcal, is_kcal_complete = excluded.is_kcal_complete
     WHERE stored.updated_at < excluded.updated_at AND stored.type = excluded.entry->>'type'
   )
-  SELECT is_within_limit FROM day
+  SELECT is_within_limit FROM consenting_user, day
 `;
 
 interface DayRow {
@@ -81,7 +83,8 @@ export async function upsertEntry(
   const query = CompiledQuery.raw(UPSERT_ENTRY_SQL, values);
   const { rows } = await database.executeQuery<{ isWithinLimit: boolean }>(query);
 
-  if (!rows[0]?.isWithinLimit) {
+  if (!rows[0]) throw new ApiError('healthConsentRequired', 'The health consent was withdrawn');
+  if (!rows[0].isWithinLimit) {
     throw new ApiError('limitReached', `A day holds at most ${MAX_DAY_ENTRY_COUNT} entries`);
   }
 }

@@ -3,8 +3,8 @@ import { addCalendarDays, type DateRange, getCalendarDate } from '@photo-calorie
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
 import type { User } from '../accounts/user-tables.ts';
+import { runWithHealthConsent } from '../consents/consent-lock.ts';
 import { getTargetKcalByDate } from '../profiles/profile-repository.ts';
 import { applyDiaryWeight } from '../profiles/profile-service.ts';
 import { deleteEntry, upsertEntry } from './diary-repository.ts';
@@ -17,7 +17,7 @@ function runWeightWrite(
   write: (transaction: Database) => Promise<void>,
 ): Promise<void> {
   const today = getCalendarDate(clock.getTime(), user.timeZone);
-  return runWithUserLock(database, user.id, async (transaction) => {
+  return runWithHealthConsent(database, user.id, async (transaction) => {
     await write(transaction);
     await applyDiaryWeight(transaction, user, await findNewestWeight(transaction, user.id), today);
   });

@@ -2,7 +2,7 @@ import { type FavoriteMeal, MAX_FAVORITE_MEAL_COUNT } from '@photo-calorie/api-c
 import type { NotNull } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
+import { runWithHealthConsent } from '../consents/consent-lock.ts';
 
 export async function listFavorites(database: Database, userId: string): Promise<FavoriteMeal[]> {
   const rows = await database
@@ -20,7 +20,7 @@ export function insertFavorite(
   userId: string,
   favorite: FavoriteMeal,
 ): Promise<void> {
-  return runWithUserLock(database, userId, async (transaction) => {
+  return runWithHealthConsent(database, userId, async (transaction) => {
     await transaction
       .insertInto('favoriteMeals')
       .values({ userId, id: favorite.id, favorite })

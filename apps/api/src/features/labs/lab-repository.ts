@@ -1,9 +1,8 @@
 import { type LabValue, MAX_LAB_VALUE_COUNT } from '@photo-calorie/api-contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { assertAccess } from '../../http/access-control.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { getUser, runWithUserLock } from '../accounts/user-repository.ts';
+import { runWithHealthConsent } from '../consents/consent-lock.ts';
 
 export function listLabValues(database: Database, userId: string): Promise<LabValue[]> {
   return database
@@ -61,8 +60,7 @@ export function saveLabValues(
   userId: string,
   labValues: LabValue[],
 ): Promise<void> {
-  return runWithUserLock(database, userId, async (transaction) => {
-    assertAccess(await getUser(transaction, userId), 'consentingMember');
+  return runWithHealthConsent(database, userId, async (transaction) => {
     await replaceLabValues(transaction, userId, labValues);
 
     const { valueCount } = await transaction

@@ -13,10 +13,9 @@ import {
   planWeek,
 } from '@photo-calorie/domain';
 import type { Dependencies } from '../../dependencies.ts';
-import { assertAccess } from '../../http/access-control.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { getUser, runWithUserLock } from '../accounts/user-repository.ts';
 import type { User } from '../accounts/user-tables.ts';
+import { runWithHealthConsent } from '../consents/consent-lock.ts';
 import { findProfile, findTargetKcal } from '../profiles/profile-repository.ts';
 import { getRecipe } from '../recipes/recipe-service.ts';
 import {
@@ -54,9 +53,7 @@ async function updateWeek(
     );
   }
 
-  return runWithUserLock(database, user.id, async (transaction) => {
-    // The consent can be withdrawn after the route's access check.
-    assertAccess(await getUser(transaction, user.id), 'consentingMember');
+  return runWithHealthConsent(database, user.id, async (transaction) => {
     const sources = { database: transaction, recipeLibrary };
     const content = updateContent(await readMealPlan(sources, user.id, weekStart));
     await upsertMealPlan(transaction, user.id, weekStart, content);

@@ -8,8 +8,8 @@ import {
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
 import type { User } from '../accounts/user-tables.ts';
+import { runWithHealthConsent } from '../consents/consent-lock.ts';
 import {
   findProfile,
   getProfileWeight,
@@ -30,7 +30,7 @@ export async function saveProfile(
     throw new ApiError('invalidAge', `age must be between ${min} and ${max}, received ${ageYears}`);
   }
 
-  await runWithUserLock(database, user.id, async (transaction) => {
+  await runWithHealthConsent(database, user.id, async (transaction) => {
     const storedProfile = await findProfile(transaction, user);
     if (profile.weightKg !== storedProfile?.weightKg) {
       const weight = { kg: profile.weightKg, date: today, updatedAt: clock.getTime() };

@@ -8,7 +8,7 @@ import {
 } from '@photo-calorie/domain';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
+import { runWithHealthConsent } from '../consents/consent-lock.ts';
 import {
   findRecipe,
   listImportedRecipeIds,
@@ -44,7 +44,7 @@ export async function saveImportedRecipe(
   recipe: ImportedRecipe,
 ): Promise<void> {
   assertValidMeal(recipe, catalog);
-  await runWithUserLock(database, userId, async (transaction) => {
+  await runWithHealthConsent(database, userId, async (transaction) => {
     const ids = await listImportedRecipeIds(transaction, userId);
     if (ids.length >= MAX_IMPORTED_RECIPE_COUNT && !ids.includes(recipe.id)) {
       throw new ApiError(

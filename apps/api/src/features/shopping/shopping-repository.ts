@@ -2,7 +2,7 @@ import { MAX_SHOPPING_ITEM_COUNT, type ShoppingItem } from '@photo-calorie/api-c
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
+import { runWithHealthConsent } from '../consents/consent-lock.ts';
 
 interface ShoppingChanges {
   savedItems: ShoppingItem[];
@@ -68,7 +68,7 @@ export function updateShoppingList(
   userId: string,
   { savedItems, deletedIds }: ShoppingChanges,
 ): Promise<void> {
-  return runWithUserLock(database, userId, async (transaction) => {
+  return runWithHealthConsent(database, userId, async (transaction) => {
     if (deletedIds.length > 0) await deleteItems(transaction, userId, deletedIds);
     if (savedItems.length === 0) return;
 

@@ -1,3 +1,4 @@
+import { signOutRoute } from '@photo-calorie/api-contract';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
@@ -12,6 +13,7 @@ import {
   expectText,
   openTab,
   pressButton,
+  signInWithCode,
 } from '../../../test/user-actions.ts';
 
 async function openChat(...replies) {
@@ -68,6 +70,19 @@ describe('the chat', () => {
 
     await expectHeading('Allergies: Not Rated');
     expect(screen.queryByText('Try peanuts')).toBeNull();
+  });
+
+  it('is still there after an ended session and a new sign-in', async () => {
+    const { api, member, phone } = await openChat('Try an apple.');
+    await askQuestion();
+    await expectHeading('Allergies: Not Rated');
+    await api.callRoute(member, signOutRoute);
+    await restartApp(phone);
+
+    await signInWithCode(api, member.account.email);
+    await openTab('Ask');
+
+    await expectText('Try an apple.');
   });
 
   it('renews an expired access token', async () => {

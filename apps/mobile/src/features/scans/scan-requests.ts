@@ -7,31 +7,23 @@ import {
   startScanRoute,
 } from '@photo-calorie/api-contract';
 import { type CallApi, MODEL_REQUEST_TIMEOUT_MS } from '../../services/api/api-client.ts';
-import { getErrorCode } from '../../services/app-error.ts';
+import { retryOnce } from '../../services/api/retry-once.ts';
 
 const POLL_INTERVAL_MS = 1000;
 const REQUEST_OPTIONS = { timeoutMs: MODEL_REQUEST_TIMEOUT_MS };
 
 export type SettledScan = Exclude<Scan, { status: 'pending' }>;
 
-/** Retries once after a network error. */
-function sendWithRetry(sendRequest: () => Promise<Scan>): Promise<Scan> {
-  return sendRequest().catch((error: unknown) => {
-    if (getErrorCode(error) !== 'networkError') throw error;
-    return sendRequest();
-  });
-}
-
 /** The scan is pending if the attempt before a retry did arrive; this polls for its outcome. */
 async function sendUntilSettled(
   callApi: CallApi,
   sendRequest: () => Promise<Scan>,
 ): Promise<SettledScan> {
-  let scan = await sendWithRetry(sendRequest);
+  let scan = await retryOnce(sendRequest);
   const params = { id: scan.id };
   while (scan.status === 'pending') {
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    scan = await sendWithRetry(() => callApi(getScanRoute, { params }));
+    scan = await retryOnce(() => callApi(getScanRoute, { params }));
   }
   return scan;
 }

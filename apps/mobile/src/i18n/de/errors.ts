@@ -1,6 +1,7 @@
 import type { errors as english } from '../en/errors.ts';
 
 export const errors: typeof english = {
+  accountDeleted: 'Dieses Konto wurde gelöscht.',
   databaseUnavailable: 'Der Dienst ist gerade nicht verfügbar. Versuch es gleich noch einmal.',
   expiredCode: 'Dieser Code gilt nicht mehr. Fordere einen neuen an.',
   forbidden: 'Darauf hast du keinen Zugriff.',

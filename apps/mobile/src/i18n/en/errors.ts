@@ -1,4 +1,5 @@
 export const errors = {
+  accountDeleted: 'This account has been deleted.',
   databaseUnavailable: 'The service is unavailable right now. Please try again in a moment.',
   expiredCode: 'This code no longer works. Request a new one.',
   forbidden: 'You have no access to this.',

@@ -7,6 +7,7 @@ interface Authorization {
   storeTokens: (tokens: Tokens) => Promise<void>;
   /** Called only when the API rejects the refresh token, never for a network or server error. */
   onSessionExpired: () => void;
+  onAccountDeleted: () => void;
 }
 
 /** Adds the access token to each call, and renews it when the API rejects it. */
@@ -24,6 +25,7 @@ export function createAuthorizedApiClient(callApi: CallApi, authorization: Autho
       tokens = newTokens;
     } catch (error) {
       if (getErrorCode(error) === 'unauthenticated') authorization.onSessionExpired();
+      if (getErrorCode(error) === 'accountDeleted') authorization.onAccountDeleted();
       throw error;
     } finally {
       runningRefresh = null;

@@ -9,7 +9,7 @@ import { Alert } from 'react-native';
 import type { Confirmation, DeviceLocale, Services, TokenStore } from '../services.ts';
 import { subscribeToConnectivity } from './connectivity.ts';
 import { NativeDatePicker } from './native-date-picker.tsx';
-import { shareFile } from './share-file.ts';
+import { deleteSharedFiles, shareFile } from './share-file.ts';
 
 const CREDENTIALS_KEY = 'credentials';
 
@@ -79,6 +79,7 @@ export const expoServices = {
   loadFoodCatalog: async () => (await import('@photo-calorie/domain/catalog')).loadFoodCatalog(),
   pickPhoto,
   shareFile,
+  deleteSharedFiles,
   showConfirmation,
   playHaptic: (feedback) => void notificationAsync(HAPTIC_TYPES[feedback]),
   DatePicker: NativeDatePicker,

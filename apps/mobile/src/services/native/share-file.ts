@@ -21,6 +21,6 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
     deleteSharedFiles();
     throw error;
   }
-  // On Android the receiving app may read the file later, so it stays until the next start.
+  // On Android the receiving app may read the file later: it stays until the app or session ends.
   if (Platform.OS === 'ios') deleteSharedFiles();
 }

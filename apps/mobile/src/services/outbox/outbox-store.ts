@@ -41,17 +41,13 @@ export interface OutboxStore {
   setRejection: (write: OutboxWrite, rejection: ErrorCode | null) => Promise<void>;
 }
 
-export function isOutboxKey(key: string): boolean {
-  return key.startsWith(KEY_PREFIX);
-}
-
 function getWriteKey({ collectionName, id }: OutboxWrite): string {
   return `${KEY_PREFIX}${collectionName}:${id}`;
 }
 
 async function readWrites(storage: AccountStorage): Promise<QueuedWrite[]> {
   const keys = await storage.listKeys();
-  const values = await storage.getItems(keys.filter(isOutboxKey));
+  const values = await storage.getItems(keys.filter((key) => key.startsWith(KEY_PREFIX)));
   return values
     .flatMap((value) => parseJson(value, storedWriteSchema) ?? [])
     .sort((left, right) => left.sequence - right.sequence);

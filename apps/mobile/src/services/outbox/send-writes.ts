@@ -19,6 +19,7 @@ const REJECTION_CODES: readonly ErrorCode[] = [
 const OUTAGE_CODES: readonly AppErrorCode[] = [
   'networkError',
   'unauthenticated',
+  'accountDeleted',
   'rateLimited',
   'databaseUnavailable',
 ];

@@ -16,6 +16,8 @@ declare module '@tanstack/react-query' {
   }
 }
 
+export const QUERY_CACHE_KEY = 'query-cache';
+
 /** Change it when the shape of a persisted response changes. The outbox is not affected. */
 const CACHE_VERSION = '1';
 
@@ -66,7 +68,7 @@ function shouldDehydrateQuery(query: Query): boolean {
 /** Restores the account's read cache, so that the first screen renders before any request. */
 export async function openQueryCache(storage: AccountStorage): Promise<QueryCache> {
   const queryClient = createQueryClient();
-  const persisterOptions = { storage, key: 'query-cache', serialize: serializeCache };
+  const persisterOptions = { storage, key: QUERY_CACHE_KEY, serialize: serializeCache };
   const immediatePersister = createAsyncStoragePersister({ ...persisterOptions, throttleTime: 0 });
   const options = {
     queryClient,

@@ -1,18 +1,18 @@
-import { type Account, signOutRoute } from '@photo-calorie/api-contract';
+import { type Account, deleteAccountRoute, signOutRoute } from '@photo-calorie/api-contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { type CallApi, createApiClient } from '../api/api-client.ts';
 import { createAuthorizedApiClient } from '../api/authorized-api-client.ts';
+import { retryOnce } from '../api/retry-once.ts';
 import { getErrorCode } from '../app-error.ts';
-import { isOutboxKey } from '../outbox/outbox-store.ts';
 import { openOutbox, type Outbox } from '../outbox/outbox.ts';
 import type { SyncedCollection } from '../outbox/synced-collection.ts';
 import type { Services } from '../services.ts';
-import { openAccountDeletion } from './account-deletion.ts';
 import { type AccountStorage, createAccountStorage } from './account-storage.ts';
 import { type Credentials, writeCredentials } from './credentials.ts';
-import { openQueryCache } from './query-cache.ts';
+import { openQueryCache, QUERY_CACHE_KEY } from './query-cache.ts';
 import {
+  ACCOUNT_KEY,
   ACCOUNT_QUERY_KEY,
   prepareAccountStorage,
   readStoredAccount,
@@ -64,21 +64,21 @@ export async function openSession(
     : (await storage.listKeys()).length > 0;
   let hasEnded = false;
   const queryCache = await openQueryCache(storage);
-  const deletion = await openAccountDeletion(storage);
 
   function stopStoring(): void {
     hasEnded = true;
     queryCache.stopPersisting();
     storage.rejectWrites();
+    services.deleteSharedFiles();
   }
 
-  async function endSession({ keepsOutbox }: { keepsOutbox: boolean }): Promise<void> {
+  /** Removes the tokens and the stored values of `keys`, by default all of the account's. */
+  async function endSession(keys?: string[]): Promise<void> {
     if (hasEnded) return;
     stopStoring();
     try {
-      await services.tokenStore.deleteValue();
-      const keys = await storage.listKeys();
-      await storage.removeItems(keepsOutbox ? keys.filter((key) => !isOutboxKey(key)) : keys);
+      const removedKeys = keys ?? (await storage.listKeys());
+      await Promise.all([services.tokenStore.deleteValue(), storage.removeItems(removedKeys)]);
     } finally {
       onEnded();
     }
@@ -90,8 +90,9 @@ export async function openSession(
       credentials = { ...credentials, tokens };
       if (!hasEnded) await writeCredentials(services.tokenStore, credentials);
     },
-    // The unsent writes wait for the next sign-in to the same account.
-    onSessionExpired: () => void endSession({ keepsOutbox: !deletion.isRequested() }),
+    // The unsent writes and the chat have no other copy, so they wait for the next sign-in.
+    onSessionExpired: () => void endSession([ACCOUNT_KEY, QUERY_CACHE_KEY]),
+    onAccountDeleted: () => void endSession(),
   });
 
   const callApi: CallApi = (route, input, requestOptions) =>
@@ -126,18 +127,19 @@ export async function openSession(
     latestAccount = account;
     mayHoldHealthData = account.consents.health === true;
     await storeAccount(storage, account);
-    await deletion.clearFailedRequest();
   }
 
   async function signOut(): Promise<void> {
     // Signing out works offline too; the server's session then runs until it expires.
     callApi(signOutRoute, {}).catch(() => undefined);
-    await endSession({ keepsOutbox: false });
+    await endSession();
   }
 
   async function deleteAccount(): Promise<void> {
-    await deletion.sendRequest(callApi);
-    await endSession({ keepsOutbox: false });
+    await retryOnce(() => callApi(deleteAccountRoute, {})).catch((error: unknown) => {
+      if (getErrorCode(error) !== 'accountDeleted') throw error;
+    });
+    await endSession();
   }
 
   return {

@@ -6,7 +6,7 @@ import { type AccountStorage, createAccountStorage } from './account-storage.ts'
 export const ACCOUNT_QUERY_KEY = ['account'];
 
 // Kept outside the query cache, which may be discarded: an offline start needs the account.
-const ACCOUNT_KEY = 'account';
+export const ACCOUNT_KEY = 'account';
 
 export async function readStoredAccount(storage: AccountStorage): Promise<Account | null> {
   return parseJson(await storage.getItem(ACCOUNT_KEY), accountSchema);

@@ -1,0 +1,15 @@
+import type { Database } from '../../database/database.ts';
+import { assertAccess } from '../../http/access-control.ts';
+import { getUser, runWithUserLock } from '../accounts/user-repository.ts';
+
+/** Runs a write of health data. The consent can be withdrawn after the route's access check. */
+export function runWithHealthConsent<Result>(
+  database: Database,
+  userId: string,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return runWithUserLock(database, userId, async (transaction) => {
+    assertAccess(await getUser(transaction, userId), 'consentingMember');
+    return operation(transaction);
+  });
+}
