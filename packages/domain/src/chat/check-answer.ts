@@ -6,7 +6,7 @@ import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { normalizeText } from '../matching/normalize-text.ts';
 import type { Meal, MealItem } from '../meals/meal.ts';
 import { mapNutrients } from '../nutrients/nutrients.ts';
-import type { HealthProfile } from '../profiles/profile.ts';
+import { hasAllergies, type HealthProfile } from '../profiles/profile.ts';
 import { type FoodName, listFoodNames } from './list-food-names.ts';
 import { toPlainText } from './parse-answer.ts';
 
@@ -76,8 +76,7 @@ export function checkAnswer(
     .flatMap((result) => result.reasons)
     .flatMap(toProseReasons);
 
-  const hasAllergies = profile.allergens.length > 0 || profile.conditions.includes('celiac');
-  const minLevel = hasAllergies ? 'notRated' : 'unremarkable';
+  const minLevel = hasAllergies(profile) ? 'notRated' : 'unremarkable';
   return { check: 'allergy', level: getHighestLevel([...reasons, { level: minLevel }]), reasons };
 }
 

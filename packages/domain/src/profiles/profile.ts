@@ -60,3 +60,8 @@ export type Profile = typeof profileSchema.infer;
 
 /** The part of a profile that selects and configures the checks. */
 export type HealthProfile = Pick<Profile, 'allergens' | 'conditions' | 'medications'>;
+
+/** Celiac disease counts, because the allergy check covers it. */
+export function hasAllergies({ allergens, conditions }: HealthProfile): boolean {
+  return allergens.length > 0 || conditions.includes('celiac');
+}
