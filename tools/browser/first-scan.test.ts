@@ -51,6 +51,10 @@ it('goes from sign-in to a saved meal in Chromium', { timeout: BUNDLE_TIMEOUT_MS
 
   api.queueModelReplies(buildDoneReply([{ name: 'soy sauce', kcal: 312 }]));
   await clickButton('Scan a meal');
+  // In a browser, expo-camera reports that it is ready before the first frame.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
   await clickButton('Take the photo');
   await page.getByRole('heading', { name: 'Allergies: Critical' }).waitFor();
   await clickButton('Save to diary');

@@ -17,8 +17,9 @@ function startExpo(apiPort: number): void {
     execArgv: [],
   });
   expo.once('exit', (exitCode) => process.exit(exitCode));
-  for (const signal of ['SIGTERM', 'SIGINT'] as const)
+  for (const signal of ['SIGTERM', 'SIGINT'] as const) {
     process.once(signal, () => expo.kill(signal));
+  }
 }
 
 await runEntryPoint(async () => {

@@ -25,8 +25,9 @@ export async function startMockSites(responsesByUrl) {
   const origin = await startLoopbackServer((request, response) => {
     const mock = responsesByUrl[toSiteUrl(request.url)] ?? { status: 404 };
     if (typeof mock === 'string') response.end(mock);
-    else
+    else {
       response.writeHead(mock.status, mock.location && { location: toPath(mock.location) }).end();
+    }
   });
 
   return {

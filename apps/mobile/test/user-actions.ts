@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 /** Waits until the control is on the screen and enabled, then presses it. */
@@ -40,12 +40,12 @@ export async function pickDate(date) {
 }
 
 export async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
 }
 
 /** A check card's heading reads "<check>: <level>". */
 export async function expectHeading(name) {
-  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('heading', { name })).toBeOnTheScreen());
 }
 
 export async function signInWithCode(api, email = `${randomUUID()}@example.com`) {

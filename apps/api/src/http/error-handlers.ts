@@ -8,8 +8,9 @@ import { ApiError } from './api-error.ts';
 const MAX_MESSAGE_LENGTH = 1000;
 
 function toErrorResponse(error: FastifyError, request: FastifyRequest): ErrorResponse {
-  if (error instanceof ApiError || error instanceof ModelError)
+  if (error instanceof ApiError || error instanceof ModelError) {
     return { code: error.code, message: error.message };
+  }
 
   const statusCode = error.statusCode ?? 500;
   if (statusCode === 413) {

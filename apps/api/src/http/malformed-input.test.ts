@@ -70,6 +70,9 @@ async function createClient(route) {
     await api.dependencies.pool.query(
       LIMITED_TABLES.map((name) => `DELETE FROM ${name}`).join(';'),
     );
+    // The fake's own answer is streamed at reading speed.
+    api.fakes.model.replies.length = 0;
+    if (route.path === '/v1/chat/answers') api.queueModelReplies('An answer.');
     if (route.path.startsWith('/v1/scans/:id/')) {
       const reply = route.path.endsWith('/answers') ? buildClarifyReply() : buildDoneReply();
       await api.scanPhoto(member, { id: parentId, mode: 'quick', reply });

@@ -1,7 +1,7 @@
 import { buildMealEntry, buildWeightEntry } from '@photo-calorie/api/test/builders.ts';
 import { listClients, revokeLink } from '@photo-calorie/api/test/coach-requests.ts';
 import { saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, waitFor } from '@testing-library/react-native';
 import { openClient, openCoachAccess, pullToRefresh, startWithLink } from '../coach-actions.ts';
 import { expectHeading, expectText, pressControl } from '../user-actions.ts';
 
@@ -33,5 +33,9 @@ it("acceptance 9: after the client revokes, the coach's next refresh shows no ac
   await pullToRefresh();
 
   await expectHeading('No access');
-  expect(screen.queryAllByText(/68|Test Member/, { includeHiddenElements: true })).toEqual([]);
+  await waitFor(() => {
+    expect(screen.queryAllByText(/68|Test Member/, { includeHiddenElements: true })).toHaveLength(
+      0,
+    );
+  });
 });

@@ -52,8 +52,9 @@ function allowsVariableRecipe(
   concern: Concern,
   catalog: FoodCatalog,
 ): boolean {
-  if (concern.kind !== 'trigger' || !catalog.getContents(replacedFood.id).hasVariableRecipe)
+  if (concern.kind !== 'trigger' || !catalog.getContents(replacedFood.id).hasVariableRecipe) {
     return false;
+  }
   return !isAllergen(concern.trigger) || !!food.absentTriggers?.includes(concern.trigger);
 }
 

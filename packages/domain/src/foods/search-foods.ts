@@ -100,8 +100,9 @@ export function searchFoods(
   const resultsByFood = new Map<Food, FoodSearchResult>();
   for (const { entry } of rankedEntries.sort((left, right) => left.rank - right.rank)) {
     if (resultsByFood.size === MAX_RESULT_COUNT) break;
-    if (!resultsByFood.has(entry.food))
+    if (!resultsByFood.has(entry.food)) {
       resultsByFood.set(entry.food, { food: entry.food, name: entry.name });
+    }
   }
   return [...resultsByFood.values()];
 }

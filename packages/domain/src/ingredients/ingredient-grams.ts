@@ -87,11 +87,13 @@ function estimateUnitGrams(unit: IngredientUnit, food: Food): number | undefined
   const { gramsPerUnit, defaultPortionGrams, aisle } = food;
   if (unit === 'portion') return defaultPortionGrams;
   if (unit === 'head') return gramsPerUnit.piece;
-  if (unit === 'stick')
+  if (unit === 'stick') {
     return isCookingFat(food) ? BUTTER_STICK_GRAMS : getUnitGrams('stalk', food);
+  }
   if (unit === 'bunch') return Math.max(defaultPortionGrams * PORTIONS_PER_BUNCH, MIN_BUNCH_GRAMS);
-  if (unit === 'package')
+  if (unit === 'package') {
     return gramsPerUnit.tub ?? gramsPerUnit.can ?? gramsPerUnit.jar ?? gramsPerUnit.bunch;
+  }
   if (unit === 'tub' && gramsPerUnit.package) return gramsPerUnit.package;
   if (unit === 'scoop' && aisle === 'dairy' && gramsPerUnit.piece) return gramsPerUnit.piece;
   if (unit === 'stalk' && gramsPerUnit.piece) return gramsPerUnit.piece;

@@ -1,5 +1,6 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { matchFoods } from '../matching/match-foods.ts';
+import { toNameKey } from '../matching/normalize-text.ts';
 import { extractAmount } from './extract-amount.ts';
 import type { Ingredient } from './ingredient.ts';
 import { parseIngredientLine } from './parse-ingredient-line.ts';
@@ -13,6 +14,9 @@ interface ParsedItem {
 
 /** True if a food with further triggers starts inside the amount, as in "cup noodles". */
 function losesTrigger(text: string, description: string, catalog: FoodCatalog): boolean {
+  // Behind an amount, the matcher would split a name that has a comma.
+  if (description.includes(',') && catalog.foodsByName.has(toNameKey(description))) return false;
+
   const [firstWord = ''] = description.split(' ', 1);
   const amountText = text.slice(0, text.indexOf(` ${firstWord}`) + 1);
   // A number or a single letter starts no name.

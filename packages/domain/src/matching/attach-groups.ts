@@ -34,8 +34,9 @@ function isAttributive({ key }: Term): boolean {
 /** Whether a group without a noun describes the food before it: "Hähnchen, paniert und frittiert". */
 function refersBack(group: Group, previousGroup: Group | undefined): boolean {
   if (group.terms.some(isAttributive)) return false;
-  if (group.link === 'and' || group.link === 'or')
+  if (group.link === 'and' || group.link === 'or') {
     return previousGroup?.terms.at(-1)?.meaning.kind !== 'food';
+  }
   return ['comma', 'colon', 'openBracket', 'closeBracket'].includes(group.link);
 }
 

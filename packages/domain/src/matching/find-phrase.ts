@@ -100,13 +100,16 @@ export function findLongestPhrase(
     const meaning = findPhraseMeaning(tokens, catalog);
     if (!meaning) continue;
     // "Egg free range" and "Fisch frei von Gräten" still contain their noun.
-    if (meaning.kind === 'qualifier' && WORDS_AFTER_FREE.includes(nextTokens[length]?.key ?? ''))
+    if (meaning.kind === 'qualifier' && WORDS_AFTER_FREE.includes(nextTokens[length]?.key ?? '')) {
       continue;
+    }
     // "Eis kalt" may be ice cream.
-    if (meaning.kind === 'filler')
+    if (meaning.kind === 'filler') {
       return { tokens, meanings: [meaning, ...listHiddenFoods(tokens.slice(0, 1), null, catalog)] };
-    if (meaning.kind !== 'food' || E_NUMBER.test(joinKeys(tokens)))
+    }
+    if (meaning.kind !== 'food' || E_NUMBER.test(joinKeys(tokens))) {
       return { tokens, meanings: [meaning] };
+    }
     if (!trustsQualifiers && QUALIFIER_IN_NAME.test(joinKeys(tokens))) continue;
 
     const joinedTokens = listExtraBreaks(tokens, meaning.food).flat();

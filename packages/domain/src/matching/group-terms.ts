@@ -47,8 +47,9 @@ function markTraces(groups: readonly Group[]): void {
   for (const group of groups) {
     if (group.link === 'sentence' || group.bracketDepth < tracesDepth) tracesDepth = Infinity;
     else group.presence = 'uncertain';
-    if (hasTermOfKind(group.terms, 'traces'))
+    if (hasTermOfKind(group.terms, 'traces')) {
       tracesDepth = Math.min(tracesDepth, group.bracketDepth);
+    }
   }
 }
 

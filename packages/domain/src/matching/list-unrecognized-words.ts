@@ -28,8 +28,9 @@ function listUnresolvedKinds(
   catalog: FoodCatalog,
 ): Meaning['kind'][] {
   const kinds: Meaning['kind'][] = ['unknown'];
-  if (group.presence === 'excluded' || !hasTermOfKind(group.terms, 'cut', 'form', 'descriptor'))
+  if (group.presence === 'excluded' || !hasTermOfKind(group.terms, 'cut', 'form', 'descriptor')) {
     return kinds;
+  }
 
   const isExplainedNext =
     !!nextGroup && ['colon', 'openBracket', 'of'].includes(nextGroup.link) && hasNoun(nextGroup);

@@ -44,8 +44,9 @@ function isFormInContext(
   { nextToken, previousTerm }: TokenContext,
   catalog: FoodCatalog,
 ): boolean {
-  if (previousTerm?.wordIndex === wordIndex)
+  if (previousTerm?.wordIndex === wordIndex) {
     return isFormOfFood(key, previousTerm.meaning, catalog);
+  }
   return ADDITIVE_CLASS_WORDS.has(key) && /^[a-z:(]/.test(nextToken?.key ?? '');
 }
 
@@ -88,8 +89,9 @@ export function readTerms(
     };
     const text = phrase.tokens.map((phraseToken) => phraseToken.text).join(' ');
     const key = joinKeys(phrase.tokens);
-    for (const meaning of phrase.meanings)
+    for (const meaning of phrase.meanings) {
       terms.push({ meaning, text, key, wordIndex: token.wordIndex });
+    }
     nextIndex = index + phrase.tokens.length;
   }
   return terms;
@@ -103,8 +105,9 @@ export function hasTermOfKind(terms: readonly Term[], ...kinds: Meaning['kind'][
 export function listPreparations(terms: readonly Term[]): Preparation[] {
   const preparations: Preparation[] = [];
   for (const { meaning } of terms) {
-    if (meaning.kind === 'preparation' && !preparations.includes(meaning))
+    if (meaning.kind === 'preparation' && !preparations.includes(meaning)) {
       preparations.push(meaning);
+    }
   }
   return preparations;
 }

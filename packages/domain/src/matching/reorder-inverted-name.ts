@@ -17,8 +17,13 @@ function listFoods(tokens: readonly Token[], catalog: FoodCatalog): Food[] {
 function coversWarnings(specificFood: Food, food: Food, catalog: FoodCatalog): boolean {
   const specificContents = catalog.getContents(specificFood.id);
   const { triggerSources, hasVariableRecipe } = catalog.getContents(food.id);
-  if (hasVariableRecipe && !specificContents.hasVariableRecipe && !isVarietyOf(specificFood, food))
+  if (
+    hasVariableRecipe &&
+    !specificContents.hasVariableRecipe &&
+    !isVarietyOf(specificFood, food)
+  ) {
     return false;
+  }
 
   return [...triggerSources].every(([trigger, { isCertain }]) => {
     const specificSource = specificContents.triggerSources.get(trigger);
@@ -52,8 +57,9 @@ export function reorderInvertedName(
   const attributeTokens = endIndex < 0 ? laterTokens : laterTokens.slice(0, endIndex);
   const nameTokens = [...attributeTokens, ...nounTokens];
   const [specificFood, ...otherFoods] = listFoods(nameTokens, catalog);
-  if (!specificFood || otherFoods.some((food) => !isVarietyOf(specificFood, food)))
+  if (!specificFood || otherFoods.some((food) => !isVarietyOf(specificFood, food))) {
     return undefined;
+  }
 
   const nounFoods = listFoods(nounTokens, catalog);
   if (nounFoods.includes(specificFood)) return undefined;

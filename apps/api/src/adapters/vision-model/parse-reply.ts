@@ -12,8 +12,9 @@ export function parseReply<Schema extends Type>(
   schema: Schema,
 ): Schema['infer'] {
   const json = parseJson(replyText.trim().replace(CODE_FENCE, ''));
-  if (json instanceof type.errors)
+  if (json instanceof type.errors) {
     throw new ModelError('invalidModelReply', 'The reply is not JSON');
+  }
 
   const reply = schema(json);
   if (reply instanceof type.errors || containsUnstorableText(reply)) {

@@ -49,11 +49,12 @@ export function verifyToken(
   token: string,
   audience: TokenAudience,
 ): TokenClaims {
+  const clockTimestamp = getUnixTime(clock.getTime());
   try {
     return jwt.verify(token, signingKeys.tokenKey, {
       algorithms: ['HS256'],
       audience,
-      clockTimestamp: getUnixTime(clock.getTime()),
+      clockTimestamp,
     }) as TokenClaims;
   } catch {
     throw new ApiError('unauthenticated', `The ${audience} token is missing, invalid or expired`);

@@ -89,8 +89,9 @@ async function consumeCode(
     .where('expiresAt', '>', clock.getTime())
     .returning(['id', 'email'])
     .executeTakeFirst();
-  if (!challenge)
+  if (!challenge) {
     throw new ApiError('expiredCode', 'The challenge is expired, used or out of attempts');
+  }
   await consumeRateLimit(dependencies, ADDRESS_LIMITS.attempts, challenge.email);
 
   const { numDeletedRows } = await database
@@ -109,8 +110,9 @@ export async function signInWithCode(
   const { database, clock } = dependencies;
   const email = await consumeCode(dependencies, signIn);
   await database.deleteFrom('signInChallenges').where('email', '=', email).execute();
-  for (const limit of Object.values(ADDRESS_LIMITS))
+  for (const limit of Object.values(ADDRESS_LIMITS)) {
     await resetRateLimit(dependencies, limit, email);
+  }
 
   const user = await findOrCreateUser(database, {
     ...signIn.registration,

@@ -89,7 +89,7 @@ export async function upsertProfileWeight(
 }
 
 /** Builds the query for the input that applied on `date`, for use as a subquery too. */
-export function selectTargetInput(
+function selectTargetInput(
   database: Database,
   userId: string,
   date: CalendarDate | Expression<CalendarDate>,

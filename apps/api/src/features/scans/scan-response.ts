@@ -21,7 +21,8 @@ export async function createScanResponse(
   }
   if (failure) return { ...base, status: 'failed', failure };
   if (isExpired(scan, clock.getTime())) return { ...base, status: 'failed', failure: 'expired' };
-  if (question)
+  if (question) {
     return { ...base, status: 'clarifying', question, questionIndex: scan.clarifications.length };
+  }
   return { ...base, status: 'pending' };
 }

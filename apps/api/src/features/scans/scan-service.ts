@@ -85,35 +85,31 @@ async function runAnalysis(
     profile,
   });
 
-  if (outcome.status === 'clarifying' && clarifications.length === 0)
+  if (outcome.status === 'clarifying' && clarifications.length === 0) {
     await writePhoto(dependencies, scan, photo);
+  }
   const storedScan = await storeOutcome(dependencies, scan, outcome);
   if (storedScan?.status !== 'clarifying') await deletePhoto(dependencies, scan);
   return storedScan ?? getScan(dependencies, scan);
 }
 
-/** A repeated request returns the stored scan and neither calls the model nor uses quota again. */
-export async function startScan(
+/** Stores a pending scan with its quota reservation. Returns null for an id that has been used. */
+function createPendingScan(
   dependencies: Dependencies,
   user: User,
   id: string,
-  request: ScanRequest,
-): Promise<ScanRow> {
-  const { database, clock } = dependencies;
-  const { mode, language, note = '' } = request;
+  { mode, language, note = '' }: ScanRequest,
+): Promise<ScanRow | null> {
   const key = { userId: user.id, id };
-  if (mode === 'full') assertAccess(user, 'consentingMember');
-  await consumeModelCall(dependencies, user.id);
-  const photo = await normalizePhoto(request.photoBase64, MEAL_PHOTO_MAX_SIDE_PX);
-
-  const newScan = await runWithUserLock(database, user.id, async (transaction) => {
+  return runWithUserLock(dependencies.database, user.id, async (transaction) => {
     const isRepeated = (await findScan(transaction, key)) ?? (await hasQuotaUnit(transaction, key));
     if (isRepeated) return null;
 
-    const now = clock.getTime();
+    const now = dependencies.clock.getTime();
     const expiresAt = getAnalysisDeadline(dependencies);
-    if (mode === 'full')
+    if (mode === 'full') {
       await claimQuotaUnit(transaction, user, { scanId: id, now, reservedUntil: expiresAt });
+    }
     return insertScan(transaction, {
       ...key,
       mode,
@@ -124,7 +120,31 @@ export async function startScan(
       createdAt: now,
     });
   });
-  return newScan ? runAnalysis(dependencies, user, newScan, photo) : getScan(dependencies, key);
+}
+
+/** A repeated request returns the stored scan and neither calls the model nor uses quota again. */
+export async function startScan(
+  dependencies: Dependencies,
+  user: User,
+  id: string,
+  request: ScanRequest,
+): Promise<ScanRow> {
+  const key = { userId: user.id, id };
+  if (request.mode === 'full') assertAccess(user, 'consentingMember');
+  await consumeModelCall(dependencies, user.id);
+
+  // sharp decodes in its own thread while the database stores the scan.
+  const [photo, newScan] = await Promise.allSettled([
+    normalizePhoto(request.photoBase64, MEAL_PHOTO_MAX_SIDE_PX),
+    createPendingScan(dependencies, user, id, request),
+  ]);
+  if (newScan.status === 'rejected') throw newScan.reason;
+  if (!newScan.value) return getScan(dependencies, key);
+  if (photo.status === 'rejected') {
+    await deleteScan(dependencies, key);
+    throw photo.reason;
+  }
+  return runAnalysis(dependencies, user, newScan.value, photo.value);
 }
 
 /** An answer to a question that is no longer open changes nothing, so it can be repeated. */
@@ -183,11 +203,12 @@ export function upgradeScan(
       now: clock.getTime(),
       reservedUntil: null,
     });
-    if (scan?.meal)
+    if (scan?.meal) {
       await updateScan(transaction, scan, {
         mode: 'full',
         meal: { ...scan.meal, checkScope: 'all' },
       });
+    }
   });
 }
 

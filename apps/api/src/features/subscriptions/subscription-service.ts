@@ -30,8 +30,9 @@ export function getPurchaseVerifier(
   store: Store,
 ): PurchaseVerifier {
   const verifier = purchaseVerifiers[store];
-  if (!verifier)
+  if (!verifier) {
     throw new ApiError('storeNotConfigured', `The API has no settings for store ${store}`);
+  }
   return verifier;
 }
 

@@ -86,8 +86,9 @@ export function createApiClient({ apiUrl, fetch }: Pick<Services, 'apiUrl' | 'fe
         signal: abortController.signal,
       });
       const { status } = response;
-      if (!onEvent || status !== 200 || !response.body)
+      if (!onEvent || status !== 200 || !response.body) {
         return { status, text: await response.text() };
+      }
 
       await readLines(response.body, (line) => onEvent(parseEvent(route, line)));
       return { status, text: '' };

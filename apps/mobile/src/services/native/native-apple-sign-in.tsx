@@ -27,8 +27,9 @@ async function showAppleDialog(
   try {
     return await AppleAuthentication.signInAsync({ nonce, requestedScopes: [EMAIL, FULL_NAME] });
   } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED')
+    if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') {
       return null;
+    }
     throw new AppError('invalidAppleCredential', 'signInAsync failed', { cause: error });
   }
 }

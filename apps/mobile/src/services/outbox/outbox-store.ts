@@ -94,8 +94,9 @@ export async function openOutboxStore(storage: AccountStorage): Promise<OutboxSt
       }),
     setRejection: (write, rejection) =>
       mutex.runExclusive(async () => {
-        if (writes.some((queuedWrite) => queuedWrite === write))
+        if (writes.some((queuedWrite) => queuedWrite === write)) {
           await storeWrites([{ ...write, rejection }]);
+        }
       }),
   };
 }

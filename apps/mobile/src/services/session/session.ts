@@ -98,8 +98,9 @@ export async function openSession(
   const callApi: CallApi = (route, input, requestOptions) =>
     callAuthorizedApi(route, input, requestOptions).catch((error: unknown) => {
       // The consent was withdrawn on another device.
-      if (getErrorCode(error) === 'healthConsentRequired')
+      if (getErrorCode(error) === 'healthConsentRequired') {
         void queryCache.queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      }
       throw error;
     });
 
