@@ -27,6 +27,7 @@ export * from './targets/macro-targets.ts';
 export * from './text/language.ts';
 export * from './text/number-range.ts';
 export * from './text/parse-decimal.ts';
+export * from './text/search-text.ts';
 export * from './chat/index.ts';
 export * from './diary/index.ts';
 export * from './labs/index.ts';

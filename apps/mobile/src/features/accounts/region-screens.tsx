@@ -1,3 +1,4 @@
+import { matchesSearchText } from '@photo-calorie/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,13 +35,13 @@ function RegionScreen({ field, listOptions }: RegionScreenProps): ReactNode {
   const [options] = useState(listOptions);
   const [query, setQuery] = useState('');
 
-  const searchText = useDeferredValue(query).trim().toLowerCase();
+  const searchText = useDeferredValue(query);
   const isPreferred = ({ value }: RegionOption): boolean =>
     value === selectedValue || value === deviceValue;
   const visibleOptions = [
     ...options.filter(isPreferred),
     ...options.filter((option) => !isPreferred(option)),
-  ].filter(({ label }) => label.toLowerCase().includes(searchText));
+  ].filter(({ label }) => matchesSearchText(label, searchText));
 
   function selectValue(value: string): void {
     if (field === 'timeZone' && !isSupportedTimeZone(value)) {

@@ -1,5 +1,5 @@
 import type { Client } from '@photo-calorie/api-contract';
-import type { Language } from '@photo-calorie/domain';
+import { type Language, matchesSearchText } from '@photo-calorie/domain';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -33,9 +33,8 @@ function searchClients(
   searchText: string,
   language: Language,
 ): Client[] {
-  const words = searchText.toLowerCase().split(' ');
   return clients
-    .filter(({ displayName }) => words.every((word) => displayName.toLowerCase().includes(word)))
+    .filter(({ displayName }) => matchesSearchText(displayName, searchText))
     .sort((left, right) => left.displayName.localeCompare(right.displayName, language));
 }
 
