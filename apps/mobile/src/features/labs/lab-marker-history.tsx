@@ -18,6 +18,7 @@ interface LabMarkerHistoryProps extends Pick<ScrollViewProps, 'refreshControl'> 
   labValues: readonly LabValue[];
   /** Without it the history is read-only. */
   onSelectValue?: (labValue: LabValue) => void;
+  header?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function LabMarkerHistory({
   markerName,
   labValues,
   onSelectValue,
+  header,
   footer,
   refreshControl,
 }: LabMarkerHistoryProps): ReactNode {
@@ -41,6 +43,7 @@ export function LabMarkerHistory({
       keyExtractor={({ id }) => id}
       ListHeaderComponent={
         <Column gap="lg">
+          {header}
           <AppText variant="title" role="heading">
             {getLabMarkerLabel(markerName, language)}
           </AppText>

@@ -16,6 +16,7 @@ interface LabMarkerListProps extends Pick<ScrollViewProps, 'refreshControl'> {
   labValues: readonly LabMeasurement[];
   onOpenMarker: (markerName: string) => void;
   emptyView: ReactElement;
+  header?: ReactElement;
   footer?: ReactNode;
 }
 
@@ -24,6 +25,7 @@ export function LabMarkerList({
   labValues,
   onOpenMarker,
   emptyView,
+  header,
   footer,
   refreshControl,
 }: LabMarkerListProps): ReactNode {
@@ -48,6 +50,7 @@ export function LabMarkerList({
           />
         </ListCard>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
       ListFooterComponent={markers.length > 0 ? <Notice message={t('disclaimer')} /> : undefined}
       footer={footer}

@@ -11,7 +11,11 @@ export function LabMarkerScreen({ route, navigation }: ScreenProps<'LabMarker'>)
   const { markerName } = route.params;
   const { data: labValues = [] } = useLabValuesQuery();
   const [openValue, setOpenValue] = useState<LabValue | null>(null);
-  const latestValue = labValues.find((labValue) => labValue.markerName === markerName);
+  const markerValues = labValues.filter((labValue) => labValue.markerName === markerName);
+  const [latestValue] = markerValues;
+  const latestValueWithRange = markerValues.find(
+    ({ unit, referenceText }) => unit === latestValue?.unit && referenceText !== '',
+  );
   const isEmpty = !openValue && !latestValue;
 
   useEffect(() => {
@@ -24,7 +28,9 @@ export function LabMarkerScreen({ route, navigation }: ScreenProps<'LabMarker'>)
         markerName={markerName}
         labValues={labValues}
         onSelectValue={setOpenValue}
-        footer={<TypeValueButton variant="primary" marker={markerName} unit={latestValue?.unit} />}
+        footer={
+          <TypeValueButton variant="primary" previousValue={latestValueWithRange ?? latestValue} />
+        }
       />
       {openValue && <SavedValueSheet labValue={openValue} onClose={() => setOpenValue(null)} />}
     </>

@@ -38,8 +38,17 @@ function listUnitsOf(markerText: string): string[] {
   return marker ? listLabUnits(marker) : [];
 }
 
+/** The previous range is not prefilled, because another laboratory may print a different one. */
+function listRangeSuggestions(row: LabRow, previousRow: LabRow | undefined): string[] {
+  if (row.reference || !previousRow?.reference) return [];
+  const isComparable = row.marker === previousRow.marker && row.unit === previousRow.unit;
+  return isComparable ? [previousRow.reference] : [];
+}
+
 interface LabRowFieldsProps {
   row: LabRow;
+  /** A saved value whose range is suggested. */
+  previousRow?: LabRow;
   onChange: (row: LabRow) => void;
   errorMessages: Partial<LabRow>;
   valueHint?: string;
@@ -47,6 +56,7 @@ interface LabRowFieldsProps {
 
 export function LabRowFields({
   row,
+  previousRow,
   onChange,
   errorMessages,
   valueHint,
@@ -102,6 +112,10 @@ export function LabRowFields({
         {...getFieldProps('reference')}
         placeholder={t('form.referencePlaceholder')}
         keyboardType="numbers-and-punctuation"
+      />
+      <Suggestions
+        labels={listRangeSuggestions(row, previousRow)}
+        onSelect={(reference) => onChange({ ...row, reference })}
       />
     </>
   );

@@ -1,4 +1,10 @@
-import { editLabDraft, formatLabRow, formatLabValue, type LabDraft } from '@photo-calorie/domain';
+import {
+  editLabDraft,
+  formatLabRow,
+  formatLabValue,
+  type LabDraft,
+  type LabRow,
+} from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
@@ -13,6 +19,7 @@ import { SamplingDateField } from './sampling-date-field.tsx';
 
 interface LabValueSheetProps {
   draft: LabDraft;
+  previousRow?: LabRow;
   submitLabel: string;
   onSubmit: (draft: LabDraft) => void;
   onClose: () => void;
@@ -24,6 +31,7 @@ interface LabValueSheetProps {
 
 export function LabValueSheet({
   draft,
+  previousRow,
   submitLabel,
   onSubmit,
   onClose,
@@ -79,6 +87,7 @@ export function LabValueSheet({
     >
       <LabRowFields
         row={row}
+        previousRow={previousRow}
         onChange={setRow}
         errorMessages={isSubmitted ? errorMessages : {}}
         valueHint={getValueHint()}

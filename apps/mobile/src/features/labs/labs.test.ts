@@ -8,6 +8,7 @@ import {
   openTab,
   pickDate,
   pressButton,
+  setAppState,
   setConnection,
 } from '../../../test/user-actions.ts';
 
@@ -136,6 +137,50 @@ describe('typing a value', () => {
     expect(await saveAndListValues(context)).toContainEqual(
       expect.objectContaining({ markerName: 'Glucose', value: 120, unit: 'mg/dL' }),
     );
+  });
+
+  it('suggests the latest printed range', async () => {
+    const valueWithoutRange = buildLabValue({
+      sampledOn: '2027-04-10',
+      referenceText: '',
+      refLow: null,
+      refHigh: null,
+    });
+    const context = await launchLabs([buildLabValue(), valueWithoutRange]);
+    await pressButton(/Glucose/);
+
+    await pressButton('Type a value');
+    await enterText('Value', '120');
+    await pressButton(/^70 - 99$/);
+
+    expect(await saveAndListValues(context)).toContainEqual(
+      expect.objectContaining({ value: 120, refLow: 70, refHigh: 99 }),
+    );
+  });
+
+  it('suggests no range for another unit', async () => {
+    await launchLabs([buildLabValue()]);
+    await pressButton(/Glucose/);
+
+    await pressButton('Type a value');
+    await pressButton('mmol/L');
+
+    expect(screen.queryByRole('button', { name: /^70 - 99$/ })).toBeNull();
+  });
+
+  it("starts with today's date on a later day", async () => {
+    const context = await launchLabs([buildLabValue()]);
+    await pressButton(/Glucose/);
+    await pressButton('Type a value');
+    await enterText('Value', '120');
+    await saveAndListValues(context);
+
+    await setAppState('background');
+    context.phone.time = new Date('2027-07-17T08:00:00Z');
+    await setAppState('active');
+    await pressButton('Type a value');
+
+    await expectText(/17 July/);
   });
 
   it('keeps the date for the next value', async () => {

@@ -1,13 +1,16 @@
+import type { LabValue } from '@photo-calorie/api-contract';
 import {
   type CalendarDate,
   createLabDraft,
   EMPTY_LAB_ROW,
+  formatLabRow,
   type LabDraft,
   listCompleteLabValues,
 } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useServices } from '../../services/services.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { useSaveLabValuesMutation } from './lab-queries.ts';
@@ -15,34 +18,36 @@ import { LabValueSheet } from './lab-value-sheet.tsx';
 
 interface TypeValueButtonProps {
   variant: 'primary' | 'text';
-  marker?: string;
-  unit?: string;
+  /** Gives a new value its marker and unit, and a suggestion for its range. */
+  previousValue?: LabValue;
 }
 
-/** Saves one typed value. The next one starts with the same date, as on one report. */
-export function TypeValueButton({
-  variant,
-  marker = '',
-  unit = '',
-}: TypeValueButtonProps): ReactNode {
+/** Saves one typed value. Until midnight, the next one starts with the same date, as on one report. */
+export function TypeValueButton({ variant, previousValue }: TypeValueButtonProps): ReactNode {
   const { t } = useTranslation(['labs', 'common']);
+  const { language } = useFormatters();
   const { createId, playHaptic } = useServices();
   const today = useToday();
   const saveMutation = useSaveLabValuesMutation();
   const [draft, setDraft] = useState<LabDraft | null>(null);
-  const [lastDate, setLastDate] = useState<CalendarDate | null>(null);
+  const [lastSave, setLastSave] = useState<{
+    savedOn: CalendarDate;
+    sampledOn: CalendarDate | null;
+  }>();
+  const previousRow = previousValue && formatLabRow({ ...previousValue, issue: null }, language);
 
   function openSheet(): void {
-    const row = { ...EMPTY_LAB_ROW, marker, unit };
+    const { marker, unit } = previousRow ?? EMPTY_LAB_ROW;
+    const sampledOn = lastSave?.savedOn === today ? lastSave.sampledOn : today;
     saveMutation.reset();
-    setDraft(createLabDraft(row, { id: createId(), sampledOn: lastDate ?? today }));
+    setDraft(createLabDraft({ ...EMPTY_LAB_ROW, marker, unit }, { id: createId(), sampledOn }));
   }
 
   function saveDraft(editedDraft: LabDraft): void {
     saveMutation.mutate(listCompleteLabValues([editedDraft]), {
       onSuccess: () => {
         playHaptic('success');
-        setLastDate(editedDraft.sampledOn);
+        setLastSave({ savedOn: today, sampledOn: editedDraft.sampledOn });
         setDraft(null);
       },
     });
@@ -54,6 +59,7 @@ export function TypeValueButton({
       {draft && (
         <LabValueSheet
           draft={draft}
+          previousRow={previousRow}
           submitLabel={t('common:save')}
           onSubmit={saveDraft}
           onClose={() => setDraft(null)}
