@@ -63,13 +63,14 @@ function ClientDay({ client, date }: { client: Client; date: CalendarDate }): Re
 }
 
 export function ClientDiary({ client, refreshControl }: ClientViewProps): ReactNode {
-  const [date, setDate] = useState(client.today);
+  const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
+  const date = selectedDate ?? client.today;
   const { data: intakes } = useClientDataQuery(client, listClientIntakesRoute, {
     params: { clientId: client.id },
   });
   return (
     <RefreshableScreen refreshControl={refreshControl}>
-      <WeekStrip selectedDate={date} today={client.today} onSelect={setDate} />
+      <WeekStrip selectedDate={date} today={client.today} onSelect={setSelectedDate} />
       <ClientDay client={client} date={date} />
       {intakes && <CalorieChart days={intakes.days} range={getTrendRange('month', client.today)} />}
     </RefreshableScreen>

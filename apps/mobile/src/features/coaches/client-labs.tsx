@@ -9,6 +9,7 @@ import { LabMarkerHistory } from '../labs/lab-marker-history.tsx';
 import { LabMarkerList } from '../labs/lab-marker-list.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { useClientDataQuery } from './client-queries.ts';
+import { StaleNotice } from './stale-notice.tsx';
 
 export function ClientLabs({ client, refreshControl }: ClientViewProps): ReactNode {
   const { t } = useTranslation('coaches');
@@ -17,6 +18,7 @@ export function ClientLabs({ client, refreshControl }: ClientViewProps): ReactNo
   const query = useClientDataQuery(client, listClientLabValuesRoute, { params });
   return (
     <LabMarkerList
+      header={<StaleNotice query={query} />}
       labValues={query.data?.values ?? []}
       onOpenMarker={(markerName) =>
         navigation.navigate('ClientLabMarker', { ...params, markerName })
@@ -46,6 +48,7 @@ export function ClientLabMarker({
   }
   return (
     <LabMarkerHistory
+      header={<StaleNotice query={query} />}
       markerName={markerName}
       labValues={query.data.values}
       refreshControl={refreshControl}

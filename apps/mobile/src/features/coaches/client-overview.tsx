@@ -33,7 +33,6 @@ export function ClientOverview({ client, refreshControl }: ClientViewProps): Rea
 
   return (
     <RefreshableScreen refreshControl={refreshControl}>
-      {grants.includes('weight') && <ClientWeightChart client={client} period="month" />}
       {grants.length > 0 && (
         <Section title={t('client.shared')}>
           <ListCard>
@@ -46,6 +45,12 @@ export function ClientOverview({ client, refreshControl }: ClientViewProps): Rea
               />
             ))}
           </ListCard>
+        </Section>
+      )}
+      {/* Below the categories, so that they do not move when the chart has loaded. */}
+      {grants.includes('weight') && (
+        <Section title={t('client.lastMonth')}>
+          <ClientWeightChart client={client} period="month" />
         </Section>
       )}
       {lockedGrants.length > 0 && (

@@ -173,6 +173,18 @@ describe('the client view', () => {
     expect(screen.getByRole('radio', { name: /^Friday/, checked: true })).toBeOnTheScreen();
   });
 
+  it("moves an open diary to the client's new day", async () => {
+    const { api, coach } = await startWithLink(['diary']);
+    await openClient(api, coach);
+    await pressButton('Diary');
+    await expectText('Nothing was logged on this day.');
+
+    await api.setClock('2027-07-12T10:00:00Z');
+    await pullToRefresh();
+
+    expect(await screen.findByRole('radio', { name: /^Monday/, checked: true })).toBeOnTheScreen();
+  });
+
   it('shows exercise without calories unless the weight is shared', async () => {
     const { api, member, coach } = await startWithLink(['diary']);
     await saveEntries(api, member, [buildExerciseEntry()]);
@@ -207,6 +219,19 @@ describe('the client view', () => {
     await pressButton(/^Boiled rice/);
 
     await expectText(/^You see no check results/);
+  });
+
+  it('marks lab values that could not be updated', async () => {
+    const { api, member, coach } = await startWithLink(['labs']);
+    await api.callRouteAs(member, saveLabValuesRoute, { body: { values: [buildLabValue()] } });
+    const phone = await openClient(api, coach);
+    await pressButton('Lab values');
+    await expectText('Glucose');
+
+    await setConnection(phone, false);
+    await pullToRefresh();
+
+    await expectText(/may be out of date/);
   });
 
   it("opens a lab marker's history", async () => {

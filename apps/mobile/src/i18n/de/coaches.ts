@@ -82,6 +82,7 @@ export const coaches: typeof english = {
     removeMessage: 'Dein Zugriff endet sofort. Nur eine neue Einladung stellt ihn wieder her.',
     meal: 'Mahlzeit',
     noEntries: 'An diesem Tag wurde nichts eingetragen.',
+    lastMonth: 'Die letzten 30 Tage',
     noWeights: 'In diesem Zeitraum wurde kein Gewicht eingetragen.',
     uncorrectedScans:
       'Scans zeigen, was auf dem Foto erkannt wurde. Korrekturen des Mitglieds stehen nur im Tagebuch.',

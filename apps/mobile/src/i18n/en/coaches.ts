@@ -75,6 +75,7 @@ export const coaches = {
     removeMessage: 'Your access ends at once. Only a new invite restores it.',
     meal: 'Meal',
     noEntries: 'Nothing was logged on this day.',
+    lastMonth: 'The last 30 days',
     noWeights: 'No weight was logged in this period.',
     uncorrectedScans:
       'Scans show what was recognized in the photo. The client’s corrections are only in the diary.',
