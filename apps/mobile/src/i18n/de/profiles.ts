@@ -26,7 +26,8 @@ export const profiles: typeof english = {
     },
     health: {
       title: 'Gesundheit',
-      introduction: 'Jede Auswahl ergänzt deine Vollscans um einen Check.',
+      introduction:
+        'Wähle, was auf dich zutrifft, und darunter deine Medikamente. Darauf prüfen wir deine Vollscans.',
     },
     preferences: {
       title: 'Vorlieben',

@@ -24,7 +24,8 @@ export const profiles = {
     },
     health: {
       title: 'Health',
-      introduction: 'Each choice adds a check to your full scans.',
+      introduction:
+        'Choose your conditions and, below them, your medication. Each adds a check to your full scans.',
     },
     preferences: {
       title: 'Preferences',
