@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../i18n/use-error-message.ts';
+import { getErrorCode } from '../services/app-error.ts';
 import { Button } from './button.tsx';
 import { LoadingView, StateView } from './state-view.tsx';
 
@@ -21,7 +22,9 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
   if (!query.error) return <LoadingView />;
   return (
     <StateView icon={CircleAlert} title={t('loadFailed')} message={getErrorMessage(query.error)}>
-      <Button variant="secondary" label={t('retry')} onPress={() => void query.refetch()} />
+      {getErrorCode(query.error) !== 'notFound' && (
+        <Button variant="secondary" label={t('retry')} onPress={() => void query.refetch()} />
+      )}
     </StateView>
   );
 }

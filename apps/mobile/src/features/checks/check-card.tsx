@@ -2,7 +2,7 @@ import {
   type CheckReason,
   type CheckResult,
   type Finding,
-  type HealthProfile,
+  hasAllergies,
   isWarningLevel,
 } from '@photo-calorie/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -19,6 +19,7 @@ import { useAccount } from '../accounts/account-queries.ts';
 import { groupFindings } from './group-findings.ts';
 import { ItemFindings } from './item-findings.tsx';
 import { LevelBadge } from './level-badge.tsx';
+import { isFromLongNote } from './quoted-text.ts';
 import { ReasonView } from './reason-view.tsx';
 
 const VISIBLE_DOUBT_COUNT = 2;
@@ -31,8 +32,9 @@ function listCollapsedReasons({ level, reasons }: CheckResult): CheckReason[] {
   return excessDoubts.length > 1 ? excessDoubts : [];
 }
 
-function hasAllergies({ allergens, conditions }: HealthProfile): boolean {
-  return allergens.length > 0 || conditions.includes('celiac');
+/** Long notes are not quoted, so a group for each would repeat the same sentence. */
+function getSubjectKey(finding: Finding): string {
+  return isFromLongNote(finding) ? 'longNotes' : `subject:${finding.subject}`;
 }
 
 interface CheckCardProps {
@@ -67,8 +69,12 @@ export function CheckCard({ result, renderFindingAction }: CheckCardProps): Reac
       </Row>
       {hasNoAllergies && <AppText>{t('noAllergies')}</AppText>}
       {!hasNoAllergies && reasons.length === 0 && <AppText>{t('nothingFound')}</AppText>}
-      {groupFindings(findings, ({ subject }) => subject).map((group) => (
-        <ItemFindings key={group[0].subject} findings={group} renderAction={renderFindingAction} />
+      {groupFindings(findings, getSubjectKey).map((group) => (
+        <ItemFindings
+          key={getSubjectKey(group[0])}
+          findings={group}
+          renderAction={renderFindingAction}
+        />
       ))}
       {plainReasons.map(
         (reason, index) =>

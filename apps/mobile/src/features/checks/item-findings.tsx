@@ -7,7 +7,7 @@ import { Icon } from '../../components/icon.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { type FindingGroup, groupFindings } from './group-findings.ts';
-import { MAX_QUOTE_LENGTH } from './use-reason-text.ts';
+import { isFromLongNote } from './quoted-text.ts';
 
 function SubstituteTip({ substitute }: { substitute: Substitute }): ReactNode {
   const { t } = useTranslation('checks');
@@ -28,7 +28,7 @@ function SubstituteTip({ substitute }: { substitute: Substitute }): ReactNode {
 }
 
 interface ItemFindingsProps {
-  /** All of one subject, the most severe first. */
+  /** All of one subject, or all from long notes. */
   findings: readonly Finding[];
   renderAction?: (finding: Finding) => ReactNode;
 }
@@ -55,8 +55,8 @@ export function ItemFindings({ findings, renderAction }: ItemFindingsProps): Rea
 
   function describeFindings(group: FindingGroup): string {
     const [{ evidence, subject }] = group;
-    const concern = formatList(group.map(getConcernName));
-    if (evidence !== 'note' || subject.length <= MAX_QUOTE_LENGTH) {
+    const concern = formatList([...new Set(group.map(getConcernName))]);
+    if (!isFromLongNote(group[0])) {
       return t(`evidence.${evidence}`, { subject, concern });
     }
     const foodNames = group.map(

@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { type AmountReason, listMainSources } from './list-main-sources.ts';
+import { getFirstWords, MAX_QUOTE_LENGTH, truncateQuote } from './quoted-text.ts';
 
 const NUTRIENT_UNITS: Record<LimitedNutrient, string> = {
   sodiumMg: 'mg',
@@ -16,10 +17,6 @@ const NUTRIENT_UNITS: Record<LimitedNutrient, string> = {
   vitaminKUg: 'µg',
 };
 
-// A longer text, such as the caption of an imported recipe, is not quoted whole.
-export const MAX_QUOTE_LENGTH = 80;
-const QUOTED_WORD_COUNT = 4;
-
 /** Findings are described in groups instead. */
 export type PlainReason = Exclude<CheckReason, Finding>;
 
@@ -28,14 +25,6 @@ interface ReasonText {
   /** The items to change. */
   cause?: string;
   details?: string;
-}
-
-function getFirstWords(text: string): string {
-  return text.split(/\s+/, QUOTED_WORD_COUNT).join(' ');
-}
-
-function truncateSubject(subject: string): string {
-  return subject.length > MAX_QUOTE_LENGTH ? `${getFirstWords(subject)}…` : subject;
 }
 
 /** Returns the function that turns a reason's code and parameters into sentences. */
@@ -54,7 +43,7 @@ export function useReasonText(): (reason: PlainReason) => ReasonText {
     const unit = NUTRIENT_UNITS[reason.nutrient];
     const itemTexts = listMainSources(reason).map(({ subject, amount }) =>
       t('itemAmount', {
-        subject: truncateSubject(subject),
+        subject: truncateQuote(subject),
         amount: formatAmount(amount, unit, unit === 'g' ? 1 : 0),
       }),
     );
@@ -89,7 +78,7 @@ export function useReasonText(): (reason: PlainReason) => ReasonText {
       case 'lowConfidence':
       case 'variableRecipe':
         return {
-          statement: t(`doubts.${reason.code}`, { subject: truncateSubject(reason.subject) }),
+          statement: t(`doubts.${reason.code}`, { subject: truncateQuote(reason.subject) }),
         };
       case 'unrecognizedWords':
         return { statement: describeUnrecognizedWords(reason.subject, reason.words) };
@@ -98,7 +87,7 @@ export function useReasonText(): (reason: PlainReason) => ReasonText {
       case 'unknownAmount':
         return {
           statement: t('doubts.unknownAmount', {
-            subject: truncateSubject(reason.subject),
+            subject: truncateQuote(reason.subject),
             nutrient: t(`nutrients.${reason.nutrient}`),
           }),
         };

@@ -236,3 +236,28 @@ describe('a cold start', () => {
     await expectText('250 of 1,500 ml');
   });
 });
+
+describe('a day that the API fails to load', () => {
+  async function launchWithFailingDiary() {
+    const { phone } = await createMemberPhone();
+    const { sendRequest } = phone;
+    const errorBody = JSON.stringify({ code: 'internalError', message: 'Internal error' });
+    phone.sendRequest = async (url, init) =>
+      url.includes('/diary/') ? new Response(errorBody, { status: 500 }) : sendRequest(url, init);
+    await launchApp(phone);
+  }
+
+  it('names the server as the cause', async () => {
+    await launchWithFailingDiary();
+
+    await expectText(/^Something went wrong on our side\. This day is not loaded/);
+  });
+
+  it("still shows today's target in the diary", async () => {
+    await launchWithFailingDiary();
+
+    await openTab('Diary');
+
+    await expectText(/^0\skcal of 1,\d{3}\skcal$/);
+  });
+});

@@ -1,5 +1,5 @@
-import type { DiaryDay } from '@photo-calorie/api-contract';
 import {
+  calculateCalorieTarget,
   type CalendarDate,
   getMealSlotForHour,
   getTrendRange,
@@ -18,9 +18,11 @@ import { Screen } from '../../components/screen.tsx';
 import { TabHeader } from '../../components/tab-header.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useServices } from '../../services/services.ts';
+import { useAccount } from '../accounts/account-queries.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { CopyDayButton } from './copy-day-button.tsx';
 import { DaySyncNotice } from './day-sync-notice.tsx';
+import type { CachedDay } from './diary-collection.ts';
 import { useDiaryDay, useWeights } from './diary-queries.ts';
 import { EditableDay } from './editable-day.tsx';
 import { RejectedEntryNotice } from './rejected-entry-notice.tsx';
@@ -36,10 +38,19 @@ function useSelectedDate(today: CalendarDate): [CalendarDate, (date: CalendarDat
   ];
 }
 
-function CalorieProgress({ day: { entries, targetKcal } }: { day: DiaryDay }): ReactNode {
+/** Today's target follows from the profile, so it is known even if the day is not loaded. */
+function useTargetKcal(day: CachedDay): number | null {
+  const { profile } = useAccount();
+  const today = useToday();
+  if (!day.isPartial || day.date !== today || !profile) return day.targetKcal;
+  return calculateCalorieTarget(profile, today).kcal;
+}
+
+function CalorieProgress({ day }: { day: CachedDay }): ReactNode {
   const { t } = useTranslation('diary');
   const { formatAmount, formatTotal } = useFormatters();
-  const { kcal } = sumEatenNutrients(entries);
+  const targetKcal = useTargetKcal(day);
+  const { kcal } = sumEatenNutrients(day.entries);
   if (targetKcal === null) return null;
   return (
     <ProgressBar

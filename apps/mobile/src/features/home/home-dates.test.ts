@@ -2,7 +2,7 @@ import { buildWaterEntry } from '@photo-calorie/api/test/builders.ts';
 import { listEntries, saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
 import { createMemberPhone, launchApp } from '../../../test/launch-app.tsx';
 import { waitForOutboxSize } from '../../../test/sync-controls.ts';
-import { expectText, pressButton, setAppState } from '../../../test/user-actions.ts';
+import { enterText, expectText, pressButton, setAppState } from '../../../test/user-actions.ts';
 
 const { timeZone: systemTimeZone } = Intl.DateTimeFormat().resolvedOptions();
 
@@ -46,4 +46,23 @@ it('logs into the new day after two days in the background', async () => {
   await expectText('6 full scans left today');
   await waitForOutboxSize(phone, 0);
   expect(await listEntries(api, member, '2027-05-05')).toMatchObject([{ ml: 250 }]);
+});
+
+it('keeps the day of a meal that is checked before midnight and saved after it', async () => {
+  const { api, member, phone } = await createMemberPhone();
+  await setTime({ api, phone }, '2027-05-03T21:58:00Z');
+  await launchApp(phone);
+  await pressButton('Type a meal');
+  await enterText('What are you eating?', '1 apple');
+  await pressButton('Check the meal');
+  await expectText('Save to diary');
+
+  await setAppState('background');
+  await setTime({ api, phone }, '2027-05-03T22:02:00Z');
+  await setAppState('active');
+  await pressButton('Save for 3 May');
+
+  await expectText(/^Saved/);
+  await waitForOutboxSize(phone, 0);
+  expect(await listEntries(api, member, '2027-05-03')).toMatchObject([{ type: 'meal' }]);
 });

@@ -5,9 +5,11 @@ import {
   getShoppingListRoute,
   savePlannedMealRoute,
   saveRecipeRoute,
+  updateShoppingListRoute,
 } from '@photo-calorie/api-contract';
 import { TEST_DATE } from '@photo-calorie/api/test/builders.ts';
 import { buildImportedRecipe } from '@photo-calorie/api/test/recipe-builders.ts';
+import { buildShoppingItem } from '@photo-calorie/api/test/shopping-builders.ts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createMemberPhone, launchApp, restartApp } from '../../../test/launch-app.tsx';
 import {
@@ -182,6 +184,23 @@ describe('the Plan tab', () => {
     await pressButton('Add the week to the list');
 
     expect(await screen.findByRole('button', { name: 'Add 0 meals' })).toBeDisabled();
+  });
+
+  it('adds a meal whose recipe is still on the list from another week', async () => {
+    const { callRoute, phone } = await openPlan({ isGenerated: true });
+    const { meals } = await callRoute(getMealPlanRoute, WEEK);
+    const { id, title } = meals.find(({ recipe }) => recipe.title === 'Tomatenreis').recipe;
+    const savedItems = [buildShoppingItem({ isChecked: true, recipe: { id, title } })];
+    await callRoute(updateShoppingListRoute, { body: { savedItems, deletedIds: [] } });
+    await restartApp(phone);
+    await openTab('Plan');
+    await screen.findByText('Tomatenreis');
+    await pressButton('Add the week to the list');
+    await screen.findByText('1 meal is already on your list.');
+
+    await pressButton(/^Add \d+ meals$/);
+
+    await expectShoppingLine(callRoute, 'Reis', 112.5);
   });
 
   it('opens a rated recipe offline after a restart', async () => {

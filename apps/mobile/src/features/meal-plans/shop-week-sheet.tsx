@@ -25,8 +25,12 @@ export function ShopWeekSheet({ meals, onClose }: ShopWeekSheetProps): ReactNode
   const listedRecipeIds = useListedRecipeIds();
   const [personCount, setPersonCount] = useState(1);
   const [includesFlagged, setIncludesFlagged] = useState(false);
-  const [includesListed, setIncludesListed] = useState(false);
+  const [listedChoice, setListedChoice] = useState<boolean | null>(null);
   const listedCount = meals.filter(({ recipe }) => listedRecipeIds.has(recipe.id)).length;
+  // Items name their recipe but not their week. A few matches are recipes that another week
+  // also has, and leaving them out would leave this week without their ingredients.
+  const isWeekListed = listedCount > meals.length / 2;
+  const includesListed = listedChoice ?? !isWeekListed;
   const flaggedCount = meals.filter(({ exclusion }) => exclusion).length;
   const includedMeals = meals
     .filter(({ exclusion }) => includesFlagged || !exclusion)
@@ -71,7 +75,7 @@ export function ShopWeekSheet({ meals, onClose }: ShopWeekSheetProps): ReactNode
             title={t('shop.includeListed')}
             subtitle={t('shop.listed', { count: listedCount })}
             isOn={includesListed}
-            onChange={setIncludesListed}
+            onChange={setListedChoice}
           />
         </ListCard>
       )}

@@ -17,6 +17,7 @@ import { ListCard } from '../../components/card.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Section } from '../../components/section.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { truncateQuote } from '../checks/quoted-text.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { MealItemSheet } from './meal-item-sheet.tsx';
 
@@ -58,13 +59,9 @@ export function MealItemsSection({ meal, onChange }: MealItemsSectionProps): Rea
   const [isAdding, setIsAdding] = useState(false);
   if (!catalog) return null;
 
+  const notes = [...new Set(meal.notes.map(truncateQuote))].join(' · ');
   return (
-    <Section
-      title={t('items')}
-      description={
-        meal.notes.length > 0 ? t('notes', { notes: meal.notes.join(' · ') }) : undefined
-      }
-    >
+    <Section title={t('items')} description={notes ? t('notes', { notes }) : undefined}>
       <ListCard>
         {meal.items.map((item, index) => (
           <MealItemRow

@@ -1,4 +1,6 @@
-import { buildDoneReply } from '@photo-calorie/api/test/builders.ts';
+import { buildDoneReply, buildMealEntry } from '@photo-calorie/api/test/builders.ts';
+import { saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
+import { buildMeal } from '@photo-calorie/domain/test';
 import { screen } from '@testing-library/react-native';
 import { createMemberPhone, launchApp, launchAsMember } from '../../../test/launch-app.tsx';
 import {
@@ -205,5 +207,31 @@ describe('typing a meal', () => {
 
     await expectText('The text is too long. At most 4,000 characters fit.');
     expect(screen.getByLabelText('What are you eating?').props.value).toBe(text);
+  });
+});
+
+describe('a logged meal with long notes', () => {
+  const CAPTION =
+    'The best rice bowl with peanuts that you will ever make, so save this for your next weeknight';
+
+  async function openLoggedMeal() {
+    const { api, member, phone } = await createMemberPhone({ profile: { allergens: ['peanuts'] } });
+    const meal = buildMeal([{}], { notes: [CAPTION, `${CAPTION}. Follow me for more`] });
+    await saveEntries(api, member, [buildMealEntry({ meal })]);
+    await launchApp(phone);
+    await pressButton(/Reis/);
+  }
+
+  it('quotes only their first words', async () => {
+    await openLoggedMeal();
+
+    await expectText('Also checked: The best rice bowl…');
+    expect(screen.queryByText(/weeknight/)).toBeNull();
+  });
+
+  it('states a finding that they share once', async () => {
+    await openLoggedMeal();
+
+    expect(await screen.findAllByText(/^The accompanying text mentions/)).toHaveLength(1);
   });
 });

@@ -33,7 +33,9 @@ export function SaveMealButton({
   const saveMutation = useSaveDiaryEntriesMutation();
   // One id for the screen's lifetime, so that a double tap saves one entry.
   const [id] = useState(() => entry?.id ?? createId());
-  const date = position?.date ?? today;
+  // A meal that is opened before midnight and saved after it belongs to the earlier day.
+  const [openedOn] = useState(today);
+  const date = position?.date ?? openedOn;
 
   function saveMeal(): void {
     const updatedAt = entry?.updatedAt ?? getTime().toISOString();

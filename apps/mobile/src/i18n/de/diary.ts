@@ -9,10 +9,11 @@ export const diary: typeof english = {
   nextWeek: 'Nächste Woche',
   eaten: 'Gegessen',
   amountOfTarget: '{{amount}} von {{target}}',
-  offline:
-    'Keine Verbindung. Du siehst den Stand auf diesem Handy; neue Einträge werden später übertragen.',
+  noConnection: 'Keine Verbindung.',
+  serverError: 'Bei uns ist etwas schiefgegangen.',
+  cachedDay: 'Du siehst den Stand auf diesem Handy; neue Einträge werden später übertragen.',
   notLoaded:
-    'Keine Verbindung. Dieser Tag ist nicht geladen, es können also Einträge fehlen. Neue werden später übertragen.',
+    'Dieser Tag ist nicht geladen, es können also Einträge fehlen. Neue werden später übertragen.',
   rejectedEntry: 'Eine Änderung vom {{date}} konnte nicht übertragen werden.',
   showDay: 'Im Tagebuch ansehen',
   groups: {
@@ -107,6 +108,6 @@ export const diary: typeof english = {
     targetSummary: 'Ziel im Schnitt (gestrichelt): {{target}}.',
     calorieLegend: 'Die Linie ist der 7-Tage-Schnitt, eine Raute ein unvollständiger Tag.',
     noCalories: 'Keine Mahlzeiten in diesem Zeitraum. Trag eine im Tagebuch ein.',
-    stale: 'Keine Verbindung. Die Diagramme sind vielleicht nicht aktuell.',
+    stale: 'Die Diagramme ließen sich nicht aktualisieren und sind vielleicht veraltet.',
   },
 };

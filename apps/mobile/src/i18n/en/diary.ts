@@ -7,9 +7,10 @@ export const diary = {
   nextWeek: 'Next week',
   eaten: 'Eaten',
   amountOfTarget: '{{amount}} of {{target}}',
-  offline: 'No connection. You see what is on this phone; new entries sync later.',
-  notLoaded:
-    'No connection. This day is not loaded, so entries may be missing. New entries sync later.',
+  noConnection: 'No connection.',
+  serverError: 'Something went wrong on our side.',
+  cachedDay: 'You see what is on this phone; new entries sync later.',
+  notLoaded: 'This day is not loaded, so entries may be missing. New entries sync later.',
   rejectedEntry: 'A change from {{date}} could not be synced.',
   showDay: 'Show in the diary',
   groups: {
@@ -100,6 +101,6 @@ export const diary = {
     targetSummary: 'Average target (dashed): {{target}}.',
     calorieLegend: 'The line is the 7-day average; a diamond is an incomplete day.',
     noCalories: 'No meals in this period. Log one to see your trend.',
-    stale: 'No connection. The charts may be out of date.',
+    stale: 'The charts could not be updated and may be out of date.',
   },
 };
