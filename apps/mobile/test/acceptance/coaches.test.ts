@@ -1,7 +1,7 @@
 import { buildMealEntry, buildWeightEntry } from '@photo-calorie/api/test/builders.ts';
 import { listClients, revokeLink } from '@photo-calorie/api/test/coach-requests.ts';
 import { saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
-import { screen, waitFor, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openClient, openCoachAccess, pullToRefresh, startWithLink } from '../coach-actions.ts';
 import { expectHeading, expectText, pressControl } from '../user-actions.ts';
 
