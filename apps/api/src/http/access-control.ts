@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Database } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { User } from '../features/accounts/user-tables.ts';
-import { authenticateCaller } from '../features/auth/session-service.ts';
+import { createAuthenticator } from '../features/auth/authenticator.ts';
 import { listLinkedClients } from '../features/coaches/coach-link-repository.ts';
 import type { LinkedClient } from '../features/coaches/coach-tables.ts';
 import { ApiError } from './api-error.ts';
@@ -42,6 +42,7 @@ async function authorizeClientRead(
 
 /** Checks each route's declared access before its body is read. An undeclared route is denied. */
 export function registerAccessControl(app: FastifyInstance, dependencies: Dependencies): void {
+  const authenticateCaller = createAuthenticator(dependencies);
   app.decorateRequest('caller', null);
   app.decorateRequest('client', null);
 
@@ -51,7 +52,7 @@ export function registerAccessControl(app: FastifyInstance, dependencies: Depend
     if (!access) throw new ApiError('forbidden', 'The route declares no access rule');
 
     const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.caller = await authenticateCaller(dependencies, accessToken);
+    request.caller = await authenticateCaller(accessToken);
     if (typeof access === 'string') {
       assertAccess(request.caller, access);
       return;

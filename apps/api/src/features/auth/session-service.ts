@@ -1,6 +1,5 @@
 import type { SignInResult, Tokens } from '@photo-calorie/api-contract';
 import { addDays } from 'date-fns/addDays';
-import { CompiledQuery } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -10,14 +9,6 @@ import type { User } from '../accounts/user-tables.ts';
 import { issueTokens, verifyToken } from './session-tokens.ts';
 
 const SESSION_LIFETIME_DAYS = 180;
-
-const FIND_CALLER_SQL = `
-  -- name: findCaller
-  SELECT users.id, role, email, display_name, country, time_zone, health_consent,
-    coach_sharing_consent, users.created_at, sessions.id AS session_id
-  FROM sessions JOIN users ON users.id = sessions.user_id
-  WHERE sessions.id = $1
-`;
 
 /** The signed-in user of a request. */
 export interface Caller extends User {
@@ -39,18 +30,6 @@ export async function startSession(dependencies: Dependencies, user: User): Prom
 
 export async function endSession(database: Database, sessionId: string): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
-}
-
-/** Reads the session on every request, so that signing out invalidates unexpired tokens too. */
-export async function authenticateCaller(
-  dependencies: Dependencies,
-  accessToken: string,
-): Promise<Caller> {
-  const { sessionId } = verifyToken(dependencies, accessToken, 'access');
-  const query = CompiledQuery.raw(FIND_CALLER_SQL, [sessionId]);
-  const [caller] = (await dependencies.database.executeQuery<Caller>(query)).rows;
-  if (!caller) throw new ApiError('unauthenticated', 'The session has ended');
-  return caller;
 }
 
 /**

@@ -18,6 +18,18 @@ describe('access tokens', () => {
     expect(await getAccountStatus(api, member.tokens)).toBe(401);
   });
 
+  it('resolve to their own accounts when requests arrive together', async ({ api }) => {
+    const users = [
+      await api.createUser(),
+      await api.createUser(),
+      await api.createUser(),
+    ].reverse();
+
+    const responses = await Promise.all(users.map((user) => api.callRoute(user, getAccountRoute)));
+
+    expect(responses.map(({ body }) => body.id)).toEqual(users.map(({ account }) => account.id));
+  });
+
   it('stop working at sign-out', async ({ api, member }) => {
     await api.callRoute(member, signOutRoute);
 
