@@ -1,3 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({ test: { projects: ['packages/domain', 'apps/api', 'tools'] } });
+export default defineConfig({
+  test: {
+    // The default leaves one core idle, which doubles the time on two.
+    maxWorkers: '100%',
+    projects: ['packages/domain', 'apps/api', 'tools'],
+  },
+});

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that publish ES modules, Flow or TypeScript, which Jest has to transform.
 const UNCOMPILED_PACKAGES = [
   'react-native',
@@ -31,6 +33,8 @@ module.exports = {
   globalTeardown: '<rootDir>/test/stop-api-host.js',
   // The first test of a run also waits for Babel to transform React Native's lazy modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/src/**/*.test.{ts,tsx}']),
     createProject('android', [ACCEPTANCE_TESTS, '<rootDir>/src/services/native/*.test.{ts,tsx}']),

@@ -66,8 +66,9 @@ export function createFakeBilling(options: FakeBillingOptions): Billing {
 
     async purchaseOffer(_offer, accountId) {
       const status = await options.choosePurchaseStatus();
-      if (status === 'denied')
+      if (status === 'denied') {
         throw new AppError('storeUnavailable', 'The fake store denied the purchase');
+      }
       if (status !== 'purchased') return { status };
 
       const subscription: FakeSubscription = {

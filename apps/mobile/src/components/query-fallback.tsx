@@ -17,8 +17,9 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
 
-  if (query.isPaused)
+  if (query.isPaused) {
     return <StateView icon={WifiOff} title={t('offline.title')} message={t('offline.notLoaded')} />;
+  }
   if (!query.error) return <LoadingView />;
   return (
     <StateView icon={CircleAlert} title={t('loadFailed')} message={getErrorMessage(query.error)}>

@@ -36,8 +36,9 @@ export function CodeScreen({
     // A pasted code may have spaces or words around it.
     const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
     setCode(digits);
-    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code)
+    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) {
       signInMutation.mutate({ challengeId, role, code: digits });
+    }
   }
 
   function requestNewCode(): void {

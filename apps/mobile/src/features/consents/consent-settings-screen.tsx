@@ -44,8 +44,9 @@ export function ConsentSettingsScreen(): ReactNode {
 
   const changeMutation = useMutation({
     mutationFn: async ({ kind, isGranted }: { kind: ConsentKind; isGranted: boolean }) => {
-      if (isGranted || (await confirmWithdrawal(kind)))
+      if (isGranted || (await confirmWithdrawal(kind))) {
         await consentsMutation.mutateAsync({ [kind]: isGranted });
+      }
     },
     // Only the response may have been lost.
     onError: () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),

@@ -24,8 +24,9 @@ function updateIntake(
     // The server's total includes entries that this phone has not loaded.
     const unloadedKcal = serverIntake.kcal.amount - sumEatenNutrients(day.entries).kcal.amount;
     const isComplete = serverIntake.kcal.isComplete && kcal.isComplete;
-    if (unloadedKcal > 0)
+    if (unloadedKcal > 0) {
       return { ...serverIntake, kcal: { amount: unloadedKcal + kcal.amount, isComplete } };
+    }
   }
   if (!entries.some((entry) => 'slot' in entry)) return null;
   return { date: day.date, kcal, targetKcal: serverIntake?.targetKcal ?? day.targetKcal };

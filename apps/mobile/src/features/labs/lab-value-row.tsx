@@ -21,12 +21,13 @@ function RangePositionText({ labValue }: { labValue: ShownValue }): ReactNode {
   const { value } = labValue;
   const position = value === null ? null : getRangePosition({ ...labValue, value });
   if (!position) return null;
-  if (position === 'within')
+  if (position === 'within') {
     return (
       <AppText variant="caption" color="textMuted">
         {t('positions.within')}
       </AppText>
     );
+  }
   return (
     <Row gap="xs">
       <Icon source={position === 'above' ? ArrowUp : ArrowDown} size={14} />
@@ -97,12 +98,13 @@ export function LabValueRow({
     </Column>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible style={style}>
         {cells}
       </View>
     );
+  }
   return (
     <Touchable role="button" onPress={() => onPress()} style={style}>
       {cells}

@@ -21,8 +21,9 @@ async function openLabs() {
 
 async function launchLabs(values) {
   const context = await createMemberPhone();
-  if (values)
+  if (values) {
     await context.api.callRouteAs(context.member, saveLabValuesRoute, { body: { values } });
+  }
   await launchApp(context.phone);
   await openLabs();
   return context;

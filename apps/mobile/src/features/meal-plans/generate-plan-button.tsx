@@ -32,8 +32,9 @@ export function GeneratePlanButton({ plan, keptSlots }: GeneratePlanButtonProps)
     if (isConfirmed) generatePlan();
   }
 
-  if (!plan.isGenerated)
+  if (!plan.isGenerated) {
     return <Button label={t('generate')} isLoading={isPending} onPress={generatePlan} />;
+  }
   return (
     <Button
       variant="text"

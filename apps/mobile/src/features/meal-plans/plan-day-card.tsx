@@ -41,8 +41,9 @@ export function PlanDayCard<Entry extends PlanEntry>(props: PlanDayCardProps<Ent
 
     const slotName = t(`slots.${slot}`);
     const actions = renderActions?.(slot, entry);
-    if (!entry)
+    if (!entry) {
       return <ListRow key={slot} title={slotName} subtitle={t('emptySlot')} action={actions} />;
+    }
     return (
       <RecipeRow
         key={slot}

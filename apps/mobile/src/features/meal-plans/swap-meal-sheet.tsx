@@ -66,8 +66,9 @@ export function SwapMealSheet({ position, currentMeal, onClose }: SwapMealSheetP
                 key={meal.recipe.id}
                 entry={meal}
                 onPress={() => {
-                  if (!saveMutation.isPending)
+                  if (!saveMutation.isPending) {
                     saveMutation.mutate(meal, { onSuccess: finishChange });
+                  }
                 }}
               />
             ))}

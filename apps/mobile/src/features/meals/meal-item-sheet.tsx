@@ -48,8 +48,9 @@ export function MealItemSheet({
   function selectFood({ name, food }: FoodSearchResult): void {
     nameField.onChange(name);
     setSearchQuery('');
-    if (!item && !dirtyFields.grams)
+    if (!item && !dirtyFields.grams) {
       setValue('grams', food.defaultPortionGrams, { shouldValidate: true });
+    }
   }
 
   const submitItem = handleSubmit(({ name, grams }) => {

@@ -29,13 +29,13 @@ export function TypeMealScreen({ route, navigation }: ScreenProps<'TypeMeal'>): 
   function checkMeal(): void {
     if (!catalog) return;
     const result = createTypedMeal(text, catalog);
-    if (result.status === 'parsed')
+    if (result.status === 'parsed') {
       navigation.navigate('Meal', {
         meal: result.meal,
         scanId: null,
         position: route.params?.position,
       });
-    else setErrorMessage(errorMessages[result.status]);
+    } else setErrorMessage(errorMessages[result.status]);
   }
 
   return (

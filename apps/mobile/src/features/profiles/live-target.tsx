@@ -18,8 +18,9 @@ export function LiveTarget({
   const { formatAmount } = useFormatters();
   const today = useToday();
   const values = useWatch({ control });
-  if (topic === 'allergies' || topic === 'preferences' || !profileSchema.allows(values))
+  if (topic === 'allergies' || topic === 'preferences' || !profileSchema.allows(values)) {
     return null;
+  }
 
   const { kcal, limit } = calculateCalorieTarget(values, today);
   const isCausedHere = topic === 'goal' || (topic === 'health' && limit?.reason === 'pregnancy');

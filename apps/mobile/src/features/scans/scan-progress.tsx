@@ -27,8 +27,9 @@ const PHOTO_FAILURES: readonly string[] = [
 function FailureNotice({ scanState: { scan, error } }: { scanState: ScanState }): ReactNode {
   const { t } = useTranslation('scans');
   const premium = usePremium();
-  if (premium && getErrorCode(error) === 'quotaExceeded')
+  if (premium && getErrorCode(error) === 'quotaExceeded') {
     return <Notice message={t('readyToSend')} />;
+  }
   if (scan?.status === 'failed') {
     return <Notice isError title={t(`failures.${scan.failure}`)} message={t('notCounted')} />;
   }
