@@ -25,6 +25,14 @@ export function findRecognitionDoubts({ mentions }: MatchedMeal): Doubt[] {
   }));
 }
 
+/** The figures of an item that the user named come from the catalog, and omit its unknown words. */
+export function findCompositionDoubts({ meal, mentions }: MatchedMeal): Doubt[] {
+  const userItemMentions = mentions.filter(
+    ({ origin, isFromModel }) => origin === 'item' && !isFromModel,
+  );
+  return findRecognitionDoubts({ meal, mentions: userItemMentions });
+}
+
 export function findConfidenceDoubts({ meal }: MatchedMeal): Doubt[] {
   const doubts = meal.items
     .filter(hasLowConfidence)

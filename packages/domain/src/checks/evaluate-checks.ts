@@ -5,6 +5,7 @@ import { type ActiveCheck, listActiveChecks } from './active-checks.ts';
 import { describeSeenAllergens } from './check-allergy.ts';
 import { getHighestLevel, sortBySeverity } from './check-level.ts';
 import type { CheckReason, CheckResult } from './check-result.ts';
+import { findCompositionDoubts } from './doubts.ts';
 import { removeRepeatedFindings } from './findings.ts';
 import type { IngredientCheck } from './ingredient-checks.ts';
 import { type MatchedMeal, matchMeal } from './mentions.ts';
@@ -28,7 +29,9 @@ function listReasons(
   { ingredientCheck, nutrients }: ActiveCheck,
   context: CheckContext,
 ): CheckReason[] {
-  const ingredientReasons = ingredientCheck ? rateIngredients(ingredientCheck, context) : [];
+  const ingredientReasons = ingredientCheck
+    ? rateIngredients(ingredientCheck, context)
+    : findCompositionDoubts(context.matchedMeal);
   if (context.matchedMeal.meal.items.length === 0) {
     return [...ingredientReasons, { code: 'noItems', level: 'notRated' }];
   }

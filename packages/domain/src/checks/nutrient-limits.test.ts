@@ -115,3 +115,27 @@ describe('cholesterol check', () => {
     );
   });
 });
+
+describe('an item whose name is partly unknown', () => {
+  it.each([
+    ['bloodPressure', 'hypertension'],
+    ['diabetes', 'diabetes2'],
+    ['cholesterol', 'cholesterol'],
+  ])('leaves %s not rated', (check, condition) => {
+    const meal = buildMeal([{ name: 'Reis mit Xylqz' }]);
+
+    expect(runCheck(check, meal, { conditions: [condition] }).level).toBe('notRated');
+  });
+
+  it('keeps the warning of its known part', () => {
+    const meal = buildMeal([{ name: 'Salami Xylqz', nutrientsPer100g: { sodiumMg: 1500 } }]);
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe('critical');
+  });
+
+  it("is rated by the model's own figure", () => {
+    const meal = buildMeal([{ name: 'Reis mit Xylqz', nameSource: 'model' }]);
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe('unremarkable');
+  });
+});

@@ -23,6 +23,13 @@ describe('createPhotoItem', () => {
     expect(getNutrientsPer100g({ name: 'Sojasauce' }).kcal).toBe(66);
   });
 
+  it.each(['sodiumMg', 'sugar', 'carbs', 'satFat'])(
+    'leaves the missing %s of a partly unknown name null',
+    (key) => {
+      expect(getNutrientsPer100g({ name: 'rice with xylqz' })[key]).toBeNull();
+    },
+  );
+
   it('leaves a missing figure of an unknown food null', () => {
     expect(getNutrientsPer100g({ name: 'Xylqz', kcal: 100 }).sodiumMg).toBeNull();
   });

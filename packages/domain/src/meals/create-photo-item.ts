@@ -73,6 +73,13 @@ function reconcileKcal(nutrients: Nutrients, grams: number, textMatch: TextMatch
   return isConsistent ? kcal : macroKcal;
 }
 
+/** The known part of a name still estimates the energy, but no nutrient that a check rates. */
+function estimateCatalogNutrients(textMatch: TextMatch): Nutrients {
+  const { nutrientsPer100g } = estimateComposition(textMatch, 'served');
+  if (textMatch.unrecognizedWords.length === 0) return nutrientsPer100g;
+  return { ...nutrientsPer100g, sodiumMg: null, sugar: null, carbs: null, satFat: null };
+}
+
 /** The model's figures stand, because table rows measure worse; the catalog fills only the gaps. */
 export function createPhotoItem(estimatedItem: EstimatedItem, catalog: FoodCatalog): MealItem {
   const { name, grams, confidence, likelyIngredients } = estimatedItem;
@@ -82,7 +89,7 @@ export function createPhotoItem(estimatedItem: EstimatedItem, catalog: FoodCatal
     ...possibleNutrients,
     kcal: reconcileKcal(possibleNutrients, grams, textMatch),
   };
-  const catalogNutrients = estimateComposition(textMatch, 'served').nutrientsPer100g;
+  const catalogNutrients = estimateCatalogNutrients(textMatch);
 
   const nutrientsPer100g = mapNutrients(
     (key) => convertToPer100g(modelNutrients[key], grams) ?? catalogNutrients[key],
