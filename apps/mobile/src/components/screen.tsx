@@ -6,13 +6,14 @@ import {
   type FlatListProps,
   KeyboardAvoidingView,
   ScrollView,
+  type ScrollViewProps,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useColors } from '../theme/theme.ts';
 
-interface ScreenProps {
+interface ScreenFrameProps {
   children: ReactNode;
   /** Stays at the bottom, above the keyboard. It holds the screen's main action. */
   footer?: ReactNode;
@@ -21,7 +22,7 @@ interface ScreenProps {
 }
 
 /** Keeps its content clear of the system bars and the keyboard. It does not scroll. */
-export function ScreenFrame({ children, footer, isHeaderless }: ScreenProps): ReactNode {
+export function ScreenFrame({ children, footer, isHeaderless }: ScreenFrameProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext);
@@ -47,17 +48,23 @@ export function ScreenFrame({ children, footer, isHeaderless }: ScreenProps): Re
   );
 }
 
-export function Screen({ children, ...frameProps }: ScreenProps): ReactNode {
+type ScreenProps = ScreenFrameProps & Pick<ScrollViewProps, 'refreshControl'>;
+
+export function Screen({ children, refreshControl, ...frameProps }: ScreenProps): ReactNode {
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
     </ScreenFrame>
   );
 }
 
-type ListScreenProps<Item> = Omit<ScreenProps, 'children'> & FlatListProps<Item>;
+type ListScreenProps<Item> = Omit<ScreenFrameProps, 'children'> & FlatListProps<Item>;
 
 /** A screen whose content is a virtualized list. */
 export function ListScreen<Item>({

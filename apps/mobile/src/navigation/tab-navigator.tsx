@@ -46,6 +46,8 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // Android would scale the labels past the bar's edge; iOS enlarges one on a long press.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: { fontFamily: DISPLAY_FONT_FAMILY, fontWeight: 'normal', fontSize: 11 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
