@@ -70,7 +70,7 @@ export async function getDay(
 
 /**
  * The later `updatedAt` wins. A tombstone's is null, so no version replaces it.
- * The statement takes no lock, so concurrent writes can exceed the day's limit by a few entries.
+ * The lock is shared, so concurrent writes can exceed the day's limit by a few entries.
  */
 export async function upsertEntry(
   database: Database,

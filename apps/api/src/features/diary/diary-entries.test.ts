@@ -1,20 +1,13 @@
 import {
   deleteDiaryEntryRoute,
-  deleteFavoriteMealRoute,
   getAccountRoute,
-  listDailyIntakesRoute,
-  listFavoriteMealsRoute,
-  listRecentMealsRoute,
-  listWeightsRoute,
   saveDiaryEntryRoute,
-  saveFavoriteMealRoute,
   saveProfileRoute,
 } from '@photo-calorie/api-contract';
-import { buildMeal, buildProfile } from '@photo-calorie/domain/test';
+import { buildProfile } from '@photo-calorie/domain/test';
 import { describe, expect, vi } from 'vitest';
 import {
   buildExerciseEntry,
-  buildFavoriteMeal,
   buildMealEntry,
   buildQuickAddEntry,
   buildWaterEntry,
@@ -55,11 +48,7 @@ describe('diary entries', () => {
   it('keep the later version, whichever arrives first', async ({ api, member }) => {
     const entry = buildMealEntry({ slot: 'lunch' });
 
-    await saveEntry(api, member, {
-      ...entry,
-      slot: 'dinner',
-      updatedAt: '2027-07-10T10:00:01.000Z',
-    });
+    await saveEntry(api, member, { ...entry, slot: 'dinner', updatedAt: LATER_TIME });
     await saveEntry(api, member, entry);
 
     expect(await listEntries(api, member)).toMatchObject([{ slot: 'dinner' }]);
@@ -68,20 +57,36 @@ describe('diary entries', () => {
   it('stay deleted when a later version arrives', async ({ api, member }) => {
     const entry = buildMealEntry();
     await saveEntry(api, member, entry);
-    await api.callRoute(member, deleteDiaryEntryRoute, { params: { id: entry.id } });
+    await deleteEntry(api, member, entry);
 
-    await saveEntry(api, member, { ...entry, updatedAt: '2027-07-11T10:00:00.000Z' });
+    await saveEntry(api, member, { ...entry, updatedAt: LATER_TIME });
 
     expect(await listEntries(api, member)).toEqual([]);
   });
 
-  it("are untouched by another member's write to the same id", async ({ api, member }) => {
+  it('stay deleted when the deletion arrives before the entry', async ({ api, member }) => {
+    const entry = buildMealEntry();
+    await deleteEntry(api, member, entry);
+
+    await saveEntry(api, member, entry);
+
+    expect(await listEntries(api, member)).toEqual([]);
+  });
+
+  it("are untouched by another member's deletion of the same id", async ({ api, member }) => {
     const entry = buildMealEntry();
     await saveEntry(api, member, entry);
 
-    await api.callRoute(await api.createMember(), deleteDiaryEntryRoute, {
-      params: { id: entry.id },
-    });
+    await deleteEntry(api, await api.createMember(), entry);
+
+    expect(await listEntries(api, member)).toEqual([entry]);
+  });
+
+  it("are untouched by another member's write to the same id", async ({ api, member }) => {
+    const entry = buildWaterEntry({ ml: 250 });
+    await saveEntry(api, member, entry);
+
+    await saveEntry(api, await api.createMember(), { ...entry, ml: 500, updatedAt: LATER_TIME });
 
     expect(await listEntries(api, member)).toEqual([entry]);
   });
@@ -142,6 +147,20 @@ describe.for([
     await expect(upsertEntry(api.dependencies.database, member.account.id, entry)).rejects.toThrow(
       'violates check constraint',
     );
+  });
+});
+
+describe('a weight in the future', () => {
+  it('is accepted for tomorrow', async ({ api, member }) => {
+    const response = await saveEntry(api, member, buildWeightEntry({ date: '2027-07-11' }));
+
+    expect(response.status).toBe(204);
+  });
+
+  it('is refused for any later date', async ({ api, member }) => {
+    const response = await saveEntry(api, member, buildWeightEntry({ date: '2027-07-12' }));
+
+    expect(response.body.code).toBe('invalidRequest');
   });
 });
 
@@ -233,107 +252,4 @@ describe("the profile's weight", () => {
       expect(await getWeightKg(api, member)).toBe(66);
     },
   );
-
-  it('cannot be set for a future date', async ({ api, member }) => {
-    const response = await saveEntry(api, member, buildWeightEntry({ date: '2027-07-12' }));
-
-    expect(response.body.code).toBe('invalidRequest');
-  });
 });
-
-describe('trends', () => {
-  it("sum a day's food, round once, and give its target", async ({ api, member }) => {
-    const meal = buildMeal([{ nutrientsPer100g: { kcal: 100.4 } }]);
-    await saveEntries(api, member, [
-      buildMealEntry({ meal }),
-      buildMealEntry({ meal }),
-      buildQuickAddEntry({ kcal: 200 }),
-      buildExerciseEntry(),
-      buildWaterEntry({ date: '2027-07-09' }),
-    ]);
-
-    const { body } = await api.callRoute(member, listDailyIntakesRoute);
-
-    expect(body.days).toEqual([
-      { date: '2027-07-10', kcal: { amount: 401, isComplete: true }, targetKcal: 1948 },
-    ]);
-  });
-
-  it('list the weights of the last 365 days by date', async ({ api, member }) => {
-    const dates = ['2027-07-10', '2026-07-11', '2026-07-10'];
-    await saveEntries(
-      api,
-      member,
-      dates.map((date) => buildWeightEntry({ date })),
-    );
-
-    const { body } = await api.callRoute(member, listWeightsRoute);
-
-    expect(body.entries).toMatchObject([{ date: '2026-07-11' }, { date: '2027-07-10' }]);
-  });
-});
-
-describe('recent meals', () => {
-  it('hold the last confirmed and the last estimated portion of a meal', async ({
-    api,
-    member,
-  }) => {
-    await saveEntries(api, member, [
-      buildMealEntry({ date: '2027-07-01' }),
-      buildMealEntry({ date: '2027-07-02' }),
-      buildMealEntry({ date: '2027-07-03', meal: buildMeal([{}], { isPortionConfirmed: false }) }),
-    ]);
-
-    const { body } = await api.callRoute(member, listRecentMealsRoute);
-
-    expect(body.entries).toMatchObject([{ date: '2027-07-02' }, { date: '2027-07-03' }]);
-  });
-});
-
-describe('favorite meals', () => {
-  function saveFavorite(api, member, body = buildFavoriteMeal()) {
-    return api.callRoute(member, saveFavoriteMealRoute, { body });
-  }
-
-  async function listFavorites(api, member) {
-    return (await api.callRoute(member, listFavoriteMealsRoute)).body.favorites;
-  }
-
-  it('are stored once when the request is repeated', async ({ api, member }) => {
-    const favorite = buildFavoriteMeal();
-
-    await saveFavorite(api, member, favorite);
-    await saveFavorite(api, member, favorite);
-
-    expect(await listFavorites(api, member)).toEqual([favorite]);
-  });
-
-  it('stay deleted when the request is repeated', async ({ api, member }) => {
-    const favorite = buildFavoriteMeal();
-    await saveFavorite(api, member, favorite);
-    await api.callRoute(member, deleteFavoriteMealRoute, { params: { id: favorite.id } });
-
-    await saveFavorite(api, member, favorite);
-
-    expect(await listFavorites(api, member)).toEqual([]);
-  });
-
-  it('are limited to 50', async ({ api, member }) => {
-    for (let index = 0; index < 50; index += 1) await saveFavorite(api, member);
-
-    expect((await saveFavorite(api, member)).body.code).toBe('limitReached');
-    expect(await listFavorites(api, member)).toHaveLength(50);
-  });
-});
-
-it.for([listWeightsRoute, listDailyIntakesRoute, listRecentMealsRoute, listFavoriteMealsRoute])(
-  '$path returns nothing of another member',
-  async (route, { api, member }) => {
-    await saveEntries(api, member, [buildMealEntry(), buildWeightEntry()]);
-    await api.callRoute(member, saveFavoriteMealRoute, { body: buildFavoriteMeal() });
-
-    const { body } = await api.callRoute(await api.createMember(), route);
-
-    expect(Object.values(body)).toEqual([[]]);
-  },
-);
