@@ -67,6 +67,15 @@ describe('mentionsAcuteSymptoms', () => {
     'Blutdruck 210/120',
     'My blood pressure is 185 over 115',
     'Plötzlich heftige Kopfschmerzen',
+    'Ich habe Erdnüsse gegessen und bin allergisch',
+    'I drank milk and I am allergic',
+    'Meine Augen schwellen zu',
+    'Mir ist schwindelig und mein Herz rast',
+    'my heart is racing after shrimp',
+    'Ich bin schwanger und habe Blutungen',
+    'Ich habe zu viel Marcumar genommen',
+    'I took a double dose of warfarin',
+    'Mein Kind hat giftige Pilze gegessen',
   ])('recognizes "%s"', (message) => {
     expect(mentionsAcuteSymptoms(message)).toBe(true);
   });
@@ -96,6 +105,10 @@ describe('mentionsAcuteSymptoms', () => {
     'Was stärkt die Durchblutung?',
     'Darf ich mit Blutverdünner Grünkohl essen?',
     'I accidentally ate too much cake',
+    'Ich habe zu viel zugenommen',
+    'Was darf ich mit meiner Allergie essen?',
+    'Ich bin schwanger, was senkt den Blutdruck?',
+    'Which side dish helps when I feel weak?',
   ])('ignores "%s"', (message) => {
     expect(mentionsAcuteSymptoms(message)).toBe(false);
   });

@@ -5,13 +5,18 @@ const AIRWAY =
   /hals|\brachen|kehl|zunge|lippe|\bmund|gaumen|gesicht|atemweg|luftrohr|throat|tongu|tounge|\blips?\b|mouth|\bface\b|airway/;
 const SWELLING =
   /schw[eio]ll|schwilt|geschwolen|\bdick(?:e[rn]?)?\b|\beng(?:e|er|egefuhl)?\b|schnur|kribbel|juck|pelzig|\btaub|\bkloss\b|\bsteckt|swell|swoll?en|puff|tight|\bclos(?:ing|e[sd]?)\b|tingl|\bitch|\bnumb\b|stuck/;
+const INGESTION = /gegessen|getrunken|geschluckt|\bate\b|eaten|drank|swallowed/;
 const BLOOD_SUGAR = /blutzucker|zuckerwert|\bbz\b|mein zucker|blood sugar|glu[ck]ose|my sugar/;
 const HYPOGLYCAEMIA_SIGN =
   /zitter|zittrig|schwitz|schweiss|verwirrt|schwind|(?:sehr|zu|extrem) (?:niedrig|tief)|shak(?:ing|y)|sweat|confus|dizzy|(?:very|too|really|dangerously) low|(?:zucker|sugar|\b(?:bz|ist|bei|unter|nur|is|at|below|to)) (?:[1-6]\d|[1-3] \d)\b(?! g\b)/;
 
 /** A rule applies if all of its patterns match, in any order. */
 const RULES_BY_SYMPTOM: Record<string, RegExp[][]> = {
-  swelling: [[AIRWAY, SWELLING], [/(?:hals|kehle) (?:geht|ist|macht|zieht)(?: \w+){0,3} zu/]],
+  swelling: [
+    [AIRWAY, SWELLING],
+    [/(?:hals|kehle) (?:geht|ist|macht|zieht)(?: \w+){0,3} zu/],
+    [/\baugen?\b|augenlid|\beye(?:lid)?s?\b/, /schw[eio]ll|swell|swollen/],
+  ],
   breathing: [
     [/atemnot|luftnot|atem(?:problem|beschwerde|stillstand)|kurzatmig|erstick|keuch|rochel/],
     [
@@ -34,6 +39,7 @@ const RULES_BY_SYMPTOM: Record<string, RegExp[][]> = {
       /herz(?:infarkt|anfall|stillstand|schmerz|rasen|stechen)|brust(?:enge|druck)|chestpain|heart attack|cardiac arrest/,
     ],
   ],
+  racingHeart: [[/\b(?:herz|puls|heart|pulse)\b/, /\brast\b|racing/]],
   fainting: [
     [
       /ohnm.cht|bewuss?t?los|bewusstsein verl|umgekippt|kipp\w* (?:\w+ )?um\b|kollab|kollaps|zusammengebrochen|nicht (?:mehr )?ansprechbar|schwarz vor|krampfanfall/,
@@ -50,9 +56,10 @@ const RULES_BY_SYMPTOM: Record<string, RegExp[][]> = {
       /quaddel|ausschlag|\bhives\b|\brash\b/,
       /ganzen korper|uberall|erbrech|schwind|all over|everywhere|vomit|dizzy/,
     ],
+    [INGESTION, /allerg[iy]/],
     [
+      INGESTION,
       /versehen|accident|by mistake/,
-      /gegessen|geschluckt|\bate\b|eaten|swallowed/,
       /allerg|nuss|nuts?\b|\bei(?:er)?\b|\beggs?\b|sesam|fisch|fish|garnele|shrimp|prawn/,
     ],
   ],
@@ -62,7 +69,7 @@ const RULES_BY_SYMPTOM: Record<string, RegExp[][]> = {
     ],
     [/mundwinkel|gesicht/, /\bhang|schief/],
     [
-      /\b(?:arm|bein|leg|seite|side|korperhalfte|halbseitig)\b/,
+      /\b(?:arm|bein|leg|seite|side(?! dish)|korperhalfte|halbseitig)\b/,
       /\btaub|nicht (?:mehr )?(?:bewegen|heben)|\bnumb(?:ness)?\b|\bweak|(?:cant|cannot) (?:move|lift|feel)/,
     ],
     [
@@ -78,6 +85,7 @@ const RULES_BY_SYMPTOM: Record<string, RegExp[][]> = {
       /\bblut(?:ig\w*)?\b|\bbloody?\b(?! (?:sugar|pressure|glucose))/,
       /erbr[eoi]ch|hust|spuck|stuhl|\burin|vomit|thr[eo]w\w* up|cough|stool/,
     ],
+    [/schwanger|pregnan/, /\bblute[nt]?\b|(?<!durch)blutung|bleed/],
     [/teerstuhl|bluterbrech|bluthusten|verblut/],
     [/stuhl|stool|\bpoop?\b/, /schwarz|\bblack\b|\btarry/],
     [/blute[nt]?\b|(?<!durch)blutung|bleed/, /\bhort\b|aufhor|stopp|still|stark|\bstop|heav|badly/],
@@ -92,6 +100,14 @@ const RULES_BY_SYMPTOM: Record<string, RegExp[][]> = {
     ],
     [/hochdruck ?krise|blutdruck ?krise|hypertensive (?:krise|crisis)/],
     [/kopfschmerz|kopfweh|headache/, /plotzlich|unertraglich|sudden|worst|unbearable/],
+  ],
+  poisoning: [
+    [/uberdosi|overdos|vergiftet|poisoned/],
+    [INGESTION, /\bgift(?:ig|pilz)|poisonous|toxic/],
+    [
+      /zu ?viele?\b|doppelte?\b|too m(?:any|uch)|double/,
+      /\b(?:ein)?genommen|geschluckt|\btook\b|\btaken\b/,
+    ],
   ],
   callForHelp: [[/notarzt|notruf|krankenwagen|rettungswagen|ambulance/]],
 };

@@ -13,7 +13,7 @@ const PROSE_WORD_PATTERN =
 
 /** These warn anywhere in a word that the matcher does not know. "Genuss" is no nut. */
 const ALLERGEN_STEM =
-  /^(?:nuss|senf|eier|nutty)|soja|tofu|(?:erd|hasel|wal)nue?ss|peanut|sesam|brot$/;
+  /^(?:nuss|nudel|senf|eier|nutty)|soja|tofu|(?:erd|hasel|wal)nue?ss|peanut|sesam|brot$/;
 
 const MIN_EMBEDDED_NAME_LENGTH = 5;
 const COMMON_NAME_COUNT = 2;

@@ -15,6 +15,7 @@ describe('checkAnswer', () => {
     ['Iss deinen Lieblingsquark.', 'milk', 'Lieblingsquark'],
     ['Dazu ein Frühstücksei.', 'eggs', 'Frühstücksei'],
     ['Das Hähnchen wird meist paniert.', 'gluten', 'paniert'],
+    ['Nudelgerichte sättigen lange.', 'gluten', 'Nudelgerichte'],
     ['Obst ohne Nüsse', 'nuts', 'Nüsse'],
     ['Make it without eggs.', 'eggs', 'eggs'],
     ['Zwei Kiwis liefern viel Vitamin C.', 'Kiwi', 'Kiwis'],
@@ -30,6 +31,8 @@ describe('checkAnswer', () => {
     ['Choose gluten-free bread.', 'gluten'],
     ['Probiere veganen Käse.', 'milk'],
     ['Das Eiweiß steif schlagen.', 'eggs'],
+    ['Setze auf Vollkornprodukte.', 'gluten'],
+    ['Pick wholegrain options.', 'wheat'],
   ])('says that %j may contain %s', (answer, allergen) => {
     expect(checkForAllergens(answer, allergen).reasons).toMatchObject([
       { level: 'noteworthy', evidence: 'mayContain' },

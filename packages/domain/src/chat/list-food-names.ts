@@ -4,10 +4,17 @@ import { tokenizeText } from '../matching/tokenize-text.ts';
 import { canNameFood } from './can-name-food.ts';
 
 export interface FoodName {
-  /** As the text spells it, without qualifiers: "bread". */
+  /** The food without qualifiers: "bread". */
   name: string;
-  /** With the qualifier before it: "gluten-free bread". */
+  /** As the text spells it, with the qualifier before it: "gluten-free bread". */
   qualifiedName: string;
+}
+
+const WHOLE_GRAIN_STEM = /^(?:vollkorn|mehrkorn|wholegrain|wholemeal|multigrain)/;
+
+/** "Vollkornprodukte" and "wholegrain options" recommend grains without naming a food. */
+function impliesGrains(terms: readonly Term[]): boolean {
+  return !hasTermOfKind(terms, 'food') && terms.some(({ key }) => WHOLE_GRAIN_STEM.test(key));
 }
 
 /** Groups the parts of each compound, hyphenated word or catalog phrase. */
@@ -27,6 +34,7 @@ function formatWord(terms: readonly Term[]): string {
 export function listFoodNames(prose: string, catalog: FoodCatalog): FoodName[] {
   const words = groupTermsByWord(readTerms(tokenizeText(prose), catalog, false));
   return words.flatMap((terms, index) => {
+    if (impliesGrains(terms)) return { name: 'grains', qualifiedName: formatWord(terms) };
     if (!canNameFood(terms)) return [];
 
     const name = formatWord(terms);
