@@ -6,10 +6,10 @@ import { ListCard } from '../../components/card.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
+import { Screen } from '../../components/screen.tsx';
 import { Section } from '../../components/section.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { useClientDataQuery } from './client-queries.ts';
-import { RefreshableScreen } from './refreshable-screen.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 
 const TOPICS = ['allergens', 'conditions', 'medications'] as const;
@@ -49,13 +49,13 @@ export function ClientConditions({ client, refreshControl }: ClientViewProps): R
     params: { clientId: client.id },
   });
   return (
-    <RefreshableScreen refreshControl={refreshControl}>
+    <Screen refreshControl={refreshControl}>
       <StaleNotice query={query} />
       {query.data ? (
         <ConditionList profile={query.data.profile} />
       ) : (
         <QueryFallback query={query} />
       )}
-    </RefreshableScreen>
+    </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { AppText } from '../../components/app-text.tsx';
 import { Row } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
+import { Screen } from '../../components/screen.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { DayList } from '../diary/day-list.tsx';
 import { EntryRow } from '../diary/entry-row.tsx';
@@ -18,7 +19,6 @@ import { WeekStrip } from '../diary/week-strip.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { ClientMealSheet } from './client-meal-sheet.tsx';
 import { useClientDataQuery } from './client-queries.ts';
-import { RefreshableScreen } from './refreshable-screen.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 
 function ClientDay({ client, date }: { client: Client; date: CalendarDate }): ReactNode {
@@ -69,10 +69,10 @@ export function ClientDiary({ client, refreshControl }: ClientViewProps): ReactN
     params: { clientId: client.id },
   });
   return (
-    <RefreshableScreen refreshControl={refreshControl}>
+    <Screen refreshControl={refreshControl}>
       <WeekStrip selectedDate={date} today={client.today} onSelect={setSelectedDate} />
       <ClientDay client={client} date={date} />
       {intakes && <CalorieChart days={intakes.days} range={getTrendRange('month', client.today)} />}
-    </RefreshableScreen>
+    </Screen>
   );
 }

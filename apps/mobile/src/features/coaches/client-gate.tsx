@@ -5,10 +5,10 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
+import { Screen } from '../../components/screen.tsx';
 import { StateView } from '../../components/state-view.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { CLIENTS_QUERY_KEY, useClientsQuery } from './client-queries.ts';
-import { RefreshableScreen } from './refreshable-screen.tsx';
 import { type RefreshControlElement, useRefreshControl } from './use-refresh-control.tsx';
 
 export interface ClientViewProps {
@@ -38,7 +38,7 @@ export function ClientGate({ clientId, grant, renderView }: ClientGateProps): Re
     return renderView({ client: { ...client, displayName: name }, refreshControl });
   }
   return (
-    <RefreshableScreen refreshControl={refreshControl}>
+    <Screen refreshControl={refreshControl}>
       {!query.data && <QueryFallback query={query} />}
       {query.data && !client && (
         <StateView
@@ -60,6 +60,6 @@ export function ClientGate({ clientId, grant, renderView }: ClientGateProps): Re
           message={t('client.lockedMessage', { name })}
         />
       )}
-    </RefreshableScreen>
+    </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { ListCard } from '../../components/card.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { Row } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
+import { Screen } from '../../components/screen.tsx';
 import { Section } from '../../components/section.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { SPACING } from '../../theme/theme.ts';
@@ -17,7 +18,6 @@ import { useRemoveClientMutation } from './client-queries.ts';
 import { ClientWeightChart } from './client-weight.tsx';
 import { EndLinkButton } from './end-link-button.tsx';
 import { GRANT_ICONS } from './grant-icons.ts';
-import { RefreshableScreen } from './refreshable-screen.tsx';
 
 export function ClientOverview({ client, refreshControl }: ClientViewProps): ReactNode {
   const { id: clientId, displayName: name, grants } = client;
@@ -32,7 +32,7 @@ export function ClientOverview({ client, refreshControl }: ClientViewProps): Rea
   }
 
   return (
-    <RefreshableScreen refreshControl={refreshControl}>
+    <Screen refreshControl={refreshControl}>
       {grants.length > 0 && (
         <Section title={t('client.shared')}>
           <ListCard>
@@ -69,7 +69,7 @@ export function ClientOverview({ client, refreshControl }: ClientViewProps): Rea
         endLink={removeClient}
         isLoading={removeMutation.isPending}
       />
-    </RefreshableScreen>
+    </Screen>
   );
 }
 

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
+import { Screen } from '../../components/screen.tsx';
 import { PlanDayCard } from '../meal-plans/plan-day-card.tsx';
 import { usePlanDate } from '../meal-plans/use-plan-date.ts';
 import { WeekControl } from '../meal-plans/week-control.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { useClientDataQuery } from './client-queries.ts';
-import { RefreshableScreen } from './refreshable-screen.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 
 function PlanDays({
@@ -45,7 +45,7 @@ export function ClientPlan({ client, refreshControl }: ClientViewProps): ReactNo
     params: { clientId: client.id, weekStart },
   });
   return (
-    <RefreshableScreen refreshControl={refreshControl}>
+    <Screen refreshControl={refreshControl}>
       <WeekControl state={dateState} />
       <StaleNotice query={query} />
       {query.data ? (
@@ -53,6 +53,6 @@ export function ClientPlan({ client, refreshControl }: ClientViewProps): ReactNo
       ) : (
         <QueryFallback query={query} />
       )}
-    </RefreshableScreen>
+    </Screen>
   );
 }

@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
+import { Screen } from '../../components/screen.tsx';
 import { WeightChart } from '../diary/trend-charts.tsx';
 import { TrendPeriodControl } from '../diary/trend-period-control.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { useClientDataQuery } from './client-queries.ts';
-import { RefreshableScreen } from './refreshable-screen.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 
 export function ClientWeightChart({
@@ -39,9 +39,9 @@ export function ClientWeightChart({
 export function ClientWeight({ client, refreshControl }: ClientViewProps): ReactNode {
   const [period, setPeriod] = useState<TrendPeriod>('year');
   return (
-    <RefreshableScreen refreshControl={refreshControl}>
+    <Screen refreshControl={refreshControl}>
       <TrendPeriodControl period={period} onSelect={setPeriod} />
       <ClientWeightChart client={client} period={period} />
-    </RefreshableScreen>
+    </Screen>
   );
 }

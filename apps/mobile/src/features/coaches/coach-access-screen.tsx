@@ -26,7 +26,6 @@ import {
 import { CoachLinkSection } from './coach-link-section.tsx';
 import { InviteCard } from './invite-card.tsx';
 import { NameGate } from './name-gate.tsx';
-import { RefreshableScreen } from './refreshable-screen.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 import { useRefreshControl } from './use-refresh-control.tsx';
 
@@ -102,10 +101,7 @@ function CoachLinksView(): ReactNode {
   }
   const { links, invites } = query.data;
   return (
-    <RefreshableScreen
-      refreshControl={refreshControl}
-      footer={<InviteButton coachLinks={query.data} />}
-    >
+    <Screen refreshControl={refreshControl} footer={<InviteButton coachLinks={query.data} />}>
       <StaleNotice query={query} />
       {links.length + invites.length === 0 && <Introduction />}
       {invites.map((invite) => (
@@ -115,7 +111,7 @@ function CoachLinksView(): ReactNode {
         <CoachLinkSection key={link.id} link={link} />
       ))}
       {links.length > 0 && <Notice message={t('access.foodHint')} />}
-    </RefreshableScreen>
+    </Screen>
   );
 }
 
