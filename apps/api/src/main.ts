@@ -8,13 +8,8 @@ import { createPurchaseVerifiers } from './adapters/purchase-verifier/create-pur
 import { createOpenAiCompletionClient } from './adapters/vision-model/openai-completion-client.ts';
 import { createVisionModel } from './adapters/vision-model/vision-model.ts';
 import { createApp } from './app.ts';
-import {
-  configSchema,
-  loadEnvironment,
-  parseConfig,
-  parseOptionalGroups,
-  runEntryPoint,
-} from './config.ts';
+import { parseOptionalGroups } from './config-groups.ts';
+import { configSchema, loadEnvironment, parseConfig, runEntryPoint } from './config.ts';
 import { createDatabase, createPool } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { type Dependencies, systemClock } from './dependencies.ts';

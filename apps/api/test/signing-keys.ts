@@ -22,6 +22,15 @@ export function createPrivateKeyPem() {
   });
 }
 
+/** Returns the fields of a Google service account's JSON key that the API reads. */
+export function createServiceAccount() {
+  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  return {
+    client_email: 'api@example.com',
+    private_key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  };
+}
+
 /** Returns the path of a file that exists until the test ends. */
 export function writeKeyFile(content) {
   const directory = mkdtempSync(join(tmpdir(), 'photo-calorie-key-'));
@@ -31,14 +40,21 @@ export function writeKeyFile(content) {
   return path;
 }
 
-/** Creates a chain like the App Store's, and a function that signs payloads with its leaf. */
-export function createCertificateChain() {
+/**
+ * Creates a chain like the App Store's, valid for 30 days, and a function that signs payloads with
+ * its leaf. Each certificate names `ocspUrl` as its OCSP responder.
+ */
+export function createCertificateChain({ ocspUrl } = {}) {
+  const ocspArguments = ocspUrl ? ['-addext', `authorityInfoAccess=OCSP;URI:${ocspUrl}`] : [];
   const directory = mkdtempSync(join(tmpdir(), 'photo-calorie-chain-'));
   writeFileSync(join(directory, 'empty.cnf'), '');
   const certificates = Object.entries(CERTIFICATE_ARGUMENTS).map(([name, extraArguments]) => {
     writeFileSync(join(directory, `${name}.key`), createPrivateKeyPem());
     const command = `req -x509 -config empty.cnf -key ${name}.key -subj /CN=${name} -out ${name}.pem ${extraArguments}`;
-    execFileSync('openssl', command.split(' '), { cwd: directory, stdio: 'pipe' });
+    execFileSync('openssl', [...command.split(' '), ...ocspArguments], {
+      cwd: directory,
+      stdio: 'pipe',
+    });
     return new X509Certificate(readFileSync(join(directory, `${name}.pem`))).raw;
   });
   const leafKey = createPrivateKey(readFileSync(join(directory, 'leaf.key')));
@@ -47,6 +63,7 @@ export function createCertificateChain() {
   const x5c = certificates.map((certificate) => certificate.toString('base64')).reverse();
   return {
     rootCertificate: certificates[0],
+    intermediateCertificate: certificates[1],
     signPayload: (payload) =>
       new SignJWT(payload).setProtectedHeader({ alg: 'ES256', x5c }).sign(leafKey),
   };

@@ -1,7 +1,8 @@
 import { createPublicKey } from 'node:crypto';
 import { exportJWK, generateKeyPair, jwtVerify, SignJWT, UnsecuredJWT } from 'jose';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startJsonServer } from '../../../test/json-server.ts';
+import { formatLogLine } from '../../../test/log-line.ts';
 import { createPrivateKeyPem, writeKeyFile } from '../../../test/signing-keys.ts';
 import { createHttpAppleTokenVerifier } from './http-apple-token-verifier.ts';
 
@@ -16,6 +17,7 @@ const CLAIMS = {
   email_verified: true,
 };
 const appleKeys = await generateKeyPair('RS256');
+const APPLE_JWK = { ...(await exportJWK(appleKeys.publicKey)), kid: 'apple-key' };
 const clientKeyPem = createPrivateKeyPem();
 
 function signToken(overrides, privateKey = appleKeys.privateKey) {
@@ -30,9 +32,7 @@ function buildCredential(identityToken) {
 
 async function createVerifier(responseOverrides) {
   const { url, requests } = await startJsonServer({
-    '/auth/keys': {
-      body: { keys: [{ ...(await exportJWK(appleKeys.publicKey)), kid: 'apple-key' }] },
-    },
+    '/auth/keys': { body: { keys: [APPLE_JWK] } },
     '/auth/token': { body: { refresh_token: 'refresh-1', id_token: await signToken() } },
     '/auth/revoke': {},
     ...responseOverrides,
@@ -45,6 +45,7 @@ async function createVerifier(responseOverrides) {
   };
   return {
     verifier: createHttpAppleTokenVerifier(config, url, { getTime: () => NOW }),
+    requests,
     getLastForm: () => Object.fromEntries(new URLSearchParams(requests.at(-1).body)),
   };
 }
@@ -108,6 +109,43 @@ describe('the Apple token verifier', () => {
     await expect(
       verifier.verifyCredential(buildCredential(await signToken())),
     ).rejects.toMatchObject({ code });
+  });
+
+  it.each([
+    ['"code":"invalid_client"', { status: 400, body: { error: 'invalid_client' } }],
+    ['"code":503', { status: 503 }],
+  ])('leaves %s in the log if the code exchange returns %j', async (expectedText, response) => {
+    const { verifier } = await createVerifier({ '/auth/token': response });
+
+    const logLine = await verifier
+      .verifyCredential(buildCredential(await signToken()))
+      .catch(formatLogLine);
+
+    expect(logLine).toContain(expectedText);
+  });
+
+  it('fetches the key set once for two sign-ins', async () => {
+    const { verifier, requests } = await createVerifier();
+    const credential = buildCredential(await signToken());
+
+    await verifier.verifyCredential(credential);
+    await verifier.verifyCredential(credential);
+
+    expect(requests.filter(({ path }) => path === '/auth/keys')).toHaveLength(1);
+  });
+
+  it('accepts a new key 30 s after the last fetch of the key set', async () => {
+    vi.useFakeTimers({ toFake: ['Date'] });
+    onTestFinished(() => vi.useRealTimers());
+    const keys = [];
+    const { verifier } = await createVerifier({ '/auth/keys': { body: { keys } } });
+    const credential = buildCredential(await signToken());
+    await expect(verifier.verifyCredential(credential)).rejects.toThrow();
+
+    keys.push(APPLE_JWK);
+    vi.advanceTimersByTime(30_000);
+
+    expect((await verifier.verifyCredential(credential)).subject).toBe('apple-user');
   });
 
   it('posts the refresh token to revoke it', async () => {

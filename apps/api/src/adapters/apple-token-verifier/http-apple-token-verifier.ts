@@ -3,13 +3,15 @@ import { readFileSync } from 'node:fs';
 import { type } from 'arktype';
 import { addMinutes } from 'date-fns/addMinutes';
 import { createRemoteJWKSet, decodeJwt, errors, type JWTPayload, jwtVerify, SignJWT } from 'jose';
-import type { AppleSignInConfig } from '../../config.ts';
+import type { AppleSignInConfig } from '../../config-groups.ts';
 import type { Clock } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { ResponseError } from '../response-error.ts';
 import type { AppleCredential, AppleIdentity, AppleTokenVerifier } from './apple-token-verifier.ts';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
 
+/** With jose's 5 s for the key set, a sign-in ends before the app's request timeout. */
 const REQUEST_TIMEOUT_MS = 6000;
 const CLIENT_SECRET_LIFETIME_MINUTES = 5;
 
@@ -27,7 +29,7 @@ const INVALID_TOKEN_ERRORS = [
 ];
 
 const tokenResponseSchema = type({ refresh_token: 'string', id_token: 'string' });
-const invalidGrantSchema = type({ error: "'invalid_grant'" });
+const errorResponseSchema = type({ error: /^[a-z_]+$/ });
 // Apple sends the flag as a boolean or as a string.
 const verifiedEmailSchema = type({ email: 'string > 0', email_verified: "true | 'true'" });
 
@@ -37,6 +39,12 @@ function throwApiError(error: unknown): never {
     throw new ApiError('invalidAppleCredential', 'identityToken is invalid or expired');
   }
   throw new ApiError('appleUnavailable', 'The request to Apple failed', { cause: error });
+}
+
+/** Returns the OAuth error code, such as "invalid_client", or else the HTTP status. */
+async function readErrorCode(response: Response): Promise<string | number> {
+  const body: unknown = await response.json().catch(() => null);
+  return errorResponseSchema.allows(body) ? body.error : response.status;
 }
 
 export function createHttpAppleTokenVerifier(
@@ -70,10 +78,13 @@ export function createHttpAppleTokenVerifier(
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     if (response.ok) return response;
-    if (response.status === 400 && invalidGrantSchema.allows(await response.json())) {
-      throw new ApiError('invalidAppleCredential', `POST ${path} answered invalid_grant`);
-    }
-    throw new ApiError('appleUnavailable', `POST ${path} answered with status ${response.status}`);
+
+    const errorCode = await readErrorCode(response);
+    throw new ApiError(
+      errorCode === 'invalid_grant' ? 'invalidAppleCredential' : 'appleUnavailable',
+      `POST ${path} answered with ${errorCode}`,
+      { cause: new ResponseError(errorCode) },
+    );
   }
 
   async function verifyIdentityToken({

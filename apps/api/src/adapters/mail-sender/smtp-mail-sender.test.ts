@@ -19,20 +19,26 @@ async function startSmtpServer(options = {}) {
     },
     ...options,
   });
+  // A client that refuses the certificate or aborts resets the connection.
+  server.on('error', () => undefined);
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => server.close());
 
   // The test server's certificate is self-signed.
   const url = `smtp://127.0.0.1:${listener.address().port}?tls.rejectUnauthorized=false`;
-  return { deliveries, mailSender: createSmtpMailSender({ url, from: 'app@example.com' }) };
+  return { url, deliveries };
+}
+
+function sendMail(options) {
+  return createSmtpMailSender({ from: 'app@example.com', ...options }).sendMail(MAIL);
 }
 
 describe('the SMTP mail sender', () => {
   it('delivers the mail over TLS', async () => {
-    const { mailSender, deliveries } = await startSmtpServer();
+    const { url, deliveries } = await startSmtpServer();
 
-    await mailSender.sendMail(MAIL);
+    await sendMail({ url });
 
     expect(deliveries).toEqual([
       {
@@ -43,9 +49,24 @@ describe('the SMTP mail sender', () => {
     ]);
   });
 
-  it('refuses a server without STARTTLS', async () => {
-    const { mailSender } = await startSmtpServer({ disabledCommands: ['STARTTLS'] });
+  it.each(['', '&requireTLS=false', '&ignoreTLS=true'])(
+    'refuses a server without STARTTLS if the URL ends in %j',
+    async (urlSuffix) => {
+      const { url } = await startSmtpServer({ disabledCommands: ['STARTTLS'] });
 
-    await expect(mailSender.sendMail(MAIL)).rejects.toMatchObject({ code: 'ETLS' });
+      await expect(sendMail({ url: url + urlSuffix })).rejects.toMatchObject({ code: 'ETLS' });
+    },
+  );
+
+  it('refuses a certificate that is not trusted', async () => {
+    const { url } = await startSmtpServer();
+
+    await expect(sendMail({ url: url.split('?')[0] })).rejects.toThrow(/certificate/);
+  });
+
+  it('aborts a send that exceeds its timeout', async () => {
+    const { url } = await startSmtpServer({ onRcptTo: () => undefined });
+
+    await expect(sendMail({ url, timeoutMs: 50 })).rejects.toMatchObject({ code: 'EABORT' });
   });
 });

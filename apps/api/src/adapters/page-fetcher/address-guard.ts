@@ -6,6 +6,9 @@ import { PageFetchError } from './page-fetcher.ts';
 
 const DEFAULT_PORTS: Record<string, number> = { 'http:': 80, 'https:': 443 };
 
+// A site's cookies and content security policy can exceed Node's default of 16 kB.
+const MAX_HEADER_BYTES = 65_536;
+
 // ipaddr.js calls every unlisted range unicast, also "::7f00:1", which embeds 127.0.0.1.
 const GLOBAL_IPV6_RANGE = ipaddr.parseCIDR('2000::/3');
 
@@ -54,5 +57,8 @@ export function createGuardedAgent(url: URL, policy: AddressPolicy): Agent {
   const host = url.hostname.replace(/^\[|\]$/g, '');
   if (isIP(host)) assertAllowed(host);
 
-  return new Agent({ connect: { lookup, autoSelectFamily: true } });
+  return new Agent({
+    connect: { lookup, autoSelectFamily: true },
+    maxHeaderSize: MAX_HEADER_BYTES,
+  });
 }

@@ -133,6 +133,32 @@ describe('fetchPage', () => {
     expect(paths).toEqual(['/']);
   });
 
+  it('follows a redirect whose location has unescaped UTF-8', async () => {
+    const targetServer = await startServer();
+    const location = Buffer.from(`${targetServer.origin}/spätzle`).toString('latin1');
+    const { origin } = await startRedirectServer(location);
+
+    await createLoopbackFetcher().fetchPage(origin);
+
+    expect(targetServer.paths).toEqual(['/sp%C3%A4tzle']);
+  });
+
+  it('reads a page with 30 kB of headers', async () => {
+    const { origin } = await startServer((response) =>
+      response.writeHead(200, { 'content-security-policy': 'a'.repeat(30_000) }).end('page'),
+    );
+
+    expect((await createLoopbackFetcher().fetchPage(origin)).text).toBe('page');
+  });
+
+  it('does not wait for the body of an error page', async () => {
+    const { origin } = await startServer((response) => response.writeHead(404).write('start'));
+
+    const page = createLoopbackFetcher().fetchPage(origin);
+
+    await expect(page).rejects.toMatchObject({ code: 'errorStatus' });
+  });
+
   it('limits the decompressed size', async () => {
     const { origin } = await startServer((response) =>
       response.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipSync('a'.repeat(100_000))),

@@ -1,9 +1,10 @@
-import { lookup } from 'node:dns/promises';
+import { Resolver } from 'node:dns/promises';
 import { setTimeout } from 'node:timers/promises';
 import { fetch } from 'undici';
 import { type AddressPolicy, createGuardedAgent, isPublicWebTarget } from './address-guard.ts';
 import { type FetchOptions, type Page, type PageFetcher, PageFetchError } from './page-fetcher.ts';
 import { readPageText } from './read-page-text.ts';
+import { resolveHost } from './resolve-host.ts';
 
 const MAX_REDIRECT_COUNT = 5;
 const MAX_RETRY_COUNT = 2;
@@ -23,8 +24,10 @@ interface FetcherSettings extends AddressPolicy {
   maxBytes: number;
 }
 
+const DNS_OPTIONS = { timeout: 2000, tries: 2 };
+
 const DEFAULT_SETTINGS: FetcherSettings = {
-  resolveHost: (hostname) => lookup(hostname, { all: true }),
+  resolveHost: (hostname) => resolveHost(new Resolver(DNS_OPTIONS), hostname),
   isAllowedTarget: isPublicWebTarget,
   timeoutMs: 8000,
   retryDelayMs: 500,
@@ -79,7 +82,8 @@ export function createPublicPageFetcher(settings = DEFAULT_SETTINGS): PageFetche
         throw new PageFetchError('errorStatus', `The server answered with status ${status}`);
       }
 
-      url = new URL(location, url);
+      // fetch decodes headers as Latin-1, but servers write an unescaped umlaut in UTF-8.
+      url = new URL(Buffer.from(location, 'latin1').toString(), url);
       if (isDestination?.(url.href)) return { url: url.href, text: '' };
     }
     throw new PageFetchError('tooManyRedirects', `More than ${MAX_REDIRECT_COUNT} redirects`);

@@ -1,7 +1,9 @@
 import { AppStoreServerAPIClient, Status } from '@apple/app-store-server-library';
+import { addDays } from 'date-fns/addDays';
 import { UnsecuredJWT } from 'jose';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startJsonServer } from '../../../test/json-server.ts';
+import { formatLogLine } from '../../../test/log-line.ts';
 import { createCertificateChain, createPrivateKeyPem } from '../../../test/signing-keys.ts';
 import { createAppStoreVerifier } from './app-store-verifier.ts';
 
@@ -16,8 +18,9 @@ const TRANSACTION = {
   expiresDate: EXPIRES_AT.getTime(),
 };
 
-/** The options describe the subscription's current state on the mock server. */
-async function createVerifier({
+/** The options describe the subscription's current state. */
+async function startAppStore({
+  signPayload = chain.signPayload,
   status = Status.ACTIVE,
   transaction,
   renewalInfo,
@@ -29,16 +32,18 @@ async function createVerifier({
   const item = {
     status,
     originalTransactionId: '1000',
-    signedTransactionInfo: await chain.signPayload(currentTransaction),
-    signedRenewalInfo: await chain.signPayload({ environment, autoRenewStatus: 1, ...renewalInfo }),
+    signedTransactionInfo: await signPayload(currentTransaction),
+    signedRenewalInfo: await signPayload({ environment, autoRenewStatus: 1, ...renewalInfo }),
   };
-  const { url } = await startJsonServer({
+  return startJsonServer({
     [`/${environment}/inApps/v1/subscriptions/1000`]: {
       status: httpStatus,
       body: errorCode ? { errorCode } : { data: [{ lastTransactions: [item] }] },
     },
   });
+}
 
+function connectVerifier({ url }, overrides) {
   function createApiClient(clientEnvironment) {
     class LoopbackClient extends AppStoreServerAPIClient {
       makeFetchRequest(path, _query, method, body, headers) {
@@ -61,7 +66,12 @@ async function createVerifier({
     rootCertificates: [chain.rootCertificate],
     enableOnlineChecks: false,
     createApiClient,
+    ...overrides,
   });
+}
+
+async function createVerifier(state) {
+  return connectVerifier(await startAppStore(state));
 }
 
 describe('the App Store verifier', () => {
@@ -151,5 +161,47 @@ describe('the App Store verifier', () => {
     await expect(
       verifier.verifyPurchase(await chain.signPayload(TRANSACTION)),
     ).rejects.toMatchObject({ code });
+  });
+
+  it.each([
+    [401, { httpStatus: 401 }],
+    [4290000, { httpStatus: 429, errorCode: 4290000 }],
+  ])('leaves the code %i in the log', async (code, state) => {
+    const verifier = await createVerifier(state);
+
+    const logLine = await verifier.getSubscription('Production:1000').catch(formatLogLine);
+
+    expect(logLine).toContain(`"code":${code}`);
+  });
+});
+
+describe('the App Store verifier with online checks', () => {
+  it('asks the store about a transaction whose certificate expired after signing', async () => {
+    const appStore = await startAppStore();
+    const verifier = connectVerifier(appStore, { enableOnlineChecks: true });
+    const purchaseToken = await chain.signPayload({ ...TRANSACTION, signedDate: Date.now() });
+    vi.useFakeTimers({ toFake: ['Date'], now: addDays(new Date(), 60) });
+    onTestFinished(() => vi.useRealTimers());
+
+    await Promise.allSettled([verifier.verifyPurchase(purchaseToken)]);
+
+    expect(appStore.requests).toMatchObject([{ path: '/Production/inApps/v1/subscriptions/1000' }]);
+  });
+
+  it.each([
+    ['an outage', { status: 503 }],
+    ['a malformed response', { status: 200 }],
+  ])('answers storeUnavailable for %s of the OCSP responder', async (_, response) => {
+    const responder = await startJsonServer({ '/': response });
+    const { rootCertificate, signPayload } = createCertificateChain({ ocspUrl: responder.url });
+    const verifier = connectVerifier(await startAppStore({ signPayload }), {
+      rootCertificates: [rootCertificate],
+      enableOnlineChecks: true,
+    });
+
+    await expect(verifier.verifyPurchase(await signPayload(TRANSACTION))).rejects.toMatchObject({
+      code: 'storeUnavailable',
+    });
+    expect(responder.requests).not.toEqual([]);
   });
 });

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import {
   APIError,
   APIException,
@@ -14,12 +13,9 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 import { ApiError } from '../../http/api-error.ts';
-import {
-  type PurchaseVerifier,
-  STORE_TIMEOUT_MS,
-  type StoreStatus,
-  type StoreSubscription,
-} from './purchase-verifier.ts';
+import { ResponseError } from '../response-error.ts';
+import { awaitStoreResponse } from './await-store-response.ts';
+import type { PurchaseVerifier, StoreStatus, StoreSubscription } from './purchase-verifier.ts';
 
 // App Review buys in the sandbox. The library checks no signature in its other environments.
 const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
@@ -34,14 +30,15 @@ interface AppStoreOptions {
   appAppleId: number;
   productIds: string[];
   rootCertificates: Buffer[];
-  /** Asks Apple's OCSP responder whether a certificate is revoked. */
+  /** Asks Apple's OCSP responder whether a certificate of the store's response is revoked. */
   enableOnlineChecks: boolean;
   createApiClient: (environment: Environment) => AppStoreServerAPIClient;
 }
 
 interface Connection {
   referencePrefix: string;
-  verifier: SignedDataVerifier;
+  purchaseTokenVerifier: SignedDataVerifier;
+  responseVerifier: SignedDataVerifier;
   apiClient: AppStoreServerAPIClient;
 }
 
@@ -63,14 +60,13 @@ function toStoreStatus(
 
 /** Returns null for a transaction of another environment. */
 async function decodeTransaction(
-  { verifier }: Connection,
+  { purchaseTokenVerifier }: Connection,
   purchaseToken: string,
 ): Promise<JWSTransactionDecodedPayload | null> {
   try {
-    return await verifier.verifyAndDecodeTransaction(purchaseToken);
+    return await purchaseTokenVerifier.verifyAndDecodeTransaction(purchaseToken);
   } catch (error) {
     if (!(error instanceof VerificationException)) throw error;
-    if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) throw error;
     if (error.status === VerificationStatus.INVALID_ENVIRONMENT) return null;
     throw new ApiError(
       'invalidPurchase',
@@ -79,37 +75,31 @@ async function decodeTransaction(
   }
 }
 
-/** Apple's client has no timeout option. */
-async function awaitStoreResponse(request: Promise<StoreSubscription>): Promise<StoreSubscription> {
-  try {
-    const response = await Promise.race([
-      request,
-      setTimeout(STORE_TIMEOUT_MS, null, { ref: false }),
-    ]);
-    if (response) return response;
-  } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError('storeUnavailable', 'The App Store request failed', { cause: error });
-  }
-  throw new ApiError('storeUnavailable', `The App Store timed out after ${STORE_TIMEOUT_MS} ms`);
+/** An `APIException` has no `code`, so the log would show only its type. */
+function throwResponseError(error: unknown): never {
+  if (!(error instanceof APIException)) throw error;
+  throw new ResponseError(error.apiError ?? error.httpStatusCode);
+}
+
+function createConnection(options: AppStoreOptions, environment: Environment): Connection {
+  const { rootCertificates, bundleId, appAppleId } = options;
+  const createVerifier = (enableOnlineChecks: boolean): SignedDataVerifier =>
+    new SignedDataVerifier(rootCertificates, enableOnlineChecks, environment, bundleId, appAppleId);
+  return {
+    referencePrefix: `${environment}:`,
+    // Online checks reject a certificate that has expired since the phone received the transaction.
+    purchaseTokenVerifier: createVerifier(false),
+    responseVerifier: createVerifier(options.enableOnlineChecks),
+    apiClient: options.createApiClient(environment),
+  };
 }
 
 export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifier {
-  const { rootCertificates, enableOnlineChecks, bundleId, appAppleId, productIds } = options;
-  const connections = ENVIRONMENTS.map((environment): Connection => ({
-    referencePrefix: `${environment}:`,
-    verifier: new SignedDataVerifier(
-      rootCertificates,
-      enableOnlineChecks,
-      environment,
-      bundleId,
-      appAppleId,
-    ),
-    apiClient: options.createApiClient(environment),
-  }));
+  const { productIds } = options;
+  const connections = ENVIRONMENTS.map((environment) => createConnection(options, environment));
 
   async function fetchSubscription(
-    { referencePrefix, verifier, apiClient }: Connection,
+    { referencePrefix, responseVerifier, apiClient }: Connection,
     originalTransactionId: string,
   ): Promise<StoreSubscription> {
     const { data: groups = [] } = await apiClient.getAllSubscriptionStatuses(originalTransactionId);
@@ -120,8 +110,10 @@ export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifi
       throw new ApiError('invalidPurchase', 'The transaction belongs to no subscription');
     }
 
-    const transaction = await verifier.verifyAndDecodeTransaction(item.signedTransactionInfo);
-    const renewalInfo = await verifier.verifyAndDecodeRenewalInfo(item.signedRenewalInfo);
+    const transaction = await responseVerifier.verifyAndDecodeTransaction(
+      item.signedTransactionInfo,
+    );
+    const renewalInfo = await responseVerifier.verifyAndDecodeRenewalInfo(item.signedRenewalInfo);
     const { productId = '', appAccountToken } = transaction;
     if (!productIds.includes(productId)) {
       throw new ApiError('invalidPurchase', `productId ${productId} does not grant premium`);
@@ -167,7 +159,9 @@ export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifi
 
   return {
     productIds,
-    verifyPurchase: (purchaseToken) => awaitStoreResponse(verifyPurchase(purchaseToken)),
-    getSubscription: (reference) => awaitStoreResponse(getSubscription(reference)),
+    verifyPurchase: (purchaseToken) =>
+      awaitStoreResponse(verifyPurchase(purchaseToken).catch(throwResponseError)),
+    getSubscription: (reference) =>
+      awaitStoreResponse(getSubscription(reference).catch(throwResponseError)),
   };
 }

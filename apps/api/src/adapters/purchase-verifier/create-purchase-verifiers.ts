@@ -1,16 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { AppStoreServerAPIClient } from '@apple/app-store-server-library';
-import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import {
   type AppStoreConfig,
   type GooglePlayConfig,
   type OptionalGroups,
   parseServiceAccount,
-} from '../../config.ts';
+} from '../../config-groups.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createAppStoreVerifier } from './app-store-verifier.ts';
+import { createGooglePlayClient } from './google-play-client.ts';
 import { createGooglePlayVerifier } from './google-play-verifier.ts';
-import { type PurchaseVerifier, STORE_TIMEOUT_MS } from './purchase-verifier.ts';
+import type { PurchaseVerifier } from './purchase-verifier.ts';
 
 function connectAppStore(config: AppStoreConfig): PurchaseVerifier {
   const privateKey = readFileSync(config.APP_STORE_KEY_FILE, 'utf8');
@@ -33,15 +33,8 @@ function connectAppStore(config: AppStoreConfig): PurchaseVerifier {
 
 function connectGooglePlay(config: GooglePlayConfig): PurchaseVerifier {
   const serviceAccount = parseServiceAccount(readFileSync(config.GOOGLE_PLAY_KEY_FILE));
-  // Explicit credentials keep the library from looking for a cloud metadata server.
-  const credentials = new auth.JWT({
-    email: serviceAccount.client_email,
-    key: serviceAccount.private_key,
-    transporterOptions: { timeout: STORE_TIMEOUT_MS },
-    scopes: 'https://www.googleapis.com/auth/androidpublisher',
-  });
   return createGooglePlayVerifier({
-    client: androidpublisher({ version: 'v3', auth: credentials }),
+    client: createGooglePlayClient(serviceAccount, fetch),
     packageName: config.GOOGLE_PLAY_PACKAGE_NAME,
     productIds: config.GOOGLE_PLAY_PRODUCT_IDS,
   });

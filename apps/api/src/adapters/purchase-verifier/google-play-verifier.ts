@@ -1,19 +1,18 @@
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
+import { type } from 'arktype';
 import { ApiError } from '../../http/api-error.ts';
-import {
-  type PurchaseVerifier,
-  STORE_TIMEOUT_MS,
-  type StoreStatus,
-  type StoreSubscription,
-} from './purchase-verifier.ts';
+import { ResponseError } from '../response-error.ts';
+import { awaitStoreResponse } from './await-store-response.ts';
+import type { GooglePlayClient } from './google-play-client.ts';
+import type { PurchaseVerifier, StoreStatus, StoreSubscription } from './purchase-verifier.ts';
 
 /** HTTP statuses for an id that is malformed, unknown, or too old to query. */
 const UNKNOWN_ID_STATUSES = [400, 404, 410];
 
+/** These come with the same statuses, but are about the app and say nothing about the id. */
+const UNKNOWN_APP_REASONS = ['applicationNotFound', 'packageNameNotFound'];
+
 const REQUEST_OPTIONS = {
-  timeout: STORE_TIMEOUT_MS,
-  // The app and the cleanup job retry on their own schedules.
-  retry: false,
   // A thrown error's status could also be the authorization server's, so these must not throw.
   validateStatus: (status: number) => status === 200 || UNKNOWN_ID_STATUSES.includes(status),
 };
@@ -26,22 +25,38 @@ const ENTITLED_STATES = [
 ];
 const ENDED_STATES = ['SUBSCRIPTION_STATE_EXPIRED', 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED'];
 
+const errorResponseSchema = type({ error: { 'errors?': type({ reason: 'string' }).array() } });
+
+type LineItem = androidpublisher_v3.Schema$SubscriptionPurchaseLineItem;
+
 interface GooglePlayOptions {
-  client: androidpublisher_v3.Androidpublisher;
+  client: GooglePlayClient;
   packageName: string;
   productIds: string[];
 }
 
-/** Returns null for a resource that Google Play does not know. */
+/** Returns null only if Google Play says that it does not know the id, which ends a subscription. */
 async function readResource<Data>(
   request: Promise<{ status: number; data: Data }>,
 ): Promise<Data | null> {
-  try {
-    const { status, data } = await request;
-    return status === 200 ? data : null;
-  } catch (error) {
-    throw new ApiError('storeUnavailable', 'The Google Play request failed', { cause: error });
-  }
+  const { status, data } = await request;
+  if (status === 200) return data;
+  if (!errorResponseSchema.allows(data)) throw new ResponseError(status);
+
+  const appError = data.error.errors?.find(({ reason }) => UNKNOWN_APP_REASONS.includes(reason));
+  if (appError) throw new ResponseError(appError.reason);
+  return null;
+}
+
+function getExpiryTimestamp({ expiryTime }: LineItem): number {
+  return expiryTime ? Date.parse(expiryTime) : 0;
+}
+
+/** A deferred plan change lists both products, of which only one has a running period. */
+function findCurrentLineItem(lineItems: LineItem[], productIds: string[]): LineItem | undefined {
+  return lineItems
+    .filter(({ productId }) => productIds.includes(productId ?? ''))
+    .sort((first, second) => getExpiryTimestamp(second) - getExpiryTimestamp(first))[0];
 }
 
 export function createGooglePlayVerifier({
@@ -54,10 +69,7 @@ export function createGooglePlayVerifier({
     return order?.state === 'REFUNDED';
   }
 
-  async function getStoreStatus(
-    state: string,
-    lineItem: androidpublisher_v3.Schema$SubscriptionPurchaseLineItem,
-  ): Promise<StoreStatus> {
+  async function getStoreStatus(state: string, lineItem: LineItem): Promise<StoreStatus> {
     const { expiryTime, latestSuccessfulOrderId: orderId, autoRenewingPlan } = lineItem;
     if (ENDED_STATES.includes(state)) return { status: 'ended' };
     if (!ENTITLED_STATES.includes(state) || !expiryTime) return { status: 'suspended' };
@@ -69,13 +81,11 @@ export function createGooglePlayVerifier({
     return { status: 'active', expiresAt: new Date(expiryTime), willRenew };
   }
 
-  async function getSubscription(token: string): Promise<StoreSubscription> {
+  async function fetchSubscription(token: string): Promise<StoreSubscription> {
     const purchase = await readResource(
       client.purchases.subscriptionsv2.get({ packageName, token }, REQUEST_OPTIONS),
     );
-    const lineItem = purchase?.lineItems?.find(({ productId }) =>
-      productIds.includes(productId ?? ''),
-    );
+    const lineItem = findCurrentLineItem(purchase?.lineItems ?? [], productIds);
     if (!purchase || !lineItem) {
       throw new ApiError(
         'invalidPurchase',
@@ -94,5 +104,9 @@ export function createGooglePlayVerifier({
     };
   }
 
-  return { productIds, verifyPurchase: getSubscription, getSubscription };
+  return {
+    productIds,
+    verifyPurchase: (purchaseToken) => awaitStoreResponse(fetchSubscription(purchaseToken)),
+    getSubscription: (reference) => awaitStoreResponse(fetchSubscription(reference)),
+  };
 }

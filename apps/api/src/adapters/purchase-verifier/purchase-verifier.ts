@@ -1,6 +1,3 @@
-/** Shorter than the app's request timeout, so that the app receives the error code. */
-export const STORE_TIMEOUT_MS = 6000;
-
 /** A `suspended` subscription grants nothing now, but a later payment can reactivate it. */
 export type StoreStatus =
   { status: 'active'; expiresAt: Date; willRenew: boolean } | { status: 'suspended' | 'ended' };

@@ -35,8 +35,8 @@ type ModelErrorCode = 'modelTimeout' | 'modelBusy' | 'modelUnavailable' | 'inval
 export class ModelError extends Error {
   readonly code: ModelErrorCode;
 
-  constructor(code: ModelErrorCode, message: string) {
-    super(message);
+  constructor(code: ModelErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
     this.code = code;
   }
 }

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { json, text } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { startJsonServer } from '../../../test/json-server.ts';
+import { formatLogLine } from '../../../test/log-line.ts';
 import { startLoopbackServer } from '../../../test/loopback-server.ts';
 import { createOpenAiCompletionClient } from './openai-completion-client.ts';
 
@@ -83,6 +85,51 @@ describe('the OpenAI-compatible client', () => {
     });
   });
 
+  it('leaves the status of a refusal, but not its body, in the log', async () => {
+    const client = await createClient((_request, response) =>
+      response.writeHead(401).end('{"error":{"code":"GENERATED-TEXT"}}'),
+    );
+
+    const logLine = await client.requestCompletion(REQUEST).catch(formatLogLine);
+
+    expect(logLine).toContain('"code":401');
+    expect(logLine).not.toContain('GENERATED-TEXT');
+  });
+
+  it('leaves the code of a connection error in the log', async () => {
+    const client = await createClient((_request, response) => response.socket.resetAndDestroy());
+
+    expect(await client.requestCompletion(REQUEST).catch(formatLogLine)).toContain('ECONNRESET');
+  });
+
+  it('does not send the photo to the target of a redirect', async () => {
+    const otherServer = await startJsonServer({});
+    const client = await createClient((_request, response) =>
+      response.writeHead(307, { location: otherServer.url }).end(),
+    );
+
+    await expect(client.requestCompletion(REQUEST)).rejects.toMatchObject({
+      code: 'modelUnavailable',
+    });
+    expect(otherServer.requests).toEqual([]);
+  });
+
+  it.each([
+    ['OPENAI_API_KEY', 'OTHER-ACCOUNT'],
+    ['OPENAI_ADMIN_KEY', 'OTHER-ACCOUNT'],
+    ['OPENAI_ORG_ID', 'OTHER-ACCOUNT'],
+    ['OPENAI_PROJECT_ID', 'OTHER-ACCOUNT'],
+    ['OPENAI_CUSTOM_HEADERS', 'Authorization: Bearer OTHER-ACCOUNT'],
+  ])('does not send the credential in %s', async (name, value) => {
+    vi.stubEnv(name, value);
+    onTestFinished(() => vi.unstubAllEnvs());
+    const client = await createClient((request, response) =>
+      sendCompletion(response, JSON.stringify(request.headers)),
+    );
+
+    expect(await client.requestCompletion(REQUEST)).not.toContain('OTHER-ACCOUNT');
+  });
+
   it('times out when the response body never ends', async () => {
     const client = await createClient(
       (_request, response) =>
@@ -158,6 +205,14 @@ describe('streaming', () => {
     );
 
     await expect(text(openStream(client))).rejects.toMatchObject({ code: 'invalidModelReply' });
+  });
+
+  it('reports an error event after the first chunk as a server failure', async () => {
+    const client = await createClient((_request, response) =>
+      writeChunk(response, 'Eat').end('data: {"error":{"code":500}}\n\n'),
+    );
+
+    await expect(text(openStream(client))).rejects.toMatchObject({ code: 'modelUnavailable' });
   });
 
   it('times out when the stream stalls', async () => {

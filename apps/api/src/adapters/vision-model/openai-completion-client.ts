@@ -1,5 +1,6 @@
 import OpenAI from 'openai';
 import type { Config } from '../../config.ts';
+import { ResponseError } from '../response-error.ts';
 import {
   type CompletionClient,
   type CompletionRequest,
@@ -27,14 +28,22 @@ function createMessages({
   ];
 }
 
+// The library's own errors are never the cause, because they quote the response body.
 function toModelError(error: unknown, timeoutSignal: AbortSignal): ModelError {
   if (error instanceof ModelError) return error;
   if (timeoutSignal.aborted) return new ModelError('modelTimeout', 'The model call timed out');
-
-  const status = error instanceof OpenAI.APIError ? Number(error.status) : NaN;
-  return BUSY_STATUSES.includes(status)
-    ? new ModelError('modelBusy', `The model server answered with status ${status}`)
-    : new ModelError('modelUnavailable', 'The model server is unreachable or reported an error');
+  if (error instanceof OpenAI.APIConnectionError) {
+    return new ModelError('modelUnavailable', 'The model server is unreachable', {
+      cause: error.cause,
+    });
+  }
+  if (error instanceof OpenAI.APIError && typeof error.status === 'number') {
+    const code = BUSY_STATUSES.includes(error.status) ? 'modelBusy' : 'modelUnavailable';
+    return new ModelError(code, `The model server answered with status ${error.status}`, {
+      cause: new ResponseError(error.status),
+    });
+  }
+  return new ModelError('modelUnavailable', 'The response is malformed or reports an error');
 }
 
 /** Talks to the operator's own OpenAI-compatible server: vLLM, llama-server or Ollama. */
@@ -45,6 +54,12 @@ export function createOpenAiCompletionClient(
   const openAi = new OpenAI({
     baseURL: config.VISION_MODEL_URL,
     apiKey: config.VISION_MODEL_API_KEY,
+    // The library would otherwise take these three from OPENAI_* environment variables.
+    organization: null,
+    project: null,
+    defaultHeaders: { authorization: `Bearer ${config.VISION_MODEL_API_KEY}` },
+    // A followed redirect would send photos and health data to another server.
+    fetchOptions: { redirect: 'manual' },
     maxRetries: 0,
     logLevel: 'off',
   });

@@ -2,23 +2,28 @@ import {
   type HealthProfile,
   type Language,
   mapNutrients,
+  MAX_MEAL_ITEM_COUNT,
   MAX_MEAL_NAME_LENGTH,
 } from '@photo-calorie/domain';
 import type { CompletionRequest } from './completion-client.ts';
 import { LANGUAGE_NAMES } from './language-names.ts';
 import { createObjectSchema, createTextSchema } from './reply-schema.ts';
 
+/**
+ * A server enforces a list's limit by ending the list, which can drop the allergen. The limits on
+ * items and likely ingredients are therefore the largest that a meal can hold.
+ */
 export const PHOTO_REPLY_LIMITS = {
-  itemCount: 20,
+  itemCount: MAX_MEAL_ITEM_COUNT,
   itemGrams: 5000,
   nameLength: 100,
-  likelyIngredientCount: 8,
+  likelyIngredientCount: 30,
   remarkLength: 160,
   questionLength: 200,
   optionCount: 4,
 };
 
-// Twenty items of about 200 bytes fit even at one token a byte.
+// Twenty items of about 200 bytes fit even at one token a byte. A longer reply fails.
 const MAX_TOKENS = 4096;
 
 export interface Clarification {

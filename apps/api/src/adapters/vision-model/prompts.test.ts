@@ -4,6 +4,13 @@ import { createPhotoCompletionRequest } from './photo-prompt.ts';
 import { createRecipeCompletionRequest } from './recipe-prompt.ts';
 
 const PHOTO = Buffer.from('jpeg');
+const MEAL_REQUEST = createPhotoCompletionRequest({
+  photo: PHOTO,
+  language: 'en',
+  note: '',
+  clarifications: [],
+  profile: null,
+});
 
 it.each([
   ['a lab page', createLabCompletionRequest(PHOTO)],
@@ -13,7 +20,12 @@ it.each([
 });
 
 it("asks for a meal's carbohydrates without fibre", () => {
-  const request = { photo: PHOTO, language: 'en', note: '', clarifications: [], profile: null };
+  expect(MEAL_REQUEST.systemPrompt).toContain('carbs excludes fibre');
+});
 
-  expect(createPhotoCompletionRequest(request).systemPrompt).toContain('carbs excludes fibre');
+it('lets the model list as many items and likely ingredients as a meal can hold', () => {
+  expect(MEAL_REQUEST.replySchema.schema.properties.items).toMatchObject({
+    maxItems: 100,
+    items: { properties: { likelyIngredients: { maxItems: 30 } } },
+  });
 });
