@@ -6,6 +6,9 @@ import { AppText } from './app-text.tsx';
 import { Icon } from './icon.tsx';
 import { Touchable } from './touchable.tsx';
 
+const CHECK_SIZE = 14;
+const SELECTED_PADDING = 9;
+
 interface ChipProps {
   label: string;
   onPress: () => void;
@@ -23,9 +26,9 @@ export function Chip({ label, onPress, isSelected }: ChipProps): ReactNode {
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, colorStyle]}
+      style={[styles.chip, isSelected && styles.selected, colorStyle]}
     >
-      {isSelected && <Icon source={Check} color="onAccent" size={16} />}
+      {isSelected && <Icon source={Check} color="onAccent" size={CHECK_SIZE} />}
       <AppText color={isSelected ? 'onAccent' : 'text'}>{label}</AppText>
     </Touchable>
   );
@@ -37,9 +40,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
+    // The check takes this space, so that selecting a chip moves no other under the finger.
+    paddingHorizontal: SELECTED_PADDING + (CHECK_SIZE + SPACING.xs) / 2,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.surface,
     borderWidth: 1,
   },
+  selected: { paddingHorizontal: SELECTED_PADDING },
 });

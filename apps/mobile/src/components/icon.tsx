@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type ColorName, useColors } from '../theme/theme.ts';
+import { type ColorName, useColors, useHasLargeText } from '../theme/theme.ts';
+
+const LARGE_TEXT_SCALE = 1.3;
 
 /** Import each from `lucide-react-native/icons/<name>`: the package's index bundles every icon. */
 export type IconSource = LucideIcon;
@@ -14,9 +16,10 @@ interface IconProps {
 
 export function Icon({ source: Source, color = 'text', size = 22 }: IconProps): ReactNode {
   const colors = useColors();
+  const scale = useHasLargeText() ? LARGE_TEXT_SCALE : 1;
   return (
     <View aria-hidden>
-      <Source color={colors[color]} size={size} />
+      <Source color={colors[color]} size={Math.round(size * scale)} />
     </View>
   );
 }

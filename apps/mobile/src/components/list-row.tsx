@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleIcon from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
@@ -106,7 +106,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
 }
 
 const OPTION_ICONS = {
-  radio: { selected: CircleDot, unselected: CircleIcon },
+  radio: { selected: CircleCheck, unselected: CircleIcon },
   checkbox: { selected: SquareCheck, unselected: Square },
 };
 

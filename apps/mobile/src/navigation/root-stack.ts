@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { AccountDataParamList } from '../features/account-data/account-data-params.ts';
 import type { CoachParamList } from '../features/coaches/coach-params.ts';
-import type { DiaryParamList } from '../features/diary/diary-params.ts';
+import type { DateSelection, DiaryParamList } from '../features/diary/diary-params.ts';
 import type { LabParamList } from '../features/labs/lab-params.ts';
 import type { MealParamList } from '../features/meals/meal-params.ts';
 import type { RecipeImportParamList } from '../features/recipe-imports/recipe-import-params.ts';
@@ -17,7 +17,7 @@ import type { SubscriptionParamList } from '../features/subscriptions/subscripti
 
 export type TabParamList = {
   Home: undefined;
-  Diary: undefined;
+  Diary: DateSelection | undefined;
   Plan: undefined;
   Ask: undefined;
   Settings: undefined;

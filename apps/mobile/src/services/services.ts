@@ -39,6 +39,8 @@ export interface DatePickerProps {
   initialDate: CalendarDate;
   minDate?: CalendarDate;
   maxDate?: CalendarDate;
+  /** Shows the years first, for a date that can be decades away. */
+  startsWithYear?: boolean;
   onSelect: (date: CalendarDate) => void;
   onClose: () => void;
 }

@@ -13,8 +13,8 @@ export const common: typeof english = {
   atLeast: 'mindestens {{amount}}',
   listEnd: '{{start}} und {{last}}',
   unknownAmount: 'unbekannt',
-  numberOutOfRange: 'Gib eine Zahl von {{min}} bis {{max}} {{unit}} ein.',
-  integerOutOfRange: 'Gib eine ganze Zahl von {{min}} bis {{max}} {{unit}} ein.',
+  numberOutOfRange: 'Gib eine Zahl von {{min}} bis {{max}}\u00a0{{unit}} ein.',
+  integerOutOfRange: 'Gib eine ganze Zahl von {{min}} bis {{max}}\u00a0{{unit}} ein.',
   textTooLong: 'Der Text ist zu lang. Möglich sind höchstens {{maxLength}} Zeichen.',
   loadFailed: 'Das konnte nicht geladen werden',
   offline: {

@@ -11,8 +11,8 @@ export const common = {
   atLeast: 'at least {{amount}}',
   listEnd: '{{start}} and {{last}}',
   unknownAmount: 'unknown',
-  numberOutOfRange: 'Enter a number from {{min}} to {{max}} {{unit}}.',
-  integerOutOfRange: 'Enter a whole number from {{min}} to {{max}} {{unit}}.',
+  numberOutOfRange: 'Enter a number from {{min}} to {{max}}\u00a0{{unit}}.',
+  integerOutOfRange: 'Enter a whole number from {{min}} to {{max}}\u00a0{{unit}}.',
   textTooLong: 'The text is too long. At most {{maxLength}} characters fit.',
   loadFailed: 'This could not be loaded',
   offline: {

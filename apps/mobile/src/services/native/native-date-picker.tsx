@@ -23,6 +23,7 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
+      startOnYearSelection: props.startsWithYear,
       value: toSystemDate(props.initialDate),
       ...getDateLimits(props),
       onValueChange: (_event, date) => {
@@ -53,7 +54,7 @@ function IosDatePicker(props: DatePickerProps): ReactNode {
       <Column align="center">
         <DateTimePicker
           mode="date"
-          display="inline"
+          display={props.startsWithYear ? 'spinner' : 'inline'}
           accentColor={colors.accent}
           value={date}
           {...getDateLimits(props)}
