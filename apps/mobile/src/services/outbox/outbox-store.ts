@@ -21,13 +21,16 @@ interface QueuedWrite extends OutboxWrite {
   sequence: number;
 }
 
+const errorCodeSchema = errorResponseSchema.get('code');
+
 const storedWriteSchema = type({
   version: type.unit(FORMAT_VERSION),
   sequence: 'number',
   collectionName: 'string',
   id: 'string',
   record: type({ id: 'string', updatedAt: 'string' }).or('null'),
-  rejection: errorResponseSchema.get('code').or('null'),
+  // A code that this version does not know must not hide the write, so it is sent again.
+  rejection: type('string | null').pipe((code) => (errorCodeSchema.allows(code) ? code : null)),
 });
 
 /** The unsent writes, one storage value each. Memory changes only after storage has. */
