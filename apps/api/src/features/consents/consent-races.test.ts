@@ -1,12 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import {
   deleteAccountRoute,
   deleteHealthDataRoute,
+  formatRouteUrl,
   getAccountRoute,
   recordConsentsRoute,
   saveDiaryEntryRoute,
   saveLabValuesRoute,
   saveProfileRoute,
+  startScanRoute,
 } from '@photo-calorie/api-contract';
 import { buildProfile } from '@photo-calorie/domain/test';
 import { describe, expect } from 'vitest';
@@ -27,7 +30,7 @@ function callRouteAround(api, member, route, body, operation) {
   }
   return api.app.inject({
     method: route.method,
-    url: route.path,
+    url: formatRouteUrl(route, { params: { id: randomUUID() } }),
     headers: {
       authorization: `Bearer ${member.tokens.accessToken}`,
       'content-type': 'application/json',
@@ -56,6 +59,28 @@ describe('a pending write', () => {
     );
 
     expect(response.json().code).toBe('accountDeleted');
+  });
+});
+
+describe('a scan that is uploading during a withdrawal', () => {
+  async function scanDuringWithdrawal(api, mode) {
+    const member = await api.createMember({ profile: { allergens: ['lupin'] } });
+    const body = { mode, language: 'en', photoBase64: await api.createPhoto() };
+    return callRouteAround(api, member, startScanRoute, body, () =>
+      setHealthConsent(api, member, false),
+    );
+  }
+
+  it('is refused in full mode', async ({ api }) => {
+    const response = await scanDuringWithdrawal(api, 'full');
+
+    expect(response.json().code).toBe('healthConsentRequired');
+  });
+
+  it('reaches the model without the profile in quick mode', async ({ api }) => {
+    await scanDuringWithdrawal(api, 'quick');
+
+    expect(api.fakes.model.requests[0].userText).not.toContain('lupin');
   });
 });
 

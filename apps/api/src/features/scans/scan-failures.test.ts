@@ -76,6 +76,16 @@ describe("the model's reply", () => {
     expect((await api.scanPhoto(member, { reply })).body.failure).toBe('invalidModelReply');
   });
 
+  it('counts 250 kcal from the macros when it gives 1046', async ({ api, member }) => {
+    const reply = buildDoneReply([
+      { grams: 100, protein: 10, carbs: 30, fat: 10, fibre: 0, kcal: 1046 },
+    ]);
+
+    const { body } = await api.scanPhoto(member, { reply });
+
+    expect(body.meal.items).toMatchObject([{ grams: 100, nutrientsPer100g: { kcal: 250 } }]);
+  });
+
   it('gives no all-clear when it omits sodium and confidence', async ({ api }) => {
     const member = await api.createMember({ profile: { conditions: ['hypertension'] } });
     const reply = buildDoneReply([{ name: 'Xylqz', sodiumMg: undefined, confidence: undefined }]);

@@ -76,20 +76,6 @@ export async function claimQuotaUnit(
     .execute();
 }
 
-/** Extends the scan's reservation, or with null uses its unit for good. */
-export async function updateReservation(
-  database: Database,
-  { userId, id }: ScanKey,
-  reservedUntil: Date | null,
-): Promise<void> {
-  await database
-    .updateTable('quotaUnits')
-    .set({ reservedUntil })
-    .where('userId', '=', userId)
-    .where('scanId', '=', id)
-    .execute();
-}
-
 export async function releaseReservation(
   database: Database,
   { userId, id }: ScanKey,

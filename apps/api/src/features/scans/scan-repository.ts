@@ -24,20 +24,37 @@ export function findScan(
     .executeTakeFirst();
 }
 
-/** Returns undefined if the scan was deleted or changed its status since `scan` was read. */
+/**
+ * Updates the scan and its quota unit, which stays reserved until the scan expires, is used for good
+ * when the scan is done, and lapses when it fails. Returns undefined, and changes neither, if the
+ * scan was deleted or changed its status since `scan` was read.
+ */
 export function updateScan(
   database: Database,
   scan: ScanRow,
-  changes: Updateable<ScanTables['scans']>,
+  changes: Updateable<ScanTables['scans']> & Pick<ScanRow, 'expiresAt'>,
 ): Promise<ScanRow | undefined> {
+  const reservedUntil = changes.status === 'failed' ? scan.createdAt : changes.expiresAt;
   return database
-    .updateTable('scans')
-    .set(changes)
-    .where('userId', '=', scan.userId)
-    .where('id', '=', scan.id)
-    .where('sequenceNumber', '=', scan.sequenceNumber)
-    .where('status', '=', scan.status)
-    .returningAll()
+    .with('updatedScan', (builder) =>
+      builder
+        .updateTable('scans')
+        .set(changes)
+        .where('userId', '=', scan.userId)
+        .where('id', '=', scan.id)
+        .where('sequenceNumber', '=', scan.sequenceNumber)
+        .where('status', '=', scan.status)
+        .returningAll(),
+    )
+    .with('updatedUnit', (builder) =>
+      builder
+        .updateTable('quotaUnits')
+        .set({ reservedUntil })
+        .where('userId', '=', scan.userId)
+        .where('scanId', 'in', builder.selectFrom('updatedScan').select('id')),
+    )
+    .selectFrom('updatedScan')
+    .selectAll()
     .executeTakeFirst();
 }
 

@@ -19,12 +19,12 @@ export function registerScanRoutes(app: FastifyInstance, dependencies: Dependenc
   const { database, clock } = dependencies;
 
   registerRoute(app, startScanRoute, async ({ caller, params, body }) => {
-    const scan = await startScan(dependencies, caller, params.id, body);
+    const scan = await startScan(dependencies, { userId: caller.id, id: params.id }, body);
     return createScanResponse(dependencies, caller, scan);
   });
 
   registerRoute(app, answerScanRoute, async ({ caller, params, body }) => {
-    const scan = await answerQuestion(dependencies, caller, params.id, body);
+    const scan = await answerQuestion(dependencies, { userId: caller.id, id: params.id }, body);
     return createScanResponse(dependencies, caller, scan);
   });
 
@@ -34,7 +34,7 @@ export function registerScanRoutes(app: FastifyInstance, dependencies: Dependenc
   });
 
   registerRoute(app, upgradeScanRoute, ({ caller, params }) =>
-    upgradeScan(dependencies, caller, params.id),
+    upgradeScan(dependencies, { userId: caller.id, id: params.id }),
   );
 
   registerRoute(app, listScansRoute, ({ caller, query }) =>

@@ -3,23 +3,19 @@ import {
   type ScanAnswer,
   type ScanRequest,
 } from '@photo-calorie/api-contract';
+import type { Profile } from '@photo-calorie/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Dependencies } from '../../dependencies.ts';
 import { assertAccess } from '../../http/access-control.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { consumeModelCall } from '../../http/rate-limit.ts';
-import { runWithUserLock } from '../accounts/user-repository.ts';
-import type { User } from '../accounts/user-tables.ts';
+import { getUser, runWithUserLock } from '../accounts/user-repository.ts';
+import { runWithHealthConsent } from '../consents/consent-lock.ts';
 import { findProfile } from '../profiles/profile-repository.ts';
 import { analyzeMeal, type ScanOutcome } from './analyze-meal.ts';
 import { normalizePhoto } from './normalize-photo.ts';
 import { deletePhoto, readPhoto, writePhoto } from './photo-store.ts';
-import {
-  claimQuotaUnit,
-  hasQuotaUnit,
-  releaseReservation,
-  updateReservation,
-} from './scan-quota.ts';
+import { claimQuotaUnit, hasQuotaUnit, releaseReservation } from './scan-quota.ts';
 import {
   deleteScanRow,
   findScan,
@@ -33,6 +29,12 @@ const ANSWER_TIMEOUT_MS = 15 * 60_000;
 
 // Added to the model's timeout; a scan that is pending for longer has lost its process.
 const ANALYSIS_MARGIN_MS = 10_000;
+
+interface PendingScan {
+  scan: ScanRow;
+  /** Read under the user's lock, so that it is null after a withdrawal of the health consent. */
+  profile: Profile | null;
+}
 
 function getAnalysisDeadline({ clock, settings }: Dependencies): Date {
   return addMilliseconds(clock.getTime(), settings.modelTimeoutMs + ANALYSIS_MARGIN_MS);
@@ -48,7 +50,6 @@ export async function getScan({ database }: Dependencies, key: ScanKey): Promise
   return scan;
 }
 
-/** Stores the outcome together with its effect on the quota. */
 function storeOutcome(
   { database, clock }: Dependencies,
   scan: ScanRow,
@@ -56,26 +57,16 @@ function storeOutcome(
 ): Promise<ScanRow | undefined> {
   const expiresAt =
     outcome.status === 'clarifying' ? addMilliseconds(clock.getTime(), ANSWER_TIMEOUT_MS) : null;
-
-  return database.transaction().execute(async (transaction) => {
-    const storedScan = await updateScan(transaction, scan, { ...outcome, expiresAt });
-    if (storedScan?.mode !== 'full') return storedScan;
-
-    if (outcome.status === 'failed') await releaseReservation(transaction, scan);
-    else await updateReservation(transaction, scan, expiresAt);
-    return storedScan;
-  });
+  return updateScan(database, scan, { ...outcome, expiresAt });
 }
 
 /** Calls the model for a pending scan. The photo is on disk only while a question is open. */
 async function runAnalysis(
   dependencies: Dependencies,
-  user: User,
-  scan: ScanRow,
+  { scan, profile }: PendingScan,
   photo: Buffer,
 ): Promise<ScanRow> {
   const { mode, language, note, clarifications } = scan;
-  const profile = await findProfile(dependencies.database, user);
   const outcome = await analyzeMeal(dependencies, {
     photo,
     mode,
@@ -96,21 +87,22 @@ async function runAnalysis(
 /** Stores a pending scan with its quota reservation. Returns null for an id that has been used. */
 function createPendingScan(
   dependencies: Dependencies,
-  user: User,
-  id: string,
+  key: ScanKey,
   { mode, language, note = '' }: ScanRequest,
-): Promise<ScanRow | null> {
-  const key = { userId: user.id, id };
-  return runWithUserLock(dependencies.database, user.id, async (transaction) => {
+): Promise<PendingScan | null> {
+  return runWithUserLock(dependencies.database, key.userId, async (transaction) => {
+    const user = await getUser(transaction, key.userId);
+    if (mode === 'full') assertAccess(user, 'consentingMember');
+
     const isRepeated = (await findScan(transaction, key)) ?? (await hasQuotaUnit(transaction, key));
     if (isRepeated) return null;
 
     const now = dependencies.clock.getTime();
     const expiresAt = getAnalysisDeadline(dependencies);
     if (mode === 'full') {
-      await claimQuotaUnit(transaction, user, { scanId: id, now, reservedUntil: expiresAt });
+      await claimQuotaUnit(transaction, user, { scanId: key.id, now, reservedUntil: expiresAt });
     }
-    return insertScan(transaction, {
+    const scan = await insertScan(transaction, {
       ...key,
       mode,
       language,
@@ -119,24 +111,22 @@ function createPendingScan(
       expiresAt,
       createdAt: now,
     });
+    return { scan, profile: await findProfile(transaction, user) };
   });
 }
 
 /** A repeated request returns the stored scan and neither calls the model nor uses quota again. */
 export async function startScan(
   dependencies: Dependencies,
-  user: User,
-  id: string,
+  key: ScanKey,
   request: ScanRequest,
 ): Promise<ScanRow> {
-  const key = { userId: user.id, id };
-  if (request.mode === 'full') assertAccess(user, 'consentingMember');
-  await consumeModelCall(dependencies, user.id);
+  await consumeModelCall(dependencies, key.userId);
 
   // sharp decodes in its own thread while the database stores the scan.
   const [photo, newScan] = await Promise.allSettled([
     normalizePhoto(request.photoBase64, MEAL_PHOTO_MAX_SIDE_PX),
-    createPendingScan(dependencies, user, id, request),
+    createPendingScan(dependencies, key, request),
   ]);
   if (newScan.status === 'rejected') throw newScan.reason;
   if (!newScan.value) return getScan(dependencies, key);
@@ -144,54 +134,54 @@ export async function startScan(
     await deleteScan(dependencies, key);
     throw photo.reason;
   }
-  return runAnalysis(dependencies, user, newScan.value, photo.value);
+  return runAnalysis(dependencies, newScan.value, photo.value);
+}
+
+/** Makes the scan pending again. Returns null if the question is no longer open. */
+function storeAnswer(
+  dependencies: Dependencies,
+  key: ScanKey,
+  { questionIndex, answer }: ScanAnswer,
+): Promise<PendingScan | null> {
+  return runWithUserLock(dependencies.database, key.userId, async (transaction) => {
+    const scan = await findScan(transaction, key);
+    if (!scan?.question || isExpired(scan, dependencies.clock.getTime())) return null;
+    if (scan.clarifications.length !== questionIndex) return null;
+
+    const user = await getUser(transaction, key.userId);
+    if (scan.mode === 'full') assertAccess(user, 'consentingMember');
+
+    const clarifications = [...scan.clarifications, { question: scan.question.text, answer }];
+    const updatedScan = await updateScan(transaction, scan, {
+      status: 'pending',
+      question: null,
+      clarifications: JSON.stringify(clarifications),
+      expiresAt: getAnalysisDeadline(dependencies),
+    });
+    if (!updatedScan) return null;
+    return { scan: updatedScan, profile: await findProfile(transaction, user) };
+  });
 }
 
 /** An answer to a question that is no longer open changes nothing, so it can be repeated. */
 export async function answerQuestion(
   dependencies: Dependencies,
-  user: User,
-  id: string,
-  { questionIndex, answer }: ScanAnswer,
+  key: ScanKey,
+  answer: ScanAnswer,
 ): Promise<ScanRow> {
-  const { database, clock } = dependencies;
-  const key = { userId: user.id, id };
-
-  const pendingScan = await runWithUserLock(database, user.id, async (transaction) => {
-    const scan = await findScan(transaction, key);
-    if (!scan?.question || isExpired(scan, clock.getTime())) return null;
-    if (scan.clarifications.length !== questionIndex) return null;
-
-    const clarifications = JSON.stringify([
-      ...scan.clarifications,
-      { question: scan.question.text, answer },
-    ]);
-    const expiresAt = getAnalysisDeadline(dependencies);
-    await updateReservation(transaction, scan, expiresAt);
-    return updateScan(transaction, scan, {
-      status: 'pending',
-      question: null,
-      clarifications,
-      expiresAt,
-    });
-  });
+  const pendingScan = await storeAnswer(dependencies, key, answer);
   if (!pendingScan) return getScan(dependencies, key);
 
-  const photo = await readPhoto(dependencies, pendingScan);
-  if (photo) return runAnalysis(dependencies, user, pendingScan, photo);
+  const photo = await readPhoto(dependencies, key);
+  if (photo) return runAnalysis(dependencies, pendingScan, photo);
 
-  await storeOutcome(dependencies, pendingScan, { status: 'failed', failure: 'expired' });
+  await storeOutcome(dependencies, pendingScan.scan, { status: 'failed', failure: 'expired' });
   return getScan(dependencies, key);
 }
 
 /** Also works for a deleted scan, whose meal may live on in the diary. */
-export function upgradeScan(
-  { database, clock }: Dependencies,
-  user: User,
-  id: string,
-): Promise<void> {
-  const key = { userId: user.id, id };
-  return runWithUserLock(database, user.id, async (transaction) => {
+export function upgradeScan({ database, clock }: Dependencies, key: ScanKey): Promise<void> {
+  return runWithHealthConsent(database, key.userId, async (transaction, user) => {
     const scan = await findScan(transaction, key);
     if (scan && !scan.meal) {
       throw new ApiError('invalidRequest', `status must be done, received ${scan.status}`);
@@ -199,7 +189,7 @@ export function upgradeScan(
     if (scan?.mode === 'full' || (await hasQuotaUnit(transaction, key))) return;
 
     await claimQuotaUnit(transaction, user, {
-      scanId: id,
+      scanId: key.id,
       now: clock.getTime(),
       reservedUntil: null,
     });
@@ -207,6 +197,7 @@ export function upgradeScan(
       await updateScan(transaction, scan, {
         mode: 'full',
         meal: { ...scan.meal, checkScope: 'all' },
+        expiresAt: null,
       });
     }
   });
