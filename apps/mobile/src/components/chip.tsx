@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, useColors } from '../theme/theme.ts';
 import { AppText } from './app-text.tsx';
 import { Icon } from './icon.tsx';
@@ -28,7 +28,11 @@ export function Chip({ label, onPress, isSelected }: ChipProps): ReactNode {
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected, colorStyle]}
     >
-      {isSelected && <Icon source={Check} color="onAccent" size={CHECK_SIZE} />}
+      {isSelected && (
+        <View style={styles.check}>
+          <Icon source={Check} color="onAccent" size={CHECK_SIZE} />
+        </View>
+      )}
       <AppText color={isSelected ? 'onAccent' : 'text'}>{label}</AppText>
     </Touchable>
   );
@@ -46,5 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.surface,
     borderWidth: 1,
   },
+  check: { width: CHECK_SIZE, alignItems: 'center' },
   selected: { paddingHorizontal: SELECTED_PADDING },
 });

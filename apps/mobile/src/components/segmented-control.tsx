@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, useColors } from '../theme/theme.ts';
+import { RADIUS, SPACING, useColors, useHasLargeText } from '../theme/theme.ts';
 import { AppText } from './app-text.tsx';
 import { Touchable } from './touchable.tsx';
 
@@ -20,6 +20,7 @@ export function SegmentedControl<Value extends string | number>(
 ): ReactNode {
   const { label, values, selectedValue, getLabel, onSelect, isCompact } = props;
   const colors = useColors();
+  const hasTwoColumns = useHasLargeText() && values.length === 4;
   return (
     <View
       role="radiogroup"
@@ -36,6 +37,7 @@ export function SegmentedControl<Value extends string | number>(
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
+              hasTwoColumns && styles.halfWidth,
               isSelected && { backgroundColor: colors.surface, borderColor: colors.accent },
             ]}
           >
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  halfWidth: { minWidth: '50%' },
 });
