@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { type ColorName, RADIUS, SPACING, useColors } from '../theme/theme.ts';
+import { type ColorName, RADIUS, SPACING, useColors, useHasLargeText } from '../theme/theme.ts';
 import { AppText } from './app-text.tsx';
 import { Icon, type IconSource } from './icon.tsx';
 import { Touchable } from './touchable.tsx';
@@ -32,6 +32,7 @@ export function Button({
   isLoading = false,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { content, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -46,7 +47,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[content]} />}
-      {icon && !isLoading && <Icon source={icon} color={content} size={20} />}
+      {icon && !isLoading && !hasLargeText && <Icon source={icon} color={content} size={20} />}
       <AppText variant="label" color={content} isCentered>
         {label}
       </AppText>

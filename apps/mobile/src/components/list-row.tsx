@@ -20,9 +20,10 @@ interface RowContentProps {
 }
 
 function RowContent({ title, subtitle, icon, children }: RowContentProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon && <Icon source={icon} color="accent" />}
+      {icon && !hasLargeText && <Icon source={icon} color="accent" />}
       <Column fills style={styles.texts}>
         <AppText>{title}</AppText>
         {!!subtitle && (

@@ -9,7 +9,8 @@ export const errors: typeof english = {
   internalError: 'Bei uns ist etwas schiefgegangen. Bitte versuch es noch einmal.',
   invalidAge: 'Prüfe dein Geburtsdatum. Du musst mindestens 16 sein.',
   invalidCode: 'Der Code stimmt nicht. Prüfe die Ziffern.',
-  invalidInvite: 'Dieser Code ist falsch, abgelaufen oder schon eingelöst. Bitte um einen neuen.',
+  invalidInvite:
+    'Dieser Code ist falsch, abgelaufen oder schon eingelöst. Prüfe ihn oder lass dir einen neuen geben.',
   invalidPhoto: 'Diese Datei ist kein lesbares Foto. Wähle ein anderes.',
   invalidRequest:
     'Der Server hat die Eingabe nicht angenommen. Prüfe sie auf ungewöhnliche Zeichen oder Werte.',
