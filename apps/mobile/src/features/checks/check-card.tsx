@@ -1,40 +1,53 @@
 import {
   type CheckReason,
   type CheckResult,
+  type Doubt,
+  type EuAllergen,
   type Finding,
   hasAllergies,
   isWarningLevel,
+  type Medication,
 } from '@photo-calorie/domain';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { Card } from '../../components/card.tsx';
-import { Icon } from '../../components/icon.tsx';
 import { Row } from '../../components/layout.tsx';
-import { Touchable } from '../../components/touchable.tsx';
-import { SPACING, useColors } from '../../theme/theme.ts';
+import { useColors } from '../../theme/theme.ts';
 import { useAccount } from '../accounts/account-queries.ts';
-import { groupFindings } from './group-findings.ts';
+import { AmountView } from './amount-view.tsx';
+import { DoubtList } from './doubt-list.tsx';
+import { groupByKey } from './group-by-key.ts';
 import { ItemFindings } from './item-findings.tsx';
 import { LevelBadge } from './level-badge.tsx';
 import { isFromLongNote } from './quoted-text.ts';
-import { ReasonView } from './reason-view.tsx';
 
-const VISIBLE_DOUBT_COUNT = 2;
-
-/** Only doubts collapse. A finding is never hidden behind a tap. */
-function listCollapsedReasons({ level, reasons }: CheckResult): CheckReason[] {
-  const doubts = reasons.filter((reason) => reason.level === 'notRated');
-  const excessDoubts = doubts.slice(isWarningLevel(level) ? 0 : VISIBLE_DOUBT_COUNT);
-  // One doubt is no higher than the control that would reveal it.
-  return excessDoubts.length > 1 ? excessDoubts : [];
+function isDoubt(reason: CheckReason): reason is Doubt {
+  return reason.level === 'notRated' && reason.code !== 'amount';
 }
 
 /** Long notes are not quoted, so a group for each would repeat the same sentence. */
 function getSubjectKey(finding: Finding): string {
   return isFromLongNote(finding) ? 'longNotes' : `subject:${finding.subject}`;
+}
+
+function SeenAllergens({ allergens }: { allergens: readonly EuAllergen[] }): ReactNode {
+  const { t } = useTranslation('checks');
+  if (allergens.length === 0) return <AppText>{t('noSeenAllergens')}</AppText>;
+
+  const names = allergens.map((allergen) => t(`allergens.${allergen}`)).join(', ');
+  return <AppText variant="label">{t('seenAllergens', { names })}</AppText>;
+}
+
+function CheckedMedications({ medications }: { medications: readonly Medication[] }): ReactNode {
+  const { t } = useTranslation('checks');
+  const pairs = medications.map((medication) => t(`medicationPairs.${medication}`)).join(', ');
+  return (
+    <AppText variant="caption" color="textMuted">
+      {t('checkedMedications', { pairs })}
+    </AppText>
+  );
 }
 
 interface CheckCardProps {
@@ -48,10 +61,14 @@ export function CheckCard({ result, renderFindingAction }: CheckCardProps): Reac
   const { t } = useTranslation('checks');
   const colors = useColors();
   const { profile } = useAccount();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const hiddenReasons = isExpanded ? [] : listCollapsedReasons(result);
   const findings = reasons.filter((reason) => reason.code === 'finding');
-  const plainReasons = reasons.filter((reason) => reason.code !== 'finding');
+  const amountViews = reasons
+    .filter((reason) => reason.code === 'amount')
+    .map((reason) => <AmountView key={reason.nutrient} reason={reason} />);
+  const isAmountMostSevere = reasons[0]?.code === 'amount';
+  const noProfileReason = reasons.find((reason) => reason.code === 'noProfile');
+  const medicationsReason = reasons.find((reason) => reason.code === 'checkedMedications');
+  const hasNothingToReport = reasons.every((reason) => reason === medicationsReason);
   const hasNoAllergies = check === 'allergy' && profile !== null && !hasAllergies(profile);
   const checkName = t(`names.${check}`);
 
@@ -68,26 +85,20 @@ export function CheckCard({ result, renderFindingAction }: CheckCardProps): Reac
         <LevelBadge level={level} />
       </Row>
       {hasNoAllergies && <AppText>{t('noAllergies')}</AppText>}
-      {!hasNoAllergies && reasons.length === 0 && <AppText>{t('nothingFound')}</AppText>}
-      {groupFindings(findings, getSubjectKey).map((group) => (
-        <ItemFindings
-          key={getSubjectKey(group[0])}
-          findings={group}
-          renderAction={renderFindingAction}
-        />
+      {!hasNoAllergies && hasNothingToReport && <AppText>{t('nothingFound')}</AppText>}
+      {isAmountMostSevere && amountViews}
+      {groupByKey(findings, getSubjectKey).map((group, index) => (
+        <Fragment key={getSubjectKey(group[0])}>
+          {index > 0 && (
+            <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: colors.separator }} />
+          )}
+          <ItemFindings findings={group} renderAction={renderFindingAction} />
+        </Fragment>
       ))}
-      {plainReasons.map(
-        (reason, index) =>
-          !hiddenReasons.includes(reason) && <ReasonView key={index} reason={reason} />,
-      )}
-      {hiddenReasons.length > 0 && (
-        <Touchable role="button" onPress={() => setIsExpanded(true)} style={styles.expander}>
-          <AppText variant="caption" color="notRated">
-            {t('showDoubts', { count: hiddenReasons.length })}
-          </AppText>
-          <Icon source={ChevronDown} color="notRated" size={16} />
-        </Touchable>
-      )}
+      {!isAmountMostSevere && amountViews}
+      {noProfileReason && <SeenAllergens allergens={noProfileReason.seenAllergens} />}
+      <DoubtList doubts={reasons.filter(isDoubt)} isCollapsible={isWarningLevel(level)} />
+      {medicationsReason && <CheckedMedications medications={medicationsReason.medications} />}
       {check === 'allergy' && (
         <AppText variant="caption" color="textMuted">
           {t('allergyDisclaimer')}
@@ -96,12 +107,3 @@ export function CheckCard({ result, renderFindingAction }: CheckCardProps): Reac
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  expander: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    marginVertical: -SPACING.sm,
-  },
-});

@@ -6,8 +6,9 @@ import { AppText } from '../../components/app-text.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { type FindingGroup, groupFindings } from './group-findings.ts';
+import { type Group, groupByKey } from './group-by-key.ts';
 import { isFromLongNote } from './quoted-text.ts';
+import { useConcernTexts } from './use-concern-texts.ts';
 
 function SubstituteTip({ substitute }: { substitute: Substitute }): ReactNode {
   const { t } = useTranslation('checks');
@@ -15,7 +16,7 @@ function SubstituteTip({ substitute }: { substitute: Substitute }): ReactNode {
   return (
     <Row>
       <Icon source={ArrowRightLeft} color="accent" size={15} />
-      <AppText variant="captionStrong" color="accent">
+      <AppText variant="caption">
         {substitute.kind === 'omit'
           ? t('substitute.omit')
           : t('substitute.replace', {
@@ -37,15 +38,12 @@ interface ItemFindingsProps {
 export function ItemFindings({ findings, renderAction }: ItemFindingsProps): ReactNode {
   const { t } = useTranslation('checks');
   const { language, formatList } = useFormatters();
-  const statementGroups = groupFindings(findings, ({ level, evidence }) => `${level}:${evidence}`);
-  const substituteGroups = groupFindings(findings, ({ substitute }) => JSON.stringify(substitute));
+  const { getConcernName, formatConcerns } = useConcernTexts();
+  const statementGroups = groupByKey(findings, ({ level, evidence }) => `${level}:${evidence}`);
+  const substituteGroups = groupByKey(findings, ({ substitute }) => JSON.stringify(substitute));
   const pathTexts = findings
     .filter(hasHiddenSource)
     .map(({ foodPath }) => foodPath.map(({ name }) => name[language]).join(' → '));
-
-  function getConcernName({ concern }: Finding): string {
-    return concern.kind === 'trigger' ? t(`triggers.${concern.trigger}`) : concern.text;
-  }
 
   /** "pad thai → peanuts" would only repeat the sentence. */
   function hasHiddenSource(finding: Finding): boolean {
@@ -53,16 +51,19 @@ export function ItemFindings({ findings, renderAction }: ItemFindingsProps): Rea
     return finding.foodPath.slice(1).some(({ name }) => name[language] !== concernName);
   }
 
-  function describeFindings(group: FindingGroup): string {
+  function describeFindings(group: Group<Finding>): string {
     const [{ evidence, subject }] = group;
-    const concern = formatList([...new Set(group.map(getConcernName))]);
-    if (!isFromLongNote(group[0])) {
-      return t(`evidence.${evidence}`, { subject, concern });
+    const concern = formatConcerns(group);
+    if (isFromLongNote(group[0])) {
+      const foodNames = group.map(
+        (finding) => finding.foodPath[0]?.name[language] ?? getConcernName(finding),
+      );
+      return t('longNote', { food: formatList([...new Set(foodNames)]), concern });
     }
-    const foodNames = group.map(
-      (finding) => finding.foodPath[0]?.name[language] ?? getConcernName(finding),
-    );
-    return t('longNote', { food: formatList([...new Set(foodNames)]), concern });
+    if (evidence === 'contains' && subject.toLowerCase() === concern.toLowerCase()) {
+      return t('listedConcern', { concern });
+    }
+    return t(`evidence.${evidence}`, { subject, concern });
   }
 
   return (

@@ -1,22 +1,12 @@
 import type { CheckLevel, CheckResult } from '@photo-calorie/domain';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
-import { Icon, type IconSource } from '../../components/icon.tsx';
+import { Icon } from '../../components/icon.tsx';
 import { Row } from '../../components/layout.tsx';
 import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
-
-const LEVEL_ICONS: Record<CheckLevel, IconSource> = {
-  critical: OctagonAlert,
-  noteworthy: TriangleAlert,
-  notRated: CircleQuestionMark,
-  unremarkable: CircleCheck,
-};
+import { LEVEL_ICONS } from './level-icons.ts';
 
 /** A level is always word, icon and colour. */
 export function LevelBadge({ level }: { level: CheckLevel }): ReactNode {

@@ -1,17 +1,17 @@
 import type { Finding } from '@photo-calorie/domain';
 
-// A longer text, such as the caption of an imported recipe, is not quoted whole.
-export const MAX_QUOTE_LENGTH = 80;
+const MAX_QUOTE_LENGTH = 80;
 const QUOTED_WORD_COUNT = 4;
 
-export function getFirstWords(text: string): string {
-  return text.split(/\s+/, QUOTED_WORD_COUNT).join(' ');
+/** A long text, such as the caption of an imported recipe, is not quoted whole. */
+export function isLongText(text: string): boolean {
+  return text.length > MAX_QUOTE_LENGTH;
 }
 
 export function truncateQuote(text: string): string {
-  return text.length > MAX_QUOTE_LENGTH ? `${getFirstWords(text)}…` : text;
+  return isLongText(text) ? `${text.split(/\s+/, QUOTED_WORD_COUNT).join(' ')}…` : text;
 }
 
 export function isFromLongNote({ evidence, subject }: Finding): boolean {
-  return evidence === 'note' && subject.length > MAX_QUOTE_LENGTH;
+  return evidence === 'note' && isLongText(subject);
 }

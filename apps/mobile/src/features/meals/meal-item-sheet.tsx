@@ -16,6 +16,8 @@ import { FoodSuggestions } from '../foods/food-suggestions.tsx';
 interface MealItemSheetProps {
   /** Absent for a new item. */
   item?: ItemInput;
+  /** Opens with suggestions for the item's name, as for a name that was not recognized. */
+  suggestsFoods?: boolean;
   onSubmit: (input: ItemInput) => void;
   onRemove?: () => void;
   onClose: () => void;
@@ -23,17 +25,21 @@ interface MealItemSheetProps {
 
 export function MealItemSheet({
   item,
+  suggestsFoods,
   onSubmit,
   onRemove,
   onClose,
 }: MealItemSheetProps): ReactNode {
   const { t } = useTranslation(['meals', 'common']);
-  const [searchQuery, setSearchQuery] = useState('');
+  const [searchQuery, setSearchQuery] = useState(item && suggestsFoods ? item.name : '');
   const { control, handleSubmit, setValue, formState } = useForm<ItemInput>({
     defaultValues: { name: item?.name ?? '', grams: item?.grams },
   });
   const { isDirty, dirtyFields } = formState;
-  const { field: nameField, fieldState: nameState } = useController({
+  const {
+    field: { ref: nameRef, ...nameField },
+    fieldState: nameState,
+  } = useController({
     control,
     name: 'name',
     rules: {
@@ -70,6 +76,7 @@ export function MealItemSheet({
       hasUnsavedChanges={isDirty}
     >
       <TextField
+        ref={nameRef}
         label={t('itemName')}
         errorMessage={nameState.error?.message}
         value={nameField.value}

@@ -1,5 +1,6 @@
 import {
   addMealItem,
+  type CheckResult,
   type FoodCatalog,
   matchFoods,
   MAX_MEAL_ITEM_COUNT,
@@ -17,24 +18,26 @@ import { ListCard } from '../../components/card.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Section } from '../../components/section.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { LevelSummary } from '../checks/level-badge.tsx';
+import { listItemResults } from '../checks/list-item-results.ts';
 import { truncateQuote } from '../checks/quoted-text.ts';
-import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { MealItemSheet } from './meal-item-sheet.tsx';
 
 interface MealItemRowProps {
   item: MealItem;
-  catalog: FoodCatalog;
+  results: readonly CheckResult[];
+  unrecognizedWords: readonly string[];
   onPress: () => void;
 }
 
-function MealItemRow({ item, catalog, onPress }: MealItemRowProps): ReactNode {
+function MealItemRow({ item, results, unrecognizedWords, onPress }: MealItemRowProps): ReactNode {
   const { t } = useTranslation('meals');
-  const { formatAmount, formatTotal } = useFormatters();
-  const { unrecognizedWords } = matchFoods(item.name, catalog);
+  const { formatAmount } = useFormatters();
+  const { kcal } = sumNutrients([item]);
   return (
     <ListRow
       title={item.name}
-      subtitle={formatTotal(sumNutrients([item]).kcal, 'kcal')}
+      subtitle={kcal.isComplete ? formatAmount(kcal.amount, 'kcal') : t('kcalUnknown')}
       value={formatAmount(item.grams, 'g', 1)}
       onPress={onPress}
     >
@@ -43,23 +46,34 @@ function MealItemRow({ item, catalog, onPress }: MealItemRowProps): ReactNode {
           {t('unrecognized', { words: unrecognizedWords.join(', ') })}
         </AppText>
       )}
+      <LevelSummary results={listItemResults(results, item.name)} />
     </ListRow>
   );
 }
 
 interface MealItemsSectionProps {
   meal: Meal;
+  results: readonly CheckResult[];
+  catalog: FoodCatalog;
   onChange: (meal: Meal) => void;
 }
 
-export function MealItemsSection({ meal, onChange }: MealItemsSectionProps): ReactNode {
+export function MealItemsSection({
+  meal,
+  results,
+  catalog,
+  onChange,
+}: MealItemsSectionProps): ReactNode {
   const { t } = useTranslation('meals');
-  const catalog = useFoodCatalog();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  if (!catalog) return null;
-
+  const editedItem = editedIndex === null ? undefined : meal.items[editedIndex];
   const notes = [...new Set(meal.notes.map(truncateQuote))].join(' · ');
+
+  function listUnrecognizedWords({ name }: MealItem): string[] {
+    return matchFoods(name, catalog).unrecognizedWords;
+  }
+
   return (
     <Section title={t('items')} description={notes ? t('notes', { notes }) : undefined}>
       <ListCard>
@@ -67,7 +81,8 @@ export function MealItemsSection({ meal, onChange }: MealItemsSectionProps): Rea
           <MealItemRow
             key={index}
             item={item}
-            catalog={catalog}
+            results={results}
+            unrecognizedWords={listUnrecognizedWords(item)}
             onPress={() => setEditedIndex(index)}
           />
         ))}
@@ -81,9 +96,10 @@ export function MealItemsSection({ meal, onChange }: MealItemsSectionProps): Rea
           onClose={() => setIsAdding(false)}
         />
       )}
-      {editedIndex !== null && (
+      {editedIndex !== null && editedItem && (
         <MealItemSheet
-          item={meal.items[editedIndex]}
+          item={editedItem}
+          suggestsFoods={listUnrecognizedWords(editedItem).length > 0}
           onSubmit={(input) => onChange(updateMealItem(meal, editedIndex, input, catalog))}
           onRemove={() => onChange(removeMealItem(meal, editedIndex))}
           onClose={() => setEditedIndex(null)}

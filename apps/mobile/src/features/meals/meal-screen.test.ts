@@ -57,7 +57,7 @@ describe('editing a meal', () => {
 
     await pressButton('Boiled rice');
     await weighItem('rice', '240');
-    await pressButton('Save to diary');
+    await pressButton('Save changes');
 
     await expectText(/^Eaten: 312 kcal of/);
   });
@@ -108,6 +108,24 @@ describe('editing a meal', () => {
     await expectHeading('Allergies: Unremarkable');
   });
 
+  it('keeps the warning from a dish name that is replaced by "Lunch"', async () => {
+    const { api } = await launchAsMember({ profile: { allergens: ['peanuts'] } });
+    await photographMeal(api, buildDoneReply([{}], { dish: 'Chicken satay' }));
+
+    await pressButton('Rename the meal');
+    await enterText('Name', 'Lunch');
+    await pressButton('Done');
+
+    await expectHeading('Lunch');
+    await expectHeading('Allergies: Noteworthy');
+  });
+
+  it('marks the item that a warning names', async () => {
+    await openScanResult([{ name: 'rice' }, { name: 'soy sauce' }], { allergens: ['wheat'] });
+
+    expect(await screen.findByRole('button', { name: 'Critical' })).toHaveTextContent(/^soy sauce/);
+  });
+
   it('cannot be saved before its checks are shown', async () => {
     const { api, phone } = await createMemberPhone();
     phone.services.loadFoodCatalog = () => new Promise(() => undefined);
@@ -128,7 +146,35 @@ describe('editing a meal', () => {
   });
 });
 
+describe('the summary above a meal', () => {
+  it('names a certain allergen once, before the possible ones', async () => {
+    const items = [
+      { name: 'scrambled egg', confidence: 60 },
+      { name: 'peanut butter', confidence: 60 },
+      { name: 'peanuts' },
+    ];
+
+    await openScanResult(items, { allergens: ['eggs', 'peanuts'] });
+
+    await expectText('Contains peanuts. May contain egg.');
+  });
+
+  it('shows an allergy doubt beside a more severe result of another check', async () => {
+    const profile = { allergens: ['peanuts'], conditions: ['hypertension'] };
+
+    await openScanResult([{ sodiumMg: 820, confidence: 50 }], profile);
+
+    await expectText('Not Rated: Allergies');
+  });
+});
+
 describe('a check card', () => {
+  it('does not quote an item that is the allergen itself', async () => {
+    await openScanResult([{ name: 'Peanuts' }], { allergens: ['peanuts'] });
+
+    await expectText('Among the ingredients: peanuts.');
+  });
+
   it("names an item's allergens in one sentence", async () => {
     await openScanResult([{ name: 'soy sauce' }], { allergens: ['wheat', 'gluten'] });
 
@@ -161,9 +207,9 @@ describe('a check card', () => {
     ];
     await openScanResult(items, { allergens: ['peanuts'] });
 
-    await pressButton('2 more things we could not check');
+    await pressButton('What we could not check');
 
-    await expectText('“quinoa” was hard to make out in the photo.');
+    await expectText('It was hard to make out “rice” and “quinoa” in the photo.');
   });
 
   it.each([
@@ -197,6 +243,23 @@ describe('typing a meal', () => {
     await typeMeal('1 Apfel, 50 g Xylqz');
 
     await expectText('Not recognized: Xylqz');
+  });
+
+  it('names the unrecognized words that leave a nutrient check Not Rated', async () => {
+    await launchAsMember({ profile: { conditions: ['hypertension'] } });
+
+    await typeMeal('50 g Xylqz, 200 g rice Blorbart');
+
+    await expectText('We did not recognize “Xylqz” and “Blorbart” (in rice Blorbart).');
+  });
+
+  it('suggests foods for a misspelled item', async () => {
+    await launchAsMember();
+    await typeMeal('100 g brocxoli');
+
+    await pressButton('Not recognized: brocxoli');
+
+    expect(await screen.findByRole('button', { name: 'broccoli' })).toBeOnTheScreen();
   });
 
   it('refuses a text past the limit and keeps it', async () => {

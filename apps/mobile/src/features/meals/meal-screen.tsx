@@ -1,4 +1,4 @@
-import { isWarningLevel } from '@photo-calorie/domain';
+import { MAX_MEAL_NAME_LENGTH } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionScreen } from '../../components/action-screen.tsx';
@@ -12,17 +12,19 @@ import { useDiscardGuard } from '../../navigation/use-discard-guard.ts';
 import { useHasLargeText } from '../../theme/theme.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { CheckCard } from '../checks/check-card.tsx';
-import { LevelSummary } from '../checks/level-badge.tsx';
+import { CheckSummary } from '../checks/check-summary.tsx';
 import { useCheckResults } from '../checks/use-check-results.ts';
+import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { SkippedChecksNotice } from '../scans/skipped-checks-notice.tsx';
 import { SourcesButton } from '../settings/sources-button.tsx';
+import { MacroFigures } from './macro-figures.tsx';
 import { MealHeader } from './meal-header.tsx';
 import { MealItemsSection } from './meal-items-section.tsx';
-import { MealNameSheet } from './meal-name-sheet.tsx';
 import { NutrientTable } from './nutrient-table.tsx';
 import { PortionControl } from './portion-control.tsx';
 import { SaveMealButton } from './save-meal-button.tsx';
 import { SlotControl } from './slot-control.tsx';
+import { TextSheet } from './text-sheet.tsx';
 import { useMealEditor } from './use-meal-editor.ts';
 import { useMealSlot } from './use-meal-slot.ts';
 import { UsualPortions } from './usual-portions.tsx';
@@ -32,8 +34,9 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
   const { meal: initialMeal, scanId, photoUri, remark, isOriginalScan } = route.params;
   const { t } = useTranslation(['meals', 'scans']);
   const hasLargeText = useHasLargeText();
-  const { consents } = useAccount();
-  const { meal, portionFactor, setPortionFactor, replaceMeal, enableAllChecks } =
+  const { consents, profile } = useAccount();
+  const catalog = useFoodCatalog();
+  const { meal, portionFactor, setPortionFactor, replaceMeal, setName, enableAllChecks } =
     useMealEditor(initialMeal);
   const results = useCheckResults(meal);
   const canSave = consents.health === true;
@@ -63,15 +66,13 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
       }
     >
       <Column gap="md">
+        {profile && results && <CheckSummary meal={meal} profile={profile} results={results} />}
         {canSave && isOriginalScan && <Notice message={t('scans:history.asScannedMessage')} />}
         <Card>
-          {/* Large text pushes the check cards out of view. */}
-          {hasLargeText && (
-            <LevelSummary results={results?.filter(({ level }) => isWarningLevel(level))} />
-          )}
           <MealHeader meal={meal} photoUri={photoUri} onRename={() => setIsRenaming(true)} />
+          {!hasLargeText && <MacroFigures meal={meal} />}
           <PortionControl
-            isConfirmed={meal.isPortionConfirmed}
+            meal={meal}
             remark={remark}
             factor={portionFactor}
             onSelect={setPortionFactor}
@@ -87,7 +88,9 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
         )}
         {scanId && <SkippedChecksNotice meal={meal} scanId={scanId} onUpgraded={enableAllChecks} />}
       </Column>
-      <MealItemsSection meal={meal} onChange={replaceMeal} />
+      {results && catalog && (
+        <MealItemsSection meal={meal} results={results} catalog={catalog} onChange={replaceMeal} />
+      )}
       <NutrientTable portions={meal.items} />
       <Column>
         <AppText variant="caption" color="textMuted" isCentered>
@@ -95,10 +98,14 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
         </AppText>
         <SourcesButton />
       </Column>
-      {isRenaming && (
-        <MealNameSheet
-          name={meal.name}
-          onSubmit={(name) => replaceMeal({ ...meal, name })}
+      {isRenaming && catalog && (
+        <TextSheet
+          title={t('rename')}
+          label={t('mealName')}
+          initialText={meal.name}
+          maxLength={MAX_MEAL_NAME_LENGTH}
+          isRequired
+          onSubmit={(name) => setName(name, catalog)}
           onClose={() => setIsRenaming(false)}
         />
       )}

@@ -6,6 +6,7 @@ import {
 } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { Card } from '../../components/card.tsx';
 import { Row } from '../../components/layout.tsx';
@@ -25,14 +26,9 @@ function NutrientRow({ label, total, unit = 'g', isIndented }: NutrientRowProps)
   const { formatTotal } = useFormatters();
   const color = isIndented ? 'textMuted' : 'text';
   return (
-    <Row
-      accessible
-      justify="space-between"
-      wraps
-      style={isIndented && { paddingLeft: SPACING.lg, marginTop: -SPACING.sm }}
-    >
+    <Row accessible wraps style={[styles.row, isIndented && styles.indentedRow]}>
       <AppText color={color}>{label}</AppText>
-      <AppText color={color} variant={isIndented ? 'body' : 'label'}>
+      <AppText color={color} variant={isIndented ? 'body' : 'label'} style={styles.amount}>
         {formatTotal(total, unit, 1)}
       </AppText>
     </Row>
@@ -59,3 +55,9 @@ export function NutrientTable({ portions }: { portions: readonly Portion[] }): R
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  indentedRow: { paddingLeft: SPACING.lg, marginTop: -SPACING.sm },
+  amount: { marginLeft: 'auto', textAlign: 'right' },
+});

@@ -43,17 +43,22 @@ export function SaveMealButton({
     saveMutation.mutate([savedEntry], {
       onSuccess: () => {
         playHaptic('success');
-        toast.success(t('saved', { slot: t(`slots.${slot}`) }));
+        toast.success(entry ? t('changesSaved') : t('saved', { slot: t(`slots.${slot}`) }));
         onSaved();
       },
     });
+  }
+
+  function getLabel(): string {
+    if (entry) return t('saveChanges');
+    return date === today ? t('save') : t('saveForDate', { date: formatDate(date, 'short') });
   }
 
   return (
     <>
       <ErrorNotice error={saveMutation.error} />
       <Button
-        label={date === today ? t('save') : t('saveForDate', { date: formatDate(date, 'short') })}
+        label={getLabel()}
         onPress={saveMeal}
         isDisabled={isDisabled || meal.items.length === 0}
         isLoading={saveMutation.isPending}

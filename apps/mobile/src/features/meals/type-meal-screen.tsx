@@ -1,7 +1,8 @@
 import { createTypedMeal, MAX_MEAL_ITEM_COUNT, MAX_TYPED_MEAL_LENGTH } from '@photo-calorie/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsFocused } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/button.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { Screen } from '../../components/screen.tsx';
@@ -29,13 +30,16 @@ export function TypeMealScreen({ route, navigation }: ScreenProps<'TypeMeal'>): 
   function checkMeal(): void {
     if (!catalog) return;
     const result = createTypedMeal(text, catalog);
-    if (result.status === 'parsed') {
-      navigation.navigate('Meal', {
-        meal: result.meal,
-        scanId: null,
-        position: route.params?.position,
-      });
-    } else setErrorMessage(errorMessages[result.status]);
+    if (result.status !== 'parsed') {
+      setErrorMessage(errorMessages[result.status]);
+      return;
+    }
+    Keyboard.dismiss();
+    navigation.navigate('Meal', {
+      meal: result.meal,
+      scanId: null,
+      position: route.params?.position,
+    });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { type Meal, scaleMeal } from '@photo-calorie/domain';
+import { type FoodCatalog, type Meal, renameMeal, scaleMeal } from '@photo-calorie/domain';
 import { useMemo, useState } from 'react';
 
 interface MealEditor {
@@ -7,6 +7,7 @@ interface MealEditor {
   portionFactor: number | null;
   setPortionFactor: (factor: number) => void;
   replaceMeal: (meal: Meal) => void;
+  setName: (name: string, catalog: FoodCatalog) => void;
   enableAllChecks: () => void;
 }
 
@@ -26,6 +27,7 @@ export function useMealEditor(initialMeal: Meal): MealEditor {
       setBaseMeal(newMeal);
       setPortionFactor(null);
     },
+    setName: (name, catalog) => setBaseMeal(renameMeal(baseMeal, name, catalog)),
     enableAllChecks: () => setBaseMeal((currentMeal) => ({ ...currentMeal, checkScope: 'all' })),
   };
 }

@@ -3,8 +3,9 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
 import { Chip } from '../../components/chip.tsx';
-import { Row } from '../../components/layout.tsx';
+import { Column, Row } from '../../components/layout.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useHasLargeText } from '../../theme/theme.ts';
 import { useRecentMeals } from '../diary/diary-queries.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 
@@ -17,6 +18,7 @@ interface UsualPortionsProps {
 export function UsualPortions({ meal, onChange }: UsualPortionsProps): ReactNode {
   const { t } = useTranslation('meals');
   const { formatAmount } = useFormatters();
+  const Layout = useHasLargeText() ? Column : Row;
   const catalog = useFoodCatalog();
   const recentEntries = useRecentMeals().records;
   const findUsualGrams = useMemo(() => {
@@ -29,15 +31,15 @@ export function UsualPortions({ meal, onChange }: UsualPortionsProps): ReactNode
     const usualGrams = findUsualGrams(name);
     if (usualGrams === undefined || usualGrams === grams) return null;
     return (
-      <Row key={index} justify="space-between" wraps>
-        <AppText color="textMuted">{`${name}: ${formatAmount(grams, 'g', 1)}`}</AppText>
+      <Layout key={index} gap="sm" justify="space-between">
+        <AppText variant="caption">{`${name}: ${formatAmount(grams, 'g', 1)}`}</AppText>
         <Chip
           label={t('usualPortion', { amount: formatAmount(usualGrams, 'g', 1) })}
           onPress={() =>
             onChange(updateMealItem(meal, index, { name, grams: usualGrams }, catalog))
           }
         />
-      </Row>
+      </Layout>
     );
   });
 }

@@ -22,7 +22,7 @@ export function PhotoPreview({ photoBase64 }: { photoBase64: string }): ReactNod
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 120,
+    minHeight: 220,
     borderRadius: RADIUS.surface,
     backgroundColor: 'black',
     overflow: 'hidden',

@@ -1,12 +1,10 @@
 import { MEAL_PHOTO_MAX_SIDE_PX, type ScanMode } from '@photo-calorie/api-contract';
-import { MAX_MEAL_NOTE_LENGTH } from '@photo-calorie/domain';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
 import { Column } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
-import { TextField } from '../../components/text-field.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { getErrorCode } from '../../services/app-error.ts';
@@ -17,6 +15,7 @@ import { PhotoCapture } from '../photos/photo-capture.tsx';
 import { toPhotoUri } from '../photos/photo-frame.tsx';
 import { usePremium } from '../subscriptions/use-premium.ts';
 import { useQuotaPaywall } from '../subscriptions/use-quota-paywall.ts';
+import { NoteControl } from './note-control.tsx';
 import { ScanModeControl } from './scan-mode-control.tsx';
 import { ScanProgress } from './scan-progress.tsx';
 import { useScanQuotaQuery } from './scan-queries.ts';
@@ -70,12 +69,12 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     />
   );
 
-  if (scanState.photoBase64) {
+  if (scanState.request) {
     return (
       <ScanProgress
         scanState={scanState}
-        photoBase64={scanState.photoBase64}
-        mode={mode}
+        request={scanState.request}
+        retryMode={mode}
         onRetry={scanPhoto}
         fallbackAction={typeButton}
       />
@@ -83,26 +82,14 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   }
   return (
     <PhotoCapture maxSidePx={MEAL_PHOTO_MAX_SIDE_PX} onPhoto={scanPhoto}>
-      <Column gap="md">
-        {!isOnline && (
-          <Notice icon={WifiOff} title={t('offline.title')} message={t('offline.beforePhoto')}>
-            {typeButton}
-          </Notice>
-        )}
+      {!isOnline && (
+        <Notice icon={WifiOff} title={t('offline.title')} message={t('offline.beforePhoto')}>
+          {typeButton}
+        </Notice>
+      )}
+      <Column>
         {consents.health && <ScanModeControl mode={mode} onSelect={selectMode} />}
-        <TextField
-          label={t('note')}
-          placeholder={t('notePlaceholder')}
-          errorMessage={
-            note.length === MAX_MEAL_NOTE_LENGTH
-              ? t('noteLimit', { maxLength: MAX_MEAL_NOTE_LENGTH })
-              : undefined
-          }
-          value={note}
-          onChangeText={setNote}
-          maxLength={MAX_MEAL_NOTE_LENGTH}
-          enterKeyHint="done"
-        />
+        <NoteControl note={note} onChange={setNote} />
       </Column>
     </PhotoCapture>
   );

@@ -49,15 +49,28 @@ describe('scanning', () => {
     });
   });
 
-  it('checks the note', async () => {
+  it("finds an allergen in the photo's note", async () => {
     const { api } = await launchAsMember({ profile: { allergens: ['milk'] } });
     await api.queueModelReplies(buildDoneReply());
 
     await pressButton('Scan a meal');
-    await enterText('Note (optional)', 'fried in butter');
+    await pressButton('Add a note');
+    await enterText('What can the photo not show?', 'fried in butter');
+    await pressButton('Done');
     await pressButton('Take the photo');
 
     await expectText('The note “fried in butter” points to milk.');
+  });
+
+  it('refuses a note past the limit', async () => {
+    await launchAsMember();
+    await pressButton('Scan a meal');
+    await pressButton('Add a note');
+
+    await enterText('What can the photo not show?', `${'rice '.repeat(60)}peanuts`);
+
+    await expectText(/^The text is too long/);
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 
   it('offers the settings and the gallery when the camera is denied', async () => {
@@ -148,6 +161,17 @@ describe('scanning', () => {
     await expectText(/This is too large to send/);
   });
 
+  it('keeps the question open when discarding the scan is cancelled', async () => {
+    const { api, phone } = await launchAsMember();
+    phone.confirmationAnswer = false;
+    await photographMeal(api, buildClarifyReply());
+
+    await pressButton('Close');
+
+    expect(phone.confirmations).toMatchObject([{ title: 'Discard this scan?' }]);
+    await expectText('Which sauce is it?');
+  });
+
   it('releases the quota when the question is dismissed', async () => {
     const { api, member } = await launchAsMember();
     await photographMeal(api, buildClarifyReply());
@@ -167,7 +191,7 @@ describe('a quick scan', () => {
     await pressButton('Scan a meal');
     await pressControl('radio', 'Quick');
     await pressButton('Take the photo');
-    await expectText('Not checked: Blood pressure');
+    await expectText('Not checked');
 
     await pressButton('Run all checks (1 full scan)');
 

@@ -2,7 +2,7 @@ import type { ScanMode } from '@photo-calorie/api-contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
-import { Column, Row } from '../../components/layout.tsx';
+import { Column } from '../../components/layout.tsx';
 import { SegmentedControl } from '../../components/segmented-control.tsx';
 import { RemainingScansText } from './remaining-scans-text.tsx';
 
@@ -24,12 +24,12 @@ export function ScanModeControl({ mode, onSelect }: ScanModeControlProps): React
         getLabel={(value) => t(`modes.${value}.title`)}
         onSelect={onSelect}
       />
-      <Row justify="space-between" wraps style={{ rowGap: 0 }}>
-        <AppText variant="caption" color="textMuted">
+      <Column>
+        <AppText variant="caption" color="textMuted" isCentered>
           {t(`modes.${mode}.hint`)}
         </AppText>
-        {mode === 'full' && <RemainingScansText />}
-      </Row>
+        <RemainingScansText />
+      </Column>
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { ScanMode } from '@photo-calorie/api-contract';
+import type { ScanMode, ScanRequest } from '@photo-calorie/api-contract';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,8 +43,9 @@ function FailureNotice({ scanState: { scan, error } }: { scanState: ScanState })
 
 interface ScanProgressProps {
   scanState: ScanState;
-  photoBase64: string;
-  mode: ScanMode;
+  request: ScanRequest;
+  /** Differs from the request's mode when the quota has run out meanwhile. */
+  retryMode: ScanMode;
   onRetry: (photoBase64: string) => void;
   /** Offered after a failure, beside retrying and retaking. */
   fallbackAction: ReactNode;
@@ -53,8 +54,8 @@ interface ScanProgressProps {
 /** Shows the photo while it is analyzed, under a question, or with the reason that it failed. */
 export function ScanProgress({
   scanState,
-  photoBase64,
-  mode,
+  request: { photoBase64, mode },
+  retryMode,
   onRetry,
   fallbackAction,
 }: ScanProgressProps): ReactNode {
@@ -68,8 +69,12 @@ export function ScanProgress({
   );
 
   if (hasFailed) {
+    const isDowngraded = mode === 'full' && retryMode === 'quick';
     const retryButton = (
-      <Button label={t(`modes.${mode}.retry`)} onPress={() => onRetry(photoBase64)} />
+      <Button
+        label={t(isDowngraded ? 'retryAsQuickScan' : 'retry')}
+        onPress={() => onRetry(photoBase64)}
+      />
     );
     const retakeButton = (
       <Button variant={canRetry ? 'text' : 'primary'} label={t('retake')} onPress={discardScan} />
@@ -96,7 +101,7 @@ export function ScanProgress({
         <ClarifySheet
           question={scan.question}
           onAnswer={(answer) => answerQuestion({ questionIndex: scan.questionIndex, answer })}
-          onClose={discardScan}
+          onDiscard={discardScan}
         />
       )}
     </Screen>

@@ -15,19 +15,18 @@ interface SkippedChecksNoticeProps {
   onUpgraded: () => void;
 }
 
-/** Names the checks that a quick scan did not run, and offers to run them. */
+/** Offers to run the checks that a quick scan skipped. */
 export function SkippedChecksNotice({
   meal,
   scanId,
   onUpgraded,
 }: SkippedChecksNoticeProps): ReactNode {
-  const { t } = useTranslation(['scans', 'checks']);
+  const { t } = useTranslation('scans');
   const openQuotaPaywall = useQuotaPaywall('meal');
   const showErrorToast = useErrorToast();
   const { profile } = useAccount();
   const upgradeMutation = useUpgradeScanMutation();
-  const skippedChecks = profile ? listSkippedChecks(meal, profile) : [];
-  if (skippedChecks.length === 0) return null;
+  if (!profile || listSkippedChecks(meal, profile).length === 0) return null;
 
   function upgradeScan(): void {
     upgradeMutation.mutate(scanId, {
@@ -39,9 +38,8 @@ export function SkippedChecksNotice({
     });
   }
 
-  const names = skippedChecks.map((check) => t(`checks:names.${check}`)).join(', ');
   return (
-    <Notice title={t('skipped.title', { names })} message={t('skipped.message')}>
+    <Notice message={t('skipped.message')}>
       <Button
         variant="text"
         label={t('skipped.upgrade')}

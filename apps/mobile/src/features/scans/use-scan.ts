@@ -20,8 +20,8 @@ interface ScanHandlers {
 }
 
 export interface ScanState {
-  /** Held in memory only, from `startScan` until `discardScan`. */
-  photoBase64: string | undefined;
+  /** Holds the photo, in memory only, from `startScan` until `discardScan`. */
+  request: ScanRequest | undefined;
   scan: SettledScan | undefined;
   error: Error | null;
   startScan: (request: ScanRequest) => void;
@@ -71,7 +71,7 @@ export function useScan({ onDone, onError }: ScanHandlers): ScanState {
   useEffect(() => () => abandonOnUnmount(), []);
 
   return {
-    photoBase64: mutation.variables?.request.photoBase64,
+    request: mutation.variables?.request,
     scan: mutation.data,
     error: mutation.error,
     startScan: (request) => sendStep({ request }),

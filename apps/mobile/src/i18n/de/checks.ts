@@ -85,8 +85,7 @@ export const checks: typeof english = {
   evidence: {
     contains: '„{{subject}}“ enthält {{concern}}.',
     mayContain: '„{{subject}}“ kann {{concern}} enthalten.',
-    crossReaction:
-      '„{{subject}}“ enthält {{concern}}. Eine Kreuzreaktion mit deiner Allergie ist möglich.',
+    crossReaction: '„{{subject}}“ kann eine Kreuzreaktion auslösen ({{concern}}).',
     uncertainItem: 'Falls das „{{subject}}“ ist, enthält es {{concern}}.',
     unverifiedQualifier:
       'Ein Foto kann nicht ausschließen, dass „{{subject}}“ {{concern}} enthält.',
@@ -94,15 +93,27 @@ export const checks: typeof english = {
     dishName: 'Das Gericht „{{subject}}“ kann {{concern}} enthalten.',
     note: 'Der Hinweis „{{subject}}“ deutet auf {{concern}} hin.',
   },
+  listedConcern: 'Unter den Zutaten: {{concern}}.',
+  summary: {
+    contains: 'Enthält {{concern}}.',
+    mayContain: 'Kann {{concern}} enthalten.',
+    crossReaction: 'Kreuzreaktion möglich: {{concern}}.',
+    notRated: 'Keine Entwarnung. Frag nach oder lies das Etikett.',
+    unremarkable: 'Nichts gefunden. Spuren sind nicht erkennbar.',
+    skipped: 'Nicht geprüft',
+  },
+  quote: '„{{text}}“',
+  wordsInSubject: '{{words}} (in {{subject}})',
   doubts: {
     noItems: 'Es gibt keine Zutaten zum Prüfen.',
     unansweredQuestion:
       'Eine Frage zu dieser Mahlzeit ist offen geblieben. Frag nach oder lies das Etikett.',
-    lowConfidence: '„{{subject}}“ war auf dem Foto schwer zu erkennen.',
-    variableRecipe: 'Bei „{{subject}}“ kommt es aufs Rezept an. Frag nach oder lies das Etikett.',
-    unrecognizedWords: 'In „{{subject}}“ nicht erkannt: {{words}}.',
-    unmatchedAllergen: 'Nach „{{text}}“ können wir nur dem Namen nach suchen.',
-    unknownAmount: '{{nutrient}}: für „{{subject}}“ unbekannt.',
+    lowConfidence: 'Auf dem Foto konnten wir {{quotes}} nur schwer erkennen.',
+    variableRecipe: 'Bei {{quotes}} kommt es aufs Rezept an. Frag nach oder lies das Etikett.',
+    unrecognizedWords: 'Wir kennen {{quotes}} nicht.',
+    unrecognizedText: 'In {{quotes}} kennen wir nicht jedes Wort.',
+    unmatchedAllergen: 'Wir können {{quotes}} nur am Namen erkennen.',
+    unknownAmount: 'Für {{quotes}} haben wir keinen Wert.',
     noProfile:
       'Ohne deine Einwilligung können wir die Mahlzeit nicht für dich prüfen. Die Liste kann unvollständig sein.',
   },
@@ -120,8 +131,7 @@ export const checks: typeof english = {
   thresholds: 'Zu beachten ab {{noteworthy}}, kritisch ab {{critical}}.',
   checkPortion: 'Prüfe die Portion: Eine größere würde die nächste Stufe erreichen.',
   steadyVitaminK: 'Halte deine Vitamin-K-Zufuhr gleichmäßig. Auf Gemüse musst du nicht verzichten.',
-  checkedMedications: 'Geprüft: {{pairs}}.',
-  otherInteractions: 'Frag in der Apotheke nach weiteren Wechselwirkungen.',
+  checkedMedications: 'Geprüft: {{pairs}}. Frag in der Apotheke nach weiteren Wechselwirkungen.',
   medicationPairs: {
     statin: 'Grapefruit mit Statinen',
     anticoagulant: 'Vitamin K mit Blutverdünnern',
@@ -129,14 +139,13 @@ export const checks: typeof english = {
     antihypertensive: 'Lakritz mit Blutdrucksenkern',
   },
   longNote: 'Der Begleittext nennt {{food}}; das deutet auf {{concern}} hin.',
-  longTextDoubt: 'Im Text, der mit „{{start}}…“ beginnt, kennen wir nicht jedes Wort.',
   substitute: {
-    replace: 'Statt {{replacedFood}}: {{food}}',
-    omit: 'Lass es weg',
+    replace: 'Ersatz für {{replacedFood}}: {{food}}',
+    omit: 'Am besten weglassen',
   },
   nothingFound: 'In den aufgeführten Zutaten nichts gefunden.',
-  noAllergies: 'Du hast keine Allergien angegeben. Das kannst du im Profil ändern.',
-  showDoubts: '{{count}} weitere Punkte konnten wir nicht prüfen',
+  noAllergies: 'Du hast keine Allergien angegeben.',
+  showDoubts: 'Was wir nicht prüfen konnten',
   allergyDisclaimer:
     'Spuren sind nicht erkennbar. Verbindlich sind Etikett und Auskunft des Personals.',
 };
