@@ -59,6 +59,12 @@ describe('checkAnswer', () => {
     expect(result).toEqual({ check: 'allergy', level: 'notRated', reasons: [] });
   });
 
+  it('offers no substitute for "Eiweiß", which may mean protein', () => {
+    expect(checkForAllergens('Du isst genug Eiweiß.', 'eggs').reasons).toMatchObject([
+      { substitute: null },
+    ]);
+  });
+
   it('finds an allergen after more foods than a meal can hold', () => {
     const names = catalog.foods.slice(0, 150).map((food) => food.names.en[0]);
 

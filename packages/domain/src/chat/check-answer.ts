@@ -11,14 +11,16 @@ import { type FoodName, listFoodNames } from './list-food-names.ts';
 import { toPlainText } from './parse-answer.ts';
 
 /** "Eiweiß" usually means protein in nutrition advice, but can mean egg white. */
-const AMBIGUOUS_NAME = 'eiweiss';
+function isAmbiguousName(name: string): boolean {
+  return normalizeText(name) === 'eiweiss';
+}
 
 function createItem({ name, qualifiedName }: FoodName): MealItem {
   return {
     name: qualifiedName,
     nameSource: 'model',
     grams: 100,
-    confidence: normalizeText(name) === AMBIGUOUS_NAME ? null : 1,
+    confidence: isAmbiguousName(name) ? null : 1,
     // The bare name keeps a warning that the qualifier would remove.
     likelyIngredients: name === qualifiedName ? [] : [name],
     nutrientsPer100g: mapNutrients(() => null),
@@ -54,8 +56,10 @@ function listUnknownAllergenNames(
 /** Drops the doubts about single words, and the kinds of evidence that describe a photo. */
 function toProseReasons(reason: CheckReason): CheckReason[] {
   if (reason.code !== 'finding') return reason.code === 'unmatchedAllergen' ? [reason] : [];
-  const keepsEvidence = reason.evidence === 'contains' || reason.evidence === 'crossReaction';
-  return [keepsEvidence ? reason : { ...reason, evidence: 'mayContain' }];
+  if (reason.evidence === 'contains' || reason.evidence === 'crossReaction') return [reason];
+
+  const substitute = isAmbiguousName(reason.subject) ? null : reason.substitute;
+  return [{ ...reason, evidence: 'mayContain', substitute }];
 }
 
 /**

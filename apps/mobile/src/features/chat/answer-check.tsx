@@ -1,10 +1,9 @@
 import {
-  checkAnswer,
-  type FoodCatalog,
+  type CheckResult,
   hasUncheckedHealthDetails,
   type HealthProfile,
 } from '@photo-calorie/domain';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
 import { Card } from '../../components/card.tsx';
@@ -13,10 +12,9 @@ import { SPACING } from '../../theme/theme.ts';
 import { CheckCard } from '../checks/check-card.tsx';
 import { LevelBadge } from '../checks/level-badge.tsx';
 
-export interface AnswerCheckProps {
-  answer: string;
+interface AnswerCheckProps {
+  result: CheckResult;
   profile: HealthProfile;
-  catalog: FoodCatalog;
 }
 
 /** Compact, so that warnings stand out. */
@@ -43,9 +41,8 @@ function NotRatedCard(): ReactNode {
 }
 
 /** Without allergies there is no card: a green badge would seem to approve the whole answer. */
-export function AnswerCheck({ answer, profile, catalog }: AnswerCheckProps): ReactNode {
+export function AnswerCheck({ result, profile }: AnswerCheckProps): ReactNode {
   const { t } = useTranslation('chat');
-  const result = useMemo(() => checkAnswer(answer, profile, catalog), [answer, profile, catalog]);
   const hasReasons = result.reasons.length > 0;
   const notes = [
     hasReasons && t('check.scope'),

@@ -9,12 +9,22 @@ import { TabHeader } from '../../components/tab-header.tsx';
 import { useServices } from '../../services/services.ts';
 import { SPACING, useColors } from '../../theme/theme.ts';
 
+export function ChatDisclosure(): ReactNode {
+  const { t } = useTranslation('chat');
+  return (
+    <AppText variant="caption" color="textMuted">
+      {t('disclosure')}
+    </AppText>
+  );
+}
+
 interface ChatHeaderProps {
   canClear: boolean;
   onClear: () => void;
+  children: ReactNode;
 }
 
-export function ChatHeader({ canClear, onClear }: ChatHeaderProps): ReactNode {
+export function ChatHeader({ canClear, onClear, children }: ChatHeaderProps): ReactNode {
   const { t } = useTranslation(['chat', 'common']);
   const { showConfirmation } = useServices();
   const colors = useColors();
@@ -39,9 +49,7 @@ export function ChatHeader({ canClear, onClear }: ChatHeaderProps): ReactNode {
           onPress={() => void confirmClearing()}
         />
       </TabHeader>
-      <AppText variant="caption" color="textMuted">
-        {t('disclosure')}
-      </AppText>
+      {children}
     </Column>
   );
 }

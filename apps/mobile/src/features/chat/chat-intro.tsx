@@ -9,15 +9,22 @@ import { SPACING } from '../../theme/theme.ts';
 
 const SUGGESTION_KEYS = ['dinner', 'week', 'protein', 'snack'] as const;
 
-export function ChatIntro({ onAsk }: { onAsk: (question: string) => void }): ReactNode {
+interface ChatIntroProps {
+  header: ReactNode;
+  onAsk: (question: string) => void;
+}
+
+export function ChatIntro({ header, onAsk }: ChatIntroProps): ReactNode {
   const { t } = useTranslation('chat');
   const questions = SUGGESTION_KEYS.map((key) => t(`suggestions.${key}`));
   return (
     <ScrollView
       style={styles.scrollView}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     >
+      {header}
       <StateView icon={Sparkles} title={t('intro.title')} message={t('intro.message')} />
       <ListCard>
         {questions.map((question) => (

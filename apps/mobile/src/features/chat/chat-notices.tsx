@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Notice } from '../../components/notice.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { SPACING } from '../../theme/theme.ts';
 import { EmergencyNotice } from './emergency-notice.tsx';
 
@@ -22,6 +23,7 @@ export function ChatNotices({
   hasStorageError,
 }: ChatNoticesProps): ReactNode {
   const { t } = useTranslation(['chat', 'common']);
+  const { formatNumber } = useFormatters();
   if (!hasAcuteSymptoms && !isDraftTooLong && !isOffline && !hasStorageError) return null;
 
   return (
@@ -34,10 +36,10 @@ export function ChatNotices({
       {isDraftTooLong && (
         <Notice
           isError
-          message={t('common:textTooLong', { maxLength: MAX_CHAT_QUESTION_LENGTH })}
+          message={t('common:textTooLong', { maxLength: formatNumber(MAX_CHAT_QUESTION_LENGTH) })}
         />
       )}
-      {isOffline && <Notice icon={WifiOff} message={t('offline')} />}
+      {isOffline && !hasAcuteSymptoms && <Notice icon={WifiOff} message={t('offline')} />}
       {hasStorageError && <Notice isError message={t('notStored')} />}
     </ScrollView>
   );

@@ -10,11 +10,11 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useServices } from '../../services/services.ts';
 import { useSession } from '../../services/session/session.ts';
 import { useIsOnline } from '../../services/use-is-online.ts';
-import { SPACING } from '../../theme/theme.ts';
+import { SPACING, useHasLargeText } from '../../theme/theme.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { ChatComposer } from './chat-composer.tsx';
-import { ChatHeader } from './chat-header.tsx';
+import { ChatDisclosure, ChatHeader } from './chat-header.tsx';
 import { ChatIntro } from './chat-intro.tsx';
 import { ChatNotices } from './chat-notices.tsx';
 import { type Exchange, readExchanges } from './chat-storage.ts';
@@ -32,6 +32,7 @@ function Conversation({ storedExchanges, profile, catalog }: ConversationProps):
   const { createId } = useServices();
   const session = useSession();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const showErrorToast = useErrorToast();
   const listRef = useRef<FlatList<Exchange>>(null);
   const [store] = useState(() => createChatStore(session, storedExchanges));
@@ -56,6 +57,7 @@ function Conversation({ storedExchanges, profile, catalog }: ConversationProps):
     setDraft('');
   }
 
+  const scrollingHeader = hasLargeText ? <ChatDisclosure /> : undefined;
   const footer = (
     <ChatComposer
       draft={draft}
@@ -72,7 +74,9 @@ function Conversation({ storedExchanges, profile, catalog }: ConversationProps):
       <ChatHeader
         canClear={!!lastExchange}
         onClear={() => void store.clearChat().catch(showErrorToast)}
-      />
+      >
+        {!hasLargeText && <ChatDisclosure />}
+      </ChatHeader>
       {lastExchange ? (
         <FlatList
           ref={listRef}
@@ -80,6 +84,8 @@ function Conversation({ storedExchanges, profile, catalog }: ConversationProps):
           data={[...exchanges].reverse()}
           initialNumToRender={3}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          ListFooterComponent={scrollingHeader}
           style={styles.list}
           contentContainerStyle={styles.listContent}
           renderItem={({ item }) => (
@@ -96,7 +102,7 @@ function Conversation({ storedExchanges, profile, catalog }: ConversationProps):
           )}
         />
       ) : (
-        <ChatIntro onAsk={askQuestion} />
+        <ChatIntro header={scrollingHeader} onAsk={askQuestion} />
       )}
       <ChatNotices
         hasAcuteSymptoms={[draft, lastExchange?.question ?? ''].some(mentionsAcuteSymptoms)}

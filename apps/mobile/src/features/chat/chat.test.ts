@@ -1,5 +1,5 @@
 import { signOutRoute } from '@photo-calorie/api-contract';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   createMemberPhone,
@@ -13,6 +13,7 @@ import {
   expectText,
   openTab,
   pressButton,
+  setConnection,
   signInWithCode,
 } from '../../../test/user-actions.ts';
 
@@ -97,7 +98,7 @@ describe('the chat', () => {
   it('offers to dial 112 for acute symptoms while offline', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
     const { phone } = await openChat();
-    await act(async () => phone.setOnline(false));
+    await setConnection(phone, false);
 
     await askQuestion('My throat is swelling');
     await pressButton('Call 112');
@@ -110,7 +111,7 @@ describe('the chat', () => {
 
     await enterText('Your question', 'a'.repeat(1001));
 
-    await expectText(/At most 1,?000 characters fit/);
+    await expectText(/At most 1,000 characters fit/);
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 

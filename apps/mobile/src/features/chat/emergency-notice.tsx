@@ -5,20 +5,25 @@ import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
 import { AppText } from '../../components/app-text.tsx';
 import { Button } from '../../components/button.tsx';
-import { Notice } from '../../components/notice.tsx';
+import { Card } from '../../components/card.tsx';
+import { useColors } from '../../theme/theme.ts';
 
 /** The button precedes the explanation, which large text or the keyboard pushes out of view. */
 export function EmergencyNotice(): ReactNode {
   const { t } = useTranslation('chat');
+  const colors = useColors();
 
   function dialEmergencyNumber(): void {
     Linking.openURL('tel:112').catch(() => toast.error(t('emergency.callFailed')));
   }
 
   return (
-    <Notice isError message={t('emergency.title')}>
+    <Card style={{ backgroundColor: colors.criticalSoft }}>
+      <AppText variant="heading" color="critical" role="alert" aria-live="assertive">
+        {t('emergency.title')}
+      </AppText>
       <Button icon={Phone} label={t('emergency.call')} onPress={dialEmergencyNumber} />
       <AppText variant="caption">{t('emergency.message')}</AppText>
-    </Notice>
+    </Card>
   );
 }

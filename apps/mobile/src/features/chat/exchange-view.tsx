@@ -1,19 +1,15 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { Button } from '../../components/button.tsx';
-import { Icon } from '../../components/icon.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
 import type { AppErrorCode } from '../../services/app-error.ts';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../theme/theme.ts';
-import { AnswerCheck, type AnswerCheckProps } from './answer-check.tsx';
-import { AnswerText } from './answer-text.tsx';
+import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
+import { AnswerView, type AnswerViewProps } from './answer-view.tsx';
 import type { Exchange } from './chat-storage.ts';
-import { ReportButton } from './report-button.tsx';
 
 interface IncompleteNoticeProps {
   exchange: Exchange;
@@ -35,9 +31,7 @@ function IncompleteNotice({ exchange, errorCode, onRetry }: IncompleteNoticeProp
   );
 }
 
-interface ExchangeViewProps extends IncompleteNoticeProps, Omit<AnswerCheckProps, 'answer'> {
-  isStreaming?: boolean;
-}
+type ExchangeViewProps = IncompleteNoticeProps & Omit<AnswerViewProps, 'answer'>;
 
 /** Memoized, because the list renders again for each chunk of the last answer. */
 export const ExchangeView = memo(function ExchangeView(props: ExchangeViewProps): ReactNode {
@@ -53,33 +47,18 @@ export const ExchangeView = memo(function ExchangeView(props: ExchangeViewProps)
         <AppText selectable>{question}</AppText>
       </View>
       {hasAnswer && (
-        <Column>
-          <Row style={styles.answerHeader}>
-            <Icon source={Sparkles} color="accent" size={16} />
-            <Column fills>
-              <AppText variant="captionStrong" color="accent">
-                {t('aiAnswer')}
-              </AppText>
-            </Column>
-            {!isStreaming && <ReportButton answer={answer} />}
-          </Row>
-          <AnswerText answer={answer} />
-        </Column>
+        <AnswerView answer={answer} profile={profile} catalog={catalog} isStreaming={isStreaming} />
       )}
-      {isStreaming ? (
+      {isStreaming && (
         <Row accessible aria-live="polite">
           <ActivityIndicator color={colors.accent} />
           <AppText variant="caption" color="textMuted">
             {t(hasAnswer ? 'checkPending' : 'waiting')}
           </AppText>
         </Row>
-      ) : (
-        <>
-          {hasAnswer && <AnswerCheck answer={answer} profile={profile} catalog={catalog} />}
-          {!isComplete && (
-            <IncompleteNotice exchange={exchange} errorCode={errorCode} onRetry={onRetry} />
-          )}
-        </>
+      )}
+      {!isStreaming && !isComplete && (
+        <IncompleteNotice exchange={exchange} errorCode={errorCode} onRetry={onRetry} />
       )}
     </Column>
   );
@@ -94,5 +73,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.surface,
     borderBottomRightRadius: SPACING.xs,
   },
-  answerHeader: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -22,16 +22,17 @@ export const chat: typeof english = {
   waiting: 'Denkt nach …',
   checkPending: 'Der Allergie-Check folgt am Ende der Antwort.',
   cutOff: 'Diese Antwort wurde abgebrochen.',
-  unanswered: 'Auf diese Frage gibt es noch keine Antwort.',
+  unanswered: 'Keine Antwort erhalten.',
   offline: 'Du bist offline. Für Antworten brauchst du eine Verbindung.',
   notStored:
     'Die letzten Nachrichten wurden nicht gespeichert. Gib Speicherplatz auf deinem Handy frei.',
   check: {
-    scope: 'Geprüft wird jedes genannte Lebensmittel, auch wenn die Antwort davon abrät.',
+    scope: 'Wir warnen auch vor Lebensmitteln, von denen die KI abrät.',
     notRated:
       'Wir haben keines deiner Allergene gefunden, aber eine Antwort ist keine Zutatenliste. Lies die Etiketten.',
     noAllergies: 'In deinem Profil stehen keine Allergien.',
-    allergiesOnly: 'Medikamente und weitere Gesundheitsangaben prüfen wir hier nicht.',
+    allergiesOnly:
+      'Ob die Antwort zu Medikamenten und weiteren Gesundheitsangaben passt, prüfen wir nicht.',
   },
   emergency: {
     title: 'Das kann ein Notfall sein',

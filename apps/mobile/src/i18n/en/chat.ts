@@ -17,14 +17,14 @@ export const chat = {
   send: 'Send',
   stop: 'Stop the answer',
   aiAnswer: 'AI answer',
-  waiting: 'Thinking …',
+  waiting: 'Thinking…',
   checkPending: 'The allergy check follows when the answer ends.',
   cutOff: 'This answer was cut off.',
-  unanswered: 'This question has no answer yet.',
+  unanswered: 'No answer arrived.',
   offline: 'You are offline. Answers need a connection.',
   notStored: 'The latest messages could not be stored. Free up some space on your phone.',
   check: {
-    scope: 'The check covers every food named, also one that the answer advises against.',
+    scope: 'We also warn of foods that the answer advises against.',
     notRated:
       'We found none of your allergens, but an answer is not an ingredient list. Read the labels.',
     noAllergies: 'Your profile lists no allergies.',
