@@ -2,11 +2,11 @@ import { buildMealEntry, buildWeightEntry } from '@photo-calorie/api/test/builde
 import { listClients, revokeLink } from '@photo-calorie/api/test/coach-requests.ts';
 import { saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
 import { screen, waitFor } from '@testing-library/react-native';
-import { openClient, openCoachAccess, pullToRefresh, startWithLink } from '../coach-actions.ts';
+import { openClient, openCoachAccess, pullToRefresh, startApiWithLink } from '../coach-actions.ts';
 import { expectHeading, expectText, pressControl } from '../user-actions.ts';
 
 it('acceptance 8: with only weight granted, the coach sees the weight chart and a locked diary', async () => {
-  const { api, member, coach } = await startWithLink([]);
+  const { api, member, coach } = await startApiWithLink([]);
   await saveEntries(api, member, [buildWeightEntry({ kg: 68 }), buildMealEntry()]);
   await openCoachAccess(api, member);
 
@@ -24,7 +24,7 @@ it('acceptance 8: with only weight granted, the coach sees the weight chart and 
 });
 
 it("acceptance 9: after the client revokes, the coach's next refresh shows no access", async () => {
-  const { api, member, coach, link } = await startWithLink(['weight']);
+  const { api, member, coach, link } = await startApiWithLink(['weight']);
   await saveEntries(api, member, [buildWeightEntry({ kg: 68 })]);
   await openClient(api, coach);
   await expectText('68 kg');

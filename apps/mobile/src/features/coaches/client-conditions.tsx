@@ -10,13 +10,15 @@ import { Screen } from '../../components/screen.tsx';
 import { Section } from '../../components/section.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { useClientDataQuery } from './client-queries.ts';
+import { EmptyCategoryView } from './empty-category-view.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 
 const TOPICS = ['allergens', 'conditions', 'medications'] as const;
 
 function ConditionList({ profile }: { profile: HealthProfile | null }): ReactNode {
   const { t } = useTranslation(['coaches', 'profiles', 'checks']);
-  if (!profile) return <Notice message={t('client.noProfile')} />;
+  if (!profile)
+    return <EmptyCategoryView grant="profileConditions" message={t('client.noProfile')} />;
 
   const namesByTopic = {
     allergens: profile.allergens.map((text) =>

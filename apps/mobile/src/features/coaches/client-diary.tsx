@@ -3,11 +3,17 @@ import {
   getClientDayRoute,
   listClientIntakesRoute,
 } from '@photo-calorie/api-contract';
-import { type CalendarDate, getTrendRange, sumEatenNutrients } from '@photo-calorie/domain';
+import {
+  type CalendarDate,
+  getTrendRange,
+  MACRO_KEYS,
+  type NutrientTotals,
+  sumEatenNutrients,
+} from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
-import { Row } from '../../components/layout.tsx';
+import { Column } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { Screen } from '../../components/screen.tsx';
@@ -21,9 +27,24 @@ import { ClientMealSheet } from './client-meal-sheet.tsx';
 import { useClientDataQuery } from './client-queries.ts';
 import { StaleNotice } from './stale-notice.tsx';
 
-function ClientDay({ client, date }: { client: Client; date: CalendarDate }): ReactNode {
-  const { t } = useTranslation(['coaches', 'diary']);
+function DayTotals({ totals }: { totals: NutrientTotals }): ReactNode {
+  const { t } = useTranslation('meals');
   const { formatTotal } = useFormatters();
+  const macronutrientTexts = MACRO_KEYS.map(
+    (key) => `${t(`nutrients.${key}`)}\u00a0${formatTotal(totals[key], 'g')}`,
+  );
+  return (
+    <Column accessible>
+      <AppText variant="title">{formatTotal(totals.kcal, 'kcal')}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {macronutrientTexts.join(' · ')}
+      </AppText>
+    </Column>
+  );
+}
+
+function ClientDay({ client, date }: { client: Client; date: CalendarDate }): ReactNode {
+  const { t } = useTranslation('coaches');
   const query = useClientDataQuery(client, getClientDayRoute, {
     params: { clientId: client.id, date },
   });
@@ -37,10 +58,7 @@ function ClientDay({ client, date }: { client: Client; date: CalendarDate }): Re
   return (
     <>
       <StaleNotice query={query} />
-      <Row accessible align="baseline" justify="space-between" wraps>
-        <AppText color="textMuted">{t('diary:eaten')}</AppText>
-        <AppText variant="title">{formatTotal(sumEatenNutrients(entries).kcal, 'kcal')}</AppText>
-      </Row>
+      <DayTotals totals={sumEatenNutrients(entries)} />
       <DayList
         entries={entries}
         renderEntry={(entry) => (

@@ -2,13 +2,13 @@ import { listClientLabValuesRoute } from '@photo-calorie/api-contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { LabMarkerHistory } from '../labs/lab-marker-history.tsx';
 import { LabMarkerList } from '../labs/lab-marker-list.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { useClientDataQuery } from './client-queries.ts';
+import { EmptyCategoryView } from './empty-category-view.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 
 export function ClientLabs({ client, refreshControl }: ClientViewProps): ReactNode {
@@ -24,7 +24,11 @@ export function ClientLabs({ client, refreshControl }: ClientViewProps): ReactNo
         navigation.navigate('ClientLabMarker', { ...params, markerName })
       }
       emptyView={
-        query.data ? <Notice message={t('client.noLabValues')} /> : <QueryFallback query={query} />
+        query.data ? (
+          <EmptyCategoryView grant="labs" message={t('client.noLabValues')} />
+        ) : (
+          <QueryFallback query={query} />
+        )
       }
       refreshControl={refreshControl}
     />

@@ -11,6 +11,7 @@ import { usePlanDate } from '../meal-plans/use-plan-date.ts';
 import { WeekControl } from '../meal-plans/week-control.tsx';
 import type { ClientViewProps } from './client-gate.tsx';
 import { useClientDataQuery } from './client-queries.ts';
+import { EmptyCategoryView } from './empty-category-view.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 
 function PlanDays({
@@ -21,7 +22,8 @@ function PlanDays({
   entries: ClientPlanEntry[];
 }): ReactNode {
   const { t } = useTranslation('coaches');
-  if (entries.length === 0) return <Notice message={t('client.noPlan')} />;
+  if (entries.length === 0)
+    return <EmptyCategoryView grant="mealPlan" message={t('client.noPlan')} />;
 
   return (
     <>

@@ -12,6 +12,7 @@ import { useMealKcalText } from '../meals/use-meal-kcal-text.ts';
 import type { ClientViewProps } from './client-gate.tsx';
 import { ClientMealSheet } from './client-meal-sheet.tsx';
 import { type ClientScan, useClientScansQuery } from './client-queries.ts';
+import { EmptyCategoryView } from './empty-category-view.tsx';
 import { StaleNotice } from './stale-notice.tsx';
 
 export function ClientScans({ client, refreshControl }: ClientViewProps): ReactNode {
@@ -52,7 +53,11 @@ export function ClientScans({ client, refreshControl }: ClientViewProps): ReactN
           </Column>
         }
         ListEmptyComponent={
-          query.data ? <Notice message={t('client.noScans')} /> : <QueryFallback query={query} />
+          query.data ? (
+            <EmptyCategoryView grant="scans" message={t('client.noScans')} />
+          ) : (
+            <QueryFallback query={query} />
+          )
         }
         ListFooterComponent={query.hasNextPage ? <QueryFallback query={query} /> : null}
       />

@@ -33,16 +33,18 @@ function InviteButton({ coachLinks: { links, invites } }: { coachLinks: CoachLin
   const { t } = useTranslation('coaches');
   const { createId } = useServices();
   const inviteMutation = useLinkMutation(createInviteRoute);
+  const linkCount = links.length + invites.length;
 
-  if (links.length + invites.length >= MAX_COACH_LINK_COUNT) {
+  if (linkCount >= MAX_COACH_LINK_COUNT) {
     return <Notice message={t('invite.limit', { maxCount: MAX_COACH_LINK_COUNT })} />;
   }
   return (
     <NameGate>
       <ErrorNotice error={inviteMutation.error} />
       <Button
+        variant={linkCount === 0 ? 'primary' : 'text'}
         icon={UserRoundPlus}
-        label={t('invite.create')}
+        label={linkCount === 0 ? t('invite.create') : t('invite.createAnother')}
         onPress={() => inviteMutation.mutate(createId())}
         isLoading={inviteMutation.isPending}
       />

@@ -1,4 +1,4 @@
-import type { Client } from '@photo-calorie/api-contract';
+import { type Client, GRANTS } from '@photo-calorie/api-contract';
 import { type Language, matchesSearchText } from '@photo-calorie/domain';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
@@ -40,13 +40,20 @@ function searchClients(
 
 function ClientRow({ client, onPress }: { client: Client; onPress: () => void }): ReactNode {
   const { t } = useTranslation('coaches');
-  const grantNames = client.grants.map((grant) => t(`grants.${grant}.title`));
+  const { grants } = client;
+
+  function describeGrants(): string {
+    if (grants.length === 0) return t('home.nothingShared');
+    if (grants.length === GRANTS.length) return t('home.everythingShared');
+    return grants.map((grant) => t(`grants.${grant}.title`)).join(', ');
+  }
+
   return (
     <ListCard>
       <ListRow
-        icon={client.grants.length > 0 ? UserRound : Lock}
+        icon={grants.length > 0 ? UserRound : Lock}
         title={client.displayName || t('unnamed')}
-        subtitle={grantNames.join(' · ') || t('home.nothingShared')}
+        subtitle={describeGrants()}
         onPress={onPress}
       />
     </ListCard>

@@ -19,12 +19,17 @@ import { useSession } from '../../services/session/session.ts';
 
 export const COACH_LINKS_QUERY_KEY = ['coachLinks'];
 
+const OPEN_INVITE_POLL_INTERVAL_MS = 10_000;
+
 export function useCoachLinksQuery(): UseQueryResult<CoachLinks> {
   const { callApi } = useSession();
   return useQuery({
     queryKey: COACH_LINKS_QUERY_KEY,
     queryFn: () => callApi(listCoachLinksRoute, {}),
     staleTime: 0,
+    // The coach often redeems the code while the member still shows it.
+    refetchInterval: ({ state }) =>
+      state.data?.invites.length ? OPEN_INVITE_POLL_INTERVAL_MS : false,
   });
 }
 

@@ -30,20 +30,25 @@ export function InviteCard({ invite }: { invite: Invite }): ReactNode {
         <AppText variant="captionStrong" color="textMuted" role="heading">
           {t('invite.title')}
         </AppText>
-        <AppText variant="title" color="accent" selectable isCentered style={styles.code}>
+        <AppText
+          variant="title"
+          color="accent"
+          selectable
+          isCentered
+          maxFontSizeMultiplier={1.15}
+          style={styles.code}
+        >
           {invite.code}
         </AppText>
         <AppText variant="caption" color="textMuted" isCentered>
           {t('invite.validity', { time })}
         </AppText>
       </Column>
+      <AppText color="textMuted" isCentered>
+        {t('invite.nextStep')}
+      </AppText>
       <Column>
-        <Button
-          variant="secondary"
-          icon={ShareIcon}
-          label={t('invite.share')}
-          onPress={shareCode}
-        />
+        <Button icon={ShareIcon} label={t('invite.share')} onPress={shareCode} />
         <EndLinkButton
           label={t('invite.withdraw')}
           title={t('invite.withdrawTitle')}

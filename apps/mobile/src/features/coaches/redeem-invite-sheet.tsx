@@ -20,7 +20,14 @@ export function RedeemInviteSheet({ onRedeemed, onClose }: RedeemInviteSheetProp
   const hasText = text.trim() !== '';
 
   function redeemInvite(): void {
-    if (hasText) redeemMutation.mutate(text, { onSuccess: onRedeemed });
+    // The code works once, so a second request would report the first one's success as an error.
+    if (hasText && !redeemMutation.isPending)
+      redeemMutation.mutate(text, { onSuccess: onRedeemed });
+  }
+
+  function editText(newText: string): void {
+    setText(newText);
+    if (redeemMutation.isError) redeemMutation.reset();
   }
 
   return (
@@ -30,11 +37,12 @@ export function RedeemInviteSheet({ onRedeemed, onClose }: RedeemInviteSheetProp
         hint={t('redeem.hint')}
         errorMessage={redeemMutation.error ? getErrorMessage(redeemMutation.error) : undefined}
         value={text}
-        onChangeText={setText}
+        onChangeText={editText}
         onSubmitEditing={redeemInvite}
         maxLength={MAX_INVITE_TEXT_LENGTH}
         autoCapitalize="characters"
         autoCorrect={false}
+        enterKeyHint="go"
         autoFocus
       />
       <Button

@@ -2,7 +2,7 @@ import type { coaches as english } from '../en/coaches.ts';
 
 export const coaches: typeof english = {
   unnamed: 'Ohne Namen',
-  stale: 'Das ließ sich nicht aktualisieren und ist vielleicht veraltet. Prüfe deine Verbindung.',
+  stale: 'Diese Ansicht ist vielleicht nicht aktuell. Prüfe deine Verbindung.',
   grants: {
     diary: {
       title: 'Tagebuch',
@@ -17,7 +17,7 @@ export const coaches: typeof english = {
     },
     profileConditions: {
       title: 'Erkrankungen und Allergien',
-      scope: 'Auch deine Medikamente sowie Prüfergebnisse und Notizen der geteilten Mahlzeiten.',
+      scope: 'Auch deine Medikamente sowie Checks und Notizen der geteilten Mahlzeiten.',
     },
   },
   name: {
@@ -33,15 +33,17 @@ export const coaches: typeof english = {
     noEmail: 'Keine E-Mail-Adresse',
     readOnly:
       'Prüfe, ob das dein Coach ist. Diese Person kann lesen, was du einschaltest, und nichts ändern.',
-    foodHint: 'Schon was du isst, kann auf eine Allergie oder Erkrankung hindeuten.',
+    foodHint: 'Auch deine Mahlzeiten können auf eine Allergie oder Erkrankung hindeuten.',
     revoke: 'Zugriff entziehen',
     revokeTitle: '{{name}} den Zugriff entziehen?',
     revokeMessage: 'Er endet sofort. Um wieder zu teilen, brauchst du eine neue Einladung.',
   },
   invite: {
     create: 'Coach einladen',
+    createAnother: 'Weitere Einladung',
     title: 'Einladungscode',
     validity: 'Für einen Coach, gültig bis {{time}}',
+    nextStep: 'Sobald dein Coach ihn eingelöst hat, wählst du hier, was du freigibst.',
     share: 'Code teilen',
     message:
       'Ich möchte in Photo Calorie mit dir arbeiten. Melde dich als Coach an und gib diesen Einladungscode ein: {{code}}\nEr gilt einmal, bis {{time}}.',
@@ -56,10 +58,11 @@ export const coaches: typeof english = {
     search: 'Nach Namen suchen',
     emptyTitle: 'Du betreust noch niemanden',
     emptyMessage:
-      'Bitte um einen Einladungscode. Mitglieder erstellen ihn im Profil unter Coach-Zugriff.',
+      'Lass dir einen Einladungscode geben. Mitglieder erstellen ihn im Profil unter „Coach-Zugriff“.',
     noMatchTitle: 'Niemanden gefunden',
     noMatchMessage: 'Prüfe die Schreibweise oder suche nach einem Teil des Namens.',
     nothingShared: 'Noch nichts freigegeben',
+    everythingShared: 'Alles freigegeben',
   },
   redeem: {
     title: 'Mitglied hinzufügen',
@@ -70,13 +73,13 @@ export const coaches: typeof english = {
     title: 'Mitglied',
     shared: 'Für dich freigegeben',
     notShared: 'Nicht freigegeben',
-    notSharedHint: 'Nur {{name}} kann das freigeben, im Profil unter Coach-Zugriff.',
+    notSharedHint: 'Nur {{name}} kann das freigeben, im Profil unter „Coach-Zugriff“.',
     locked: 'Gesperrt',
     lockedMessage: '{{name}} teilt diesen Bereich nicht mit dir.',
     noAccessTitle: 'Kein Zugriff',
     noAccessMessage:
-      'Die Verbindung wurde beendet. Bitte um einen neuen Einladungscode, um weiterzumachen.',
-    showClients: 'Alle Mitglieder zeigen',
+      'Die Betreuung wurde beendet. Um weiterzumachen, brauchst du einen neuen Einladungscode.',
+    showClients: 'Zur Übersicht',
     remove: 'Mitglied entfernen',
     removeTitle: '{{name}} entfernen?',
     removeMessage: 'Dein Zugriff endet sofort. Nur eine neue Einladung stellt ihn wieder her.',
@@ -92,8 +95,7 @@ export const coaches: typeof english = {
     noProfile: 'Das Profil ist noch nicht eingerichtet.',
     noPortions:
       'Die Kalorien gelten für eine Portion. Die geplanten Mengen würden das Gewicht verraten, das nicht freigegeben ist.',
-    noChecks:
-      'Du siehst keine Prüfergebnisse, weil Erkrankungen und Allergien nicht freigegeben sind.',
+    noChecks: 'Du siehst keine Checks, weil Erkrankungen und Allergien nicht freigegeben sind.',
     quickScan: 'Das war ein Schnellscan. Geprüft wurden nur Allergien.',
     allergens: 'Allergien',
     conditions: 'Erkrankungen',

@@ -35,8 +35,10 @@ export const coaches = {
   },
   invite: {
     create: 'Invite a coach',
+    createAnother: 'Invite another coach',
     title: 'Invite code',
     validity: 'For one coach, valid until {{time}}',
+    nextStep: 'Once your coach has redeemed it, you choose here what to share.',
     share: 'Share the code',
     message:
       'I would like to work with you in Photo Calorie. Sign in as a coach and enter this invite code: {{code}}\nIt works once, until {{time}}.',
@@ -54,6 +56,7 @@ export const coaches = {
     noMatchTitle: 'No client found',
     noMatchMessage: 'Check the spelling or try a part of the name.',
     nothingShared: 'Nothing shared yet',
+    everythingShared: 'Everything shared',
   },
   redeem: {
     title: 'Add a client',
@@ -68,7 +71,7 @@ export const coaches = {
     locked: 'Locked',
     lockedMessage: '{{name}} does not share this with you.',
     noAccessTitle: 'No access',
-    noAccessMessage: 'This link has ended. To continue, ask for a new invite code.',
+    noAccessMessage: 'You no longer coach this client. To continue, ask for a new invite code.',
     showClients: 'Show all clients',
     remove: 'Remove client',
     removeTitle: 'Remove {{name}}?',

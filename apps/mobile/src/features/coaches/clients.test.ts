@@ -10,7 +10,7 @@ import {
   createCoach,
   createInvite,
   createSharingMember,
-  listClients,
+  linkCoach,
   redeemInvite,
   revokeLink,
   setGrant,
@@ -18,14 +18,14 @@ import {
 import { saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
 import { buildLabValue } from '@photo-calorie/api/test/lab-builders.ts';
 import { buildMeal } from '@photo-calorie/domain/test';
-import { screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import {
-  launchAs,
+  delayRequests,
+  launchAsUser,
   openClient,
-  openCoachAccess,
   pullToRefresh,
-  startWithLink,
+  sendDelayedRequests,
+  startApiWithLink,
 } from '../../../test/coach-actions.ts';
 import { startTestApi } from '../../../test/test-api.ts';
 import {
@@ -37,86 +37,11 @@ import {
   setConnection,
 } from '../../../test/user-actions.ts';
 
-const CODE_PATTERN = /^[A-Z]{4}-\d{3}-\d{3}$/;
 const WITHDRAWN = { isGranted: false, version: 2 };
 
-describe('Coach access', () => {
-  it('asks for the consent and a name before the first invite', async () => {
-    const api = await startTestApi();
-    await openCoachAccess(api, await api.createMember());
+const { timeZone: systemTimeZone } = Intl.DateTimeFormat().resolvedOptions();
 
-    await pressControl('switch', /^Allow sharing/);
-    await pressButton('Add your name');
-    await enterText('Name', 'Test Member');
-    await pressButton('Save');
-    await pressButton('Invite a coach');
-
-    await expectText(CODE_PATTERN);
-  });
-
-  it('shares a message that a coach can redeem', async () => {
-    const api = await startTestApi();
-    const shareText = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    await openCoachAccess(api, await createSharingMember(api));
-
-    await pressButton('Invite a coach');
-    await pressButton('Share the code');
-
-    const [{ message }] = shareText.mock.lastCall;
-    expect((await redeemInvite(api, await createCoach(api), message)).status).toBe(200);
-  });
-
-  it("shows the coach's name and e-mail address", async () => {
-    const { api, member, coach } = await startWithLink([]);
-
-    await openCoachAccess(api, member);
-
-    await expectHeading('Test Coach');
-    await expectText(coach.account.email);
-  });
-
-  it('keeps a grant off when the request that switched it on arrives last', async () => {
-    const { api, member, coach } = await startWithLink([]);
-    const phone = await openCoachAccess(api, member);
-    const { sendRequest } = phone;
-    const delayedRequests = [];
-    phone.sendRequest = (url, init) =>
-      init.method === 'PUT'
-        ? new Promise((resolve) => delayedRequests.push(() => sendRequest(url, init).then(resolve)))
-        : sendRequest(url, init);
-
-    await pressControl('switch', /^Diary/);
-    await screen.findByRole('switch', { name: /^Diary/, checked: true });
-    await pressControl('switch', /^Diary/);
-    await waitFor(() => expect(delayedRequests).toHaveLength(2));
-    for (const sendDelayedRequest of delayedRequests.reverse()) await sendDelayedRequest();
-
-    expect(await listClients(api, coach)).toMatchObject([{ grants: [] }]);
-    expect(screen.getByRole('switch', { name: /^Diary/, checked: false })).toBeOnTheScreen();
-  });
-
-  it('shows a grant as on again when withdrawing it fails', async () => {
-    const { api, member } = await startWithLink(['diary']);
-    const phone = await openCoachAccess(api, member);
-    await expectHeading('Test Coach');
-    await setConnection(phone, false);
-
-    await pressControl('switch', /^Diary/);
-
-    await expectText(/may be out of date/);
-    expect(await screen.findByRole('switch', { name: /^Diary/, checked: true })).toBeOnTheScreen();
-  });
-
-  it('revokes a coach', async () => {
-    const { api, member, coach } = await startWithLink(['diary']);
-    await openCoachAccess(api, member);
-
-    await pressButton('Revoke access');
-
-    await expectHeading('Work with a coach');
-    expect(await listClients(api, coach)).toEqual([]);
-  });
-});
+afterEach(() => globalThis.setSystemTimeZone(systemTimeZone));
 
 describe('Coach Home', () => {
   async function enterCode(code) {
@@ -128,16 +53,30 @@ describe('Coach Home', () => {
   it('opens a new client with every category locked', async () => {
     const api = await startTestApi();
     const { code } = await createInvite(api, await createSharingMember(api));
-    await launchAs(api, await createCoach(api));
+    await launchAsUser(api, await createCoach(api));
 
     await enterCode(code.toLowerCase());
 
     expect(await screen.findAllByLabelText(/: Locked$/)).toHaveLength(6);
   });
 
+  it('ignores the return key while the code is being redeemed', async () => {
+    const api = await startTestApi();
+    const { code } = await createInvite(api, await createSharingMember(api));
+    const phone = await launchAsUser(api, await createCoach(api));
+    const delayedRequests = delayRequests(phone, 'POST');
+    await enterCode(code);
+    await screen.findByRole('button', { name: 'Redeem the code', busy: true });
+
+    await fireEventAsync(screen.getByLabelText('Invite code'), 'submitEditing');
+    await sendDelayedRequests(delayedRequests);
+
+    await expectHeading('Not shared');
+  });
+
   it('explains a wrong code', async () => {
     const api = await startTestApi();
-    await launchAs(api, await createCoach(api));
+    await launchAsUser(api, await createCoach(api));
 
     await enterCode('KMRW-000-000');
 
@@ -151,7 +90,7 @@ describe('Coach Home', () => {
       const member = await createSharingMember(api, { displayName: `Member ${index}` });
       await redeemInvite(api, coach, (await createInvite(api, member)).code);
     }
-    await launchAs(api, coach);
+    await launchAsUser(api, coach);
 
     await enterText('Search by name', '39 mem');
 
@@ -160,21 +99,23 @@ describe('Coach Home', () => {
 });
 
 describe('the client view', () => {
-  it("opens the diary on the client's date", async () => {
-    const { api, member, coach } = await startWithLink(['diary'], {
-      timeZone: 'Pacific/Pago_Pago',
-    });
-    await saveEntries(api, member, [buildWaterEntry({ date: '2027-07-09' })]);
+  it("opens the diary on the Berlin client's date for a coach in Los Angeles", async () => {
+    globalThis.setSystemTimeZone('America/Los_Angeles');
+    const api = await startTestApi();
+    await api.setClock('2027-02-10T06:00:00Z');
+    const member = await createSharingMember(api);
+    await saveEntries(api, member, [buildWaterEntry({ date: '2027-02-10', ml: 250 })]);
+    const { coach } = await linkCoach(api, member, ['diary']);
     await openClient(api, coach);
 
     await pressButton('Diary');
 
     await expectHeading('250 ml');
-    expect(screen.getByRole('radio', { name: /^Friday/, checked: true })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /10 February/, checked: true })).toBeOnTheScreen();
   });
 
   it("moves an open diary to the client's new day", async () => {
-    const { api, coach } = await startWithLink(['diary']);
+    const { api, coach } = await startApiWithLink(['diary']);
     await openClient(api, coach);
     await pressButton('Diary');
     await expectText('Nothing was logged on this day.');
@@ -186,7 +127,7 @@ describe('the client view', () => {
   });
 
   it('shows exercise without calories unless the weight is shared', async () => {
-    const { api, member, coach } = await startWithLink(['diary']);
+    const { api, member, coach } = await startApiWithLink(['diary']);
     await saveEntries(api, member, [buildExerciseEntry()]);
     await openClient(api, coach);
 
@@ -196,7 +137,7 @@ describe('the client view', () => {
   });
 
   it("rates a meal for the client's profile", async () => {
-    const { api, member, coach } = await startWithLink(['diary', 'profileConditions'], {
+    const { api, member, coach } = await startApiWithLink(['diary', 'profileConditions'], {
       profile: { allergens: ['milk'] },
     });
     await saveEntries(api, member, [
@@ -211,7 +152,7 @@ describe('the client view', () => {
   });
 
   it('says why a scan has no check results', async () => {
-    const { api, member, coach } = await startWithLink(['scans']);
+    const { api, member, coach } = await startApiWithLink(['scans']);
     await api.scanPhoto(member);
     await openClient(api, coach);
 
@@ -222,7 +163,7 @@ describe('the client view', () => {
   });
 
   it('marks lab values that could not be updated', async () => {
-    const { api, member, coach } = await startWithLink(['labs']);
+    const { api, member, coach } = await startApiWithLink(['labs']);
     await api.callRouteAs(member, saveLabValuesRoute, { body: { values: [buildLabValue()] } });
     const phone = await openClient(api, coach);
     await pressButton('Lab values');
@@ -235,7 +176,7 @@ describe('the client view', () => {
   });
 
   it("opens a lab marker's history", async () => {
-    const { api, member, coach } = await startWithLink(['labs']);
+    const { api, member, coach } = await startApiWithLink(['labs']);
     await api.callRouteAs(member, saveLabValuesRoute, { body: { values: [buildLabValue()] } });
     await openClient(api, coach);
 
@@ -246,7 +187,7 @@ describe('the client view', () => {
   });
 
   it('says why the plan has no portions', async () => {
-    const { api, member, coach } = await startWithLink(['mealPlan']);
+    const { api, member, coach } = await startApiWithLink(['mealPlan']);
     await api.callRouteAs(member, generateMealPlanRoute, {
       params: { weekStart: '2027-07-05' },
       body: { generationId: randomUUID(), keptSlots: [] },
@@ -259,7 +200,7 @@ describe('the client view', () => {
   });
 
   it('lists the conditions', async () => {
-    const { api, coach } = await startWithLink(['profileConditions'], {
+    const { api, coach } = await startApiWithLink(['profileConditions'], {
       profile: { conditions: ['hypertension'] },
     });
     await openClient(api, coach);
@@ -270,7 +211,7 @@ describe('the client view', () => {
   });
 
   it('locks an open category as soon as the API refuses it', async () => {
-    const { api, coach, link } = await startWithLink(['diary']);
+    const { api, coach, link } = await startApiWithLink(['diary']);
     await openClient(api, coach);
     await pressButton('Diary');
     await expectText('Nothing was logged on this day.');
@@ -282,7 +223,7 @@ describe('the client view', () => {
   });
 
   it('drops refused data even if the client list cannot be loaded', async () => {
-    const { api, member, coach, link } = await startWithLink(['weight']);
+    const { api, member, coach, link } = await startApiWithLink(['weight']);
     await saveEntries(api, member, [buildWeightEntry({ kg: 68 })]);
     const phone = await openClient(api, coach);
     await expectText('68 kg');
@@ -300,7 +241,7 @@ describe('the client view', () => {
   });
 
   it('persists no client data', async () => {
-    const { api, member, coach } = await startWithLink(['weight']);
+    const { api, member, coach } = await startApiWithLink(['weight']);
     await saveEntries(api, member, [buildWeightEntry({ kg: 68 })]);
     const phone = await openClient(api, coach);
     await expectText('68 kg');
@@ -313,7 +254,7 @@ describe('the client view', () => {
   });
 
   it('removes the client', async () => {
-    const { api, coach } = await startWithLink(['diary']);
+    const { api, coach } = await startApiWithLink(['diary']);
     await openClient(api, coach);
 
     await pressButton('Remove client');
