@@ -21,10 +21,15 @@ export function IngredientLineSheet({
   const { t } = useTranslation(['recipeImports', 'common']);
   const [text, setText] = useState(line);
   const isTooLong = text.length > MAX_INGREDIENT_LINE_LENGTH;
+  const isValid = !isTooLong && text.trim() !== '';
 
   function submitLine(newLine: string | null): void {
     onSubmit(newLine);
     onClose();
+  }
+
+  function submitText(): void {
+    if (isValid) submitLine(text.trim());
   }
 
   return (
@@ -41,13 +46,11 @@ export function IngredientLineSheet({
         }
         value={text}
         onChangeText={setText}
+        onSubmitEditing={submitText}
+        enterKeyHint="done"
         autoFocus
       />
-      <Button
-        label={t('common:done')}
-        onPress={() => submitLine(text.trim())}
-        isDisabled={isTooLong || text.trim() === ''}
-      />
+      <Button label={t('common:done')} onPress={submitText} isDisabled={!isValid} />
       {line !== '' && (
         <Button
           variant="destructive"

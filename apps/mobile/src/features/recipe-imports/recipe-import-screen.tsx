@@ -80,17 +80,17 @@ export function RecipeImportScreen({ navigation }: ScreenProps<'RecipeImport'>):
         getLabel={(value) => t(`source.kinds.${value}`)}
         onSelect={selectKind}
       />
-      {kind === 'screenshot' ? (
-        <StateView icon={ScanText} title={t('screenshot.title')} message={t('screenshot.hint')} />
-      ) : (
-        <SourceTextField key={kind} control={control} kind={kind} onSubmit={startImport} />
-      )}
       <ImportFailureNotice
         error={importMutation.error}
         onPasteText={() => selectKind('text')}
         onPickScreenshot={importScreenshot}
       />
       {pickMutation.isError && <Notice isError message={t('photos:readFailed')} />}
+      {kind === 'screenshot' ? (
+        <StateView icon={ScanText} title={t('screenshot.title')} message={t('screenshot.hint')} />
+      ) : (
+        <SourceTextField key={kind} control={control} kind={kind} onSubmit={startImport} />
+      )}
       {!importMutation.isError && <Notice icon={Lock} message={t('source.privacy')} />}
     </Screen>
   );

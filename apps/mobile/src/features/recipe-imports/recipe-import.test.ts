@@ -6,7 +6,7 @@ import {
   PEANUT_NOODLES_CAPTION,
   RECIPE_PAGE_URL,
 } from '@photo-calorie/api/test/recipe-pages.ts';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchAsMember } from '../../../test/launch-app.tsx';
 import { importLink, openRecipeImport } from '../../../test/recipe-import-actions.ts';
 import {
@@ -15,6 +15,7 @@ import {
   expectText,
   pressButton,
   pressControl,
+  setConnection,
 } from '../../../test/user-actions.ts';
 
 async function launchImport(profile = { allergens: ['peanuts'] }) {
@@ -45,11 +46,22 @@ async function expectSavedRecipes({ api, member }, expectedRecipes) {
 }
 
 describe('choosing a source', () => {
-  it('offers to paste the text of an unreadable link', async () => {
-    const { api } = await launchImport();
-    await api.setPages({ [RECIPE_PAGE_URL]: LOGIN_PAGE });
+  it.each([
+    ['an error status', {}],
+    ['a login page', { [RECIPE_PAGE_URL]: LOGIN_PAGE }],
+  ])('calls a link with %s unreadable and saves nothing', async (_response, pages) => {
+    const context = await launchImport();
+    await context.api.setPages(pages);
+
     await importLink(RECIPE_PAGE_URL);
+
     await expectText('This link can’t be read');
+    await expectSavedRecipes(context, []);
+  });
+
+  it('offers to paste the text of an unreadable link', async () => {
+    await launchImport();
+    await importLink(RECIPE_PAGE_URL);
 
     await pressButton('Paste the text');
     await enterText('Recipe text', PEANUT_NOODLES_CAPTION);
@@ -60,7 +72,7 @@ describe('choosing a source', () => {
 
   it('keeps the link while the phone is offline', async () => {
     const { phone } = await launchImport();
-    await act(async () => phone.setOnline(false));
+    await setConnection(phone, false);
 
     await importLink(RECIPE_PAGE_URL);
 
@@ -171,11 +183,11 @@ describe('reviewing a draft', () => {
     await enterText('Title', 'Noodles');
     await pressButton('60 g peanuts');
     await pressButton('Remove the ingredient');
-    await act(async () => context.phone.setOnline(false));
+    await setConnection(context.phone, false);
     await pressButton('Save recipe');
     await expectText(/^The server cannot be reached/);
 
-    await act(async () => context.phone.setOnline(true));
+    await setConnection(context.phone, true);
     await pressButton('Save recipe');
 
     await expectSavedRecipes(context, [
@@ -185,7 +197,18 @@ describe('reviewing a draft', () => {
 });
 
 describe('a saved import', () => {
-  it('for 4 adds 450 g instead of 300 g to the list at 6 servings', async () => {
+  it('can be deleted although its page had a title of 3,000 characters', async () => {
+    const context = await launchImport();
+    await importPage(context.api, { name: 'x'.repeat(3000) });
+    await pressButton('Save recipe');
+    await expectSavedRecipes(context, [{ title: `${'x'.repeat(119)}…` }]);
+
+    await pressButton('Delete the recipe');
+
+    await expectSavedRecipes(context, []);
+  });
+
+  it('scales 300 g for 4 servings to 450 g on the list for 6', async () => {
     const { api, member } = await launchImport();
     await importPage(api, { recipeYield: '4', recipeIngredient: ['300 g rice'] });
     await pressButton('Save recipe');

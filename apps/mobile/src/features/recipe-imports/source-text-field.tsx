@@ -27,7 +27,7 @@ export function SourceTextField({ control, kind, onSubmit }: SourceTextFieldProp
   const { t } = useTranslation(['recipeImports', 'common']);
   const { formatNumber } = useFormatters();
 
-  function validate(text: string): true | string {
+  function validateText(text: string): true | string {
     if (text.trim() === '') return t(`${kind}.empty`);
     return (
       text.length <= MAX_SOURCE_TEXT_LENGTH ||
@@ -38,7 +38,7 @@ export function SourceTextField({ control, kind, onSubmit }: SourceTextFieldProp
   const {
     field: { value, onChange },
     fieldState,
-  } = useController({ control, name: kind, rules: { validate } });
+  } = useController({ control, name: kind, rules: { validate: validateText } });
 
   return (
     <TextField

@@ -38,21 +38,21 @@ export const recipeImports: typeof english = {
     recipeTitle: 'Titel',
     titleMissing: 'Gib einen Titel ein.',
     servings: 'Portionen',
-    servingsHint: 'So viele Portionen ergeben die Mengen unten.',
+    servingsHint: 'Für so viele reichen die Zutaten.',
     servingsNotStated: 'In der Quelle haben wir keine Portionsangabe gefunden. Wie viele sind es?',
     servingsOutOfRange: 'Gib eine Zahl von {{min}} bis {{max}} ein.',
     perServing: 'Pro Portion',
     nutrientsNote: 'Nährwerte und Checks gelten für eine Portion.',
     origins: {
       structuredData: 'So stehen sie auf der Rezeptseite. Tippe auf eine Zeile, um sie zu ändern.',
-      text: 'Eine KI hat sie aus dem Text übernommen, den auch die Checks lesen. Tippe auf eine Zeile, um sie zu ändern.',
+      text: 'Eine KI hat sie aus dem Text übernommen. Die Checks prüfen auch den Text selbst. Tippe auf eine Zeile, um sie zu ändern.',
       screenshot:
         'Eine KI hat sie aus deinem Screenshot gelesen. Sie kann Zeilen übersehen oder falsch lesen.',
     },
     unconfirmedTitle: 'Noch keine Entwarnung',
     unconfirmed: 'Vergleiche die Zutaten mit deinem Screenshot und bestätige sie unten.',
     confirm: 'Die Liste stimmt mit meinem Screenshot überein',
-    mealSlots: 'Passt als',
+    mealSlots: 'Geeignet für',
     save: 'Rezept speichern',
     problems: {
       title: 'Gib zum Speichern einen Titel ein.',
@@ -60,7 +60,7 @@ export const recipeImports: typeof english = {
       noIngredients: 'Füge mindestens eine Zutat hinzu.',
       tooManyIngredients: 'Ein Rezept kann höchstens {{maxCount}} Zutaten haben. Entferne einige.',
       unconfirmed: 'Bestätige, dass die Zutaten mit deinem Screenshot übereinstimmen.',
-      mealSlots: 'Wähle unter „Passt als“ mindestens eine Mahlzeit.',
+      mealSlots: 'Wähle unter „Geeignet für“ mindestens eine Mahlzeit.',
     },
   },
   sourceDoubt: {

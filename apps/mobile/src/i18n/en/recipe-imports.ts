@@ -43,7 +43,7 @@ export const recipeImports = {
     nutrientsNote: 'Nutrients and checks are for one serving.',
     origins: {
       structuredData: 'As the recipe page lists them. Tap a line to change it.',
-      text: 'An AI copied these from the text, which the checks also read. Tap a line to change it.',
+      text: 'An AI copied these from the text. The checks also read the text itself. Tap a line to change it.',
       screenshot: 'An AI read these from your screenshot. It can miss or misread a line.',
     },
     unconfirmedTitle: 'No all-clear yet',
