@@ -1,11 +1,10 @@
 // Minimal pages in the structure of each platform's response. None is a recording.
 
+export const PEANUT_NOODLES_LINES = ['200 g rice noodles', '60 g peanuts', '150 g carrots'];
 export const PEANUT_NOODLES_CAPTION = [
   'Quick noodles',
   'Serves 2',
-  '200 g rice noodles',
-  '60 g peanuts',
-  '150 g carrots',
+  ...PEANUT_NOODLES_LINES,
   '1. Boil, chop and toss.',
 ].join('\n');
 
@@ -54,7 +53,7 @@ export function buildRecipeNode(overrides = {}) {
     '@type': 'Recipe',
     name: 'Quick dinner',
     recipeYield: '2 servings',
-    recipeIngredient: ['200 g rice noodles', '60 g peanuts', '150 g carrots'],
+    recipeIngredient: PEANUT_NOODLES_LINES,
     ...overrides,
   };
 }
@@ -67,7 +66,7 @@ export function buildRecipeReply(overrides = {}) {
   return {
     title: 'Quick noodles',
     servings: 2,
-    ingredients: ['200 g rice noodles', '60 g peanuts', '150 g carrots'],
+    ingredients: PEANUT_NOODLES_LINES,
     steps: [],
     ...overrides,
   };

@@ -1,6 +1,6 @@
 import { load } from 'cheerio/slim';
 
-const LINE_BREAK = /\r\n?|[\u2028\u2029]/g;
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // Instagram's authors pad captions with U+2800, the blank Braille pattern.
 const SPACES = /(?:[^\S\n]|\u2800)+/g;
 const INVISIBLE_CHARACTER = /(?![\t\n])[\p{Cc}\p{Cf}\p{Cs}]/gu;

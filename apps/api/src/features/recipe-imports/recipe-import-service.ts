@@ -11,6 +11,7 @@ import { normalizePhoto } from '../scans/normalize-photo.ts';
 import { cleanText } from './clean-text.ts';
 import { createDraft } from './create-draft.ts';
 import { importLink } from './import-link.ts';
+import { listSentencesWithUnlistedFoods } from './unlisted-foods.ts';
 import { verifyRecipe } from './verify-recipe.ts';
 
 // Links make the API fetch pages even when they need no model call.
@@ -41,7 +42,8 @@ async function importScreenshot(
   await consumeModelCall(dependencies, userId);
   const screenshot = await normalizePhoto(photoBase64, SCREENSHOT_MAX_SIDE_PX);
   const recipe = await dependencies.visionModel.parseRecipe({ screenshot, language });
-  return createDraft(recipe, { origin: 'screenshot', sourceUrl: null, sourceText: '' });
+  const sourceText = listSentencesWithUnlistedFoods(recipe, dependencies.catalog).join('\n');
+  return createDraft(recipe, { origin: 'screenshot', sourceUrl: null, sourceText });
 }
 
 function importSource(
