@@ -1,3 +1,6 @@
+// These texts are a file format on which members' spreadsheets depend. They are kept apart from
+// the app's labels, so that rewording a screen changes no export.
+
 const english = {
   delimiter: ',',
   decimalMark: '.',

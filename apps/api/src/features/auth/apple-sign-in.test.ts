@@ -1,8 +1,11 @@
-import { createAppleNonceRoute, signInWithAppleRoute } from '@photo-calorie/api-contract';
+import {
+  createAppleNonceRoute,
+  deleteAccountRoute,
+  signInWithAppleRoute,
+} from '@photo-calorie/api-contract';
 import { describe, expect, vi } from 'vitest';
 import { it } from '../../../test/fixtures.ts';
 import { runCleanup } from '../../cleanup.ts';
-import { queueAppleRevocation } from './apple-revocations.ts';
 
 async function createNonce(api) {
   return (await api.callRoute(null, createAppleNonceRoute)).body.nonce;
@@ -20,13 +23,6 @@ async function signIn(
     registration: { role, country: 'DE', timeZone: 'Europe/Berlin' },
   };
   return (await api.callRoute(null, signInWithAppleRoute, { body })).body;
-}
-
-function deleteUser({ dependencies: { database, clock } }, userId) {
-  return database.transaction().execute(async (transaction) => {
-    await queueAppleRevocation(transaction, userId, clock.getTime());
-    await transaction.deleteFrom('users').where('id', '=', userId).execute();
-  });
 }
 
 describe('Sign in with Apple', () => {
@@ -103,7 +99,7 @@ describe('Sign in with Apple', () => {
 
 describe("a deleted account's refresh token", () => {
   it('is revoked once by parallel cleanup jobs', async ({ api }) => {
-    await deleteUser(api, (await signIn(api)).account.id);
+    await api.callRoute(await signIn(api), deleteAccountRoute);
 
     await Promise.all([runCleanup(api.dependencies), runCleanup(api.dependencies)]);
 
@@ -111,7 +107,7 @@ describe("a deleted account's refresh token", () => {
   });
 
   it('is revoked an hour after a failed attempt', async ({ api }) => {
-    await deleteUser(api, (await signIn(api)).account.id);
+    await api.callRoute(await signIn(api), deleteAccountRoute);
     vi.spyOn(api.dependencies.appleTokenVerifier, 'revokeToken').mockRejectedValueOnce(
       new Error('outage'),
     );

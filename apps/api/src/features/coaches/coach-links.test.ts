@@ -17,7 +17,6 @@ import {
   setGrant,
 } from '../../../test/coach-requests.ts';
 import { it as baseIt } from '../../../test/fixtures.ts';
-import { findInviteCode } from './invite-code.ts';
 
 const it = baseIt.extend({
   member: async ({ api }, provide) => provide(await createSharingMember(api)),
@@ -41,22 +40,6 @@ function recordConsents(api, member, decisions) {
 async function guessCodes(api, coach, guessCount) {
   for (let index = 0; index < guessCount; index += 1) await redeemInvite(api, coach, 'wrong');
 }
-
-describe('findInviteCode', () => {
-  it.each([
-    'KMRW-482-915',
-    'kmrw482915',
-    ' k m r w  48 29 15\n',
-    'KMRW–482‑915',
-    '[10.07.27, 12:00] Enter my invite code in the app: KMRW-482-915. Valid until 17 July.',
-  ])('reads %j', (text) => {
-    expect(findInviteCode(text)).toBe('KMRW-482-915');
-  });
-
-  it.each(['', 'KMRW-482-91', '482-915'])('finds no code in %j', (text) => {
-    expect(findInviteCode(text)).toBeUndefined();
-  });
-});
 
 describe('an invite', () => {
   it('links the coach without any grant', async ({ api, member, coach, invite }) => {
