@@ -224,6 +224,14 @@ describe('the Google Play client', () => {
     expect((await verifier.verifyPurchase('token-1')).status).toBe('active');
   });
 
+  it('ignores HTTPS_PROXY', async () => {
+    vi.stubEnv('HTTPS_PROXY', (await startJsonServer({})).url);
+    onTestFinished(() => vi.unstubAllEnvs());
+    const verifier = await createVerifier();
+
+    expect((await verifier.verifyPurchase('token-1')).status).toBe('active');
+  });
+
   it("writes nothing to the library's debug log", async () => {
     const writeDebugLog = vi.spyOn(auth.JWT.log, 'debug');
     onTestFinished(() => writeDebugLog.mockRestore());
