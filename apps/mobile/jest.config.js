@@ -35,8 +35,6 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which doubles the time on two.
   maxWorkers: Math.min(availableParallelism(), 4),
-  // A worker grows with each test file, and a large one exits too slowly for Jest's 500 ms limit.
-  workerIdleMemoryLimit: '400MB',
   projects: [
     createProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/src/**/*.test.{ts,tsx}']),
     createProject('android', [ACCEPTANCE_TESTS, '<rootDir>/src/services/native/*.test.{ts,tsx}']),
