@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 import { useErrorToast } from '../i18n/use-error-message.ts';
-import { RADIUS, SPACING, useColors } from '../theme/theme.ts';
+import { RADIUS, SPACING, useColors, useHasLargeText } from '../theme/theme.ts';
 import { AppText } from './app-text.tsx';
 import { Button } from './button.tsx';
 import { Row } from './layout.tsx';
@@ -13,12 +13,14 @@ const UNDO_DURATION_MS = 8000;
 export function useUndoToast(): (message: string, undoWrite: () => Promise<void>) => void {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const showError = useErrorToast();
 
   return (message, undoWrite) => {
     const toastId = toast.custom(
       <Row
         justify="space-between"
+        wraps={hasLargeText}
         style={[styles.toast, { backgroundColor: colors.surface, borderColor: colors.outline }]}
       >
         <AppText role="alert" aria-live="polite">
