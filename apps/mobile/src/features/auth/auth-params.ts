@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type AuthParamList = {
   Welcome: undefined;
-  Code: { email: string; role: Role; challengeId: string };
+  Code: { role: Role };
 };
 
 export interface SentCode {

@@ -25,9 +25,16 @@ export function SignInFlow({ onSignedIn }: { onSignedIn: SignInHandler }): React
           )}
         </AuthStack.Screen>
         <AuthStack.Screen name="Code" options={{ title: '' }}>
-          {(props) => (
-            <CodeScreen {...props} onCodeSent={setLastSentCode} onSignedIn={onSignedIn} />
-          )}
+          {({ route }) =>
+            lastSentCode && (
+              <CodeScreen
+                sentCode={lastSentCode}
+                role={route.params.role}
+                onCodeSent={setLastSentCode}
+                onSignedIn={onSignedIn}
+              />
+            )
+          }
         </AuthStack.Screen>
       </AuthStack.Navigator>
     </ThemedNavigation>

@@ -8,6 +8,7 @@ import {
   launchSignedOut,
 } from '../../../test/launch-app.tsx';
 import { navigateBack } from '../../../test/navigate-back.ts';
+import { loseNextResponse } from '../../../test/sync-controls.ts';
 import {
   enterText,
   expectHeading,
@@ -15,6 +16,14 @@ import {
   pressButton,
   pressControl,
 } from '../../../test/user-actions.ts';
+
+async function launchAtCodeScreen() {
+  const context = await launchSignedOut();
+  await enterText('E-mail address', `${randomUUID()}@example.com`);
+  await pressButton('Send me a code');
+  await expectHeading('Check your inbox');
+  return context;
+}
 
 describe('signing in', () => {
   it('explains an invalid address', async () => {
@@ -26,11 +35,18 @@ describe('signing in', () => {
     await expectText('Enter an address such as name@example.com.');
   });
 
-  it('accepts a code that is pasted with other text', async () => {
-    const { api } = await launchSignedOut();
-    await enterText('E-mail address', ' Pasted-Code@example.com ');
+  it('ignores spaces around the address', async () => {
+    await launchSignedOut();
+    const email = `${randomUUID()}@example.com`;
+
+    await enterText('E-mail address', ` ${email} `);
     await pressButton('Send me a code');
+
     await expectHeading('Check your inbox');
+  });
+
+  it('accepts a code that is pasted with other text', async () => {
+    const { api } = await launchAtCodeScreen();
 
     await enterText('Code', `Your code: ${await api.getLastSignInCode()}.`);
 
@@ -38,13 +54,41 @@ describe('signing in', () => {
   });
 
   it('returns to the sent code when one is requested again within a minute', async () => {
-    const { api } = await launchSignedOut();
-    await enterText('E-mail address', `${randomUUID()}@example.com`);
-    await pressButton('Send me a code');
-    await expectHeading('Check your inbox');
+    const { api } = await launchAtCodeScreen();
     await navigateBack();
 
     await pressButton('Send me a code');
+    await enterText('Code', await api.getLastSignInCode());
+
+    await expectHeading('You decide about your data');
+  });
+
+  it('does not let a wrong code be sent twice', async () => {
+    const { api } = await launchAtCodeScreen();
+    const wrongCode = (await api.getLastSignInCode()) === '000000' ? '111111' : '000000';
+
+    await enterText('Code', wrongCode);
+
+    await expectText('That is not the code we sent. Check the digits.');
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+  });
+
+  it('offers no new code while the API would refuse one', async () => {
+    await launchAtCodeScreen();
+
+    await expectText('You can request a new code in 60 s.');
+    expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+  });
+
+  it('succeeds with a new code after a lost response has used up the first', async () => {
+    const { api, phone } = await launchAtCodeScreen();
+    void loseNextResponse(phone, '/v1/auth/sessions');
+    await enterText('Code', await api.getLastSignInCode());
+    await expectText(/^The server cannot be reached/);
+    phone.time = new Date('2027-07-10T10:01:00Z');
+
+    await pressButton('Send a new code');
+    await expectText('A new code is on its way.');
     await enterText('Code', await api.getLastSignInCode());
 
     await expectHeading('You decide about your data');

@@ -1,29 +1,47 @@
-import { emailSchema, type Role, SIGN_IN_CODE_INTERVAL_SECONDS } from '@photo-calorie/api-contract';
-import { type ReactNode, useState } from 'react';
+import { emailSchema, type Role } from '@photo-calorie/api-contract';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { Button } from '../../components/button.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
 import { Field } from '../../components/field.tsx';
 import { Column } from '../../components/layout.tsx';
-import { Logo } from '../../components/logo.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { SegmentedControl } from '../../components/segmented-control.tsx';
 import { TextField } from '../../components/text-field.tsx';
 import { useServices } from '../../services/services.ts';
+import { useHasLargeText } from '../../theme/theme.ts';
 import { LegalLinks } from '../app-config/legal-links.tsx';
 import { AppleSignInButton } from './apple-sign-in-button.tsx';
 import { useRequestCodeMutation } from './auth-mutations.ts';
 import type { AuthScreenProps, SentCode, SignInHandler } from './auth-params.ts';
+import { getSecondsUntilResend } from './use-resend-countdown.ts';
+import { WelcomeIllustration } from './welcome-illustration.tsx';
 
 const ROLES: Role[] = ['member', 'coach'];
 
-/** The API sends an address no second code within the interval, and the first is still valid. */
+/** While the API would refuse a second code for the address, the first is still valid. */
 function canReuseCode(sentCode: SentCode, email: string, now: Date): boolean {
-  const ageSeconds = (now.getTime() - sentCode.sentAt.getTime()) / 1000;
+  const isSameAddress = sentCode.email.toLowerCase() === email.toLowerCase();
+  return isSameAddress && getSecondsUntilResend(sentCode, now) > 0;
+}
+
+function WelcomeHeader(): ReactNode {
+  const { t } = useTranslation('auth');
+  const hasLargeText = useHasLargeText();
   return (
-    sentCode.email.toLowerCase() === email.toLowerCase() &&
-    ageSeconds < SIGN_IN_CODE_INTERVAL_SECONDS
+    <Column justify="center" gap="lg" style={{ flexGrow: 1 }}>
+      {!hasLargeText && <WelcomeIllustration />}
+      <Column gap="sm">
+        <AppText variant="title" role="heading" isCentered>
+          {t('headline')}
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          {t('introduction')}
+        </AppText>
+      </Column>
+    </Column>
   );
 }
 
@@ -41,18 +59,23 @@ export function WelcomeScreen(props: WelcomeScreenProps): ReactNode {
   const [role, setRole] = useState<Role>('member');
   const [emailText, setEmailText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const emailInputRef = useRef<TextInput>(null);
   const email = emailText.trim();
   const isEmailValid = emailSchema.allows(email);
 
-  function openCodeScreen({ challengeId }: SentCode): void {
-    navigation.navigate('Code', { email, role, challengeId });
+  function openCodeScreen(): void {
+    navigation.navigate('Code', { role });
   }
 
   function requestCode(): void {
     setWasSubmitted(true);
-    if (!isEmailValid) return;
-    if (lastSentCode && canReuseCode(lastSentCode, email, getTime())) openCodeScreen(lastSentCode);
-    else requestCodeMutation.mutate(email, { onSuccess: openCodeScreen });
+    if (!isEmailValid) {
+      emailInputRef.current?.focus();
+    } else if (lastSentCode && canReuseCode(lastSentCode, email, getTime())) {
+      openCodeScreen();
+    } else if (!requestCodeMutation.isPending) {
+      requestCodeMutation.mutate(email, { onSuccess: openCodeScreen });
+    }
   }
 
   return (
@@ -69,16 +92,8 @@ export function WelcomeScreen(props: WelcomeScreenProps): ReactNode {
         </>
       }
     >
-      <Column align="center" justify="center" gap="md" style={{ flexGrow: 1 }}>
-        <Logo size={80} />
-        <AppText variant="title" role="heading" isCentered>
-          {t('headline')}
-        </AppText>
-        <AppText color="textMuted" isCentered>
-          {t('introduction')}
-        </AppText>
-      </Column>
-      <Field label={t('roleLabel')} hint={t(`roleHints.${role}`)}>
+      <WelcomeHeader />
+      <Field label={t('roleLabel')} hint={role === 'coach' ? t('coachHint') : undefined}>
         <SegmentedControl
           label={t('roleLabel')}
           values={ROLES}
@@ -87,22 +102,26 @@ export function WelcomeScreen(props: WelcomeScreenProps): ReactNode {
           onSelect={setRole}
         />
       </Field>
-      {appleSignIn && (
-        <AppleSignInButton appleSignIn={appleSignIn} role={role} onSignedIn={onSignedIn} />
-      )}
-      <TextField
-        label={t('email')}
-        errorMessage={wasSubmitted && !isEmailValid ? t('invalidEmail') : undefined}
-        value={emailText}
-        onChangeText={setEmailText}
-        onSubmitEditing={requestCode}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-      />
-      <LegalLinks />
+      <Column gap="xs">
+        {appleSignIn && (
+          <AppleSignInButton appleSignIn={appleSignIn} role={role} onSignedIn={onSignedIn} />
+        )}
+        <TextField
+          ref={emailInputRef}
+          label={t('email')}
+          placeholder={t('emailPlaceholder')}
+          errorMessage={wasSubmitted && !isEmailValid ? t('invalidEmail') : undefined}
+          value={emailText}
+          onChangeText={setEmailText}
+          onSubmitEditing={requestCode}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+        />
+        <LegalLinks />
+      </Column>
     </Screen>
   );
 }
