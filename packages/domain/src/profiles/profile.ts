@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { calendarDateSchema } from '../dates/calendar-date.ts';
+import { type CalendarDate, calendarDateSchema, getAgeYears } from '../dates/calendar-date.ts';
 import { createNumberSchema, type NumberRange } from '../text/number-range.ts';
 
 export const SEXES = ['female', 'male'] as const;
@@ -64,4 +64,39 @@ export type HealthProfile = Pick<Profile, 'allergens' | 'conditions' | 'medicati
 /** Celiac disease counts, because the allergy check covers it. */
 export function hasAllergies({ allergens, conditions }: HealthProfile): boolean {
   return allergens.length > 0 || conditions.includes('celiac');
+}
+
+export function isAllowedAge(birthDate: CalendarDate, today: CalendarDate): boolean {
+  const ageYears = getAgeYears(birthDate, today);
+  return ageYears >= AGE_YEARS_RANGE.min && ageYears <= AGE_YEARS_RANGE.max;
+}
+
+/** A form's initial and submitted values. */
+export interface ProfileEdit {
+  before: Profile;
+  after: Profile;
+}
+
+function mergeLists<Value>(latest: Value[], before: Value[], after: Value[]): Value[] {
+  const addedValues = after.filter((value) => !before.includes(value));
+  const removedValues = before.filter((value) => !after.includes(value));
+  return [...new Set([...latest, ...addedValues])].filter(
+    (value) => !removedValues.includes(value),
+  );
+}
+
+/** A three-way merge: what another device has changed since `before` stays in `latest`. */
+export function mergeProfileEdit(latest: Profile, { before, after }: ProfileEdit): Profile {
+  const changedFields = Object.entries(after).filter(
+    ([name, value]) => value !== before[name as keyof Profile],
+  );
+  return {
+    ...latest,
+    ...Object.fromEntries(changedFields),
+    allergens: mergeLists(latest.allergens, before.allergens, after.allergens),
+    conditions: mergeLists(latest.conditions, before.conditions, after.conditions),
+    medications: mergeLists(latest.medications, before.medications, after.medications),
+    diets: mergeLists(latest.diets, before.diets, after.diets),
+    dislikes: mergeLists(latest.dislikes, before.dislikes, after.dislikes),
+  };
 }

@@ -17,6 +17,7 @@ const WOMAN = {
   weightKg: 60,
   activityFactor: 1.2,
 };
+const SMALL_OLD_WOMAN = { ...WOMAN, birthDate: '1942-01-01', heightCm: 150, weightKg: 45 };
 
 describe('calculateCalorieTarget', () => {
   it.each([
@@ -44,16 +45,17 @@ describe('calculateCalorieTarget', () => {
     expect(calculateCalorieTarget(profile, TODAY).kcal).toBe(1500);
   });
 
-  it('applies the floor to the goal maintain', () => {
-    const profile = buildProfile({
-      ...WOMAN,
-      birthDate: '1942-01-01',
-      heightCm: 150,
-      weightKg: 45,
-    });
+  it.each(['lose', 'maintain', 'gain'])(
+    'promises no weight loss if the floor exceeds the expenditure, for the goal %s',
+    (goal) => {
+      const profile = buildProfile({ ...SMALL_OLD_WOMAN, goal, rateKgPerWeek: 0.1 });
 
-    expect(calculateCalorieTarget(profile, TODAY).kcal).toBe(1200);
-  });
+      expect(calculateCalorieTarget(profile, TODAY)).toEqual({
+        kcal: 1200,
+        limit: { reason: 'lowExpenditure' },
+      });
+    },
+  );
 
   it.each([
     ['at the age of 18', { birthDate: '2009-06-10' }],

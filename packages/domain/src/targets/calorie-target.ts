@@ -12,7 +12,7 @@ const UNDERWEIGHT_BMI = 18.5;
 export type TargetInput = Omit<Profile, 'allergens' | 'medications' | 'diets' | 'dislikes'>;
 
 export type TargetLimit =
-  | { reason: 'pregnancy' | 'underage' | 'underweight' }
+  | { reason: 'pregnancy' | 'underage' | 'underweight' | 'lowExpenditure' }
   | { reason: 'floor'; achievableRateKgPerWeek: number };
 
 export interface CalorieTarget {
@@ -37,6 +37,13 @@ function findDeficitLimit(input: TargetInput, ageYears: number): TargetLimit | n
   return bodyMassIndex < UNDERWEIGHT_BMI ? { reason: 'underweight' } : null;
 }
 
+function getFloorLimit(deficitKcal: number): TargetLimit {
+  const achievableRateKgPerWeek = roundToDigits(deficitKcal / DAILY_KCAL_PER_WEEKLY_KG, 2);
+  return achievableRateKgPerWeek > 0
+    ? { reason: 'floor', achievableRateKgPerWeek }
+    : { reason: 'lowExpenditure' };
+}
+
 export function calculateCalorieTarget(input: TargetInput, date: CalendarDate): CalorieTarget {
   const ageYears = getAgeYears(input.birthDate, date);
   const expenditureKcal = calculateDailyExpenditureKcal(input, ageYears);
@@ -46,8 +53,5 @@ export function calculateCalorieTarget(input: TargetInput, date: CalendarDate): 
 
   const floorKcal = FLOOR_KCAL[input.sex];
   if (kcal >= floorKcal) return { kcal, limit: deficitLimit };
-
-  const deficitKcal = Math.max(expenditureKcal - floorKcal, 0);
-  const achievableRateKgPerWeek = roundToDigits(deficitKcal / DAILY_KCAL_PER_WEEKLY_KG, 2);
-  return { kcal: floorKcal, limit: deficitLimit ?? { reason: 'floor', achievableRateKgPerWeek } };
+  return { kcal: floorKcal, limit: deficitLimit ?? getFloorLimit(expenditureKcal - floorKcal) };
 }

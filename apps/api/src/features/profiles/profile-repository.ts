@@ -4,9 +4,8 @@ import {
   type Profile,
   type TargetInput,
 } from '@photo-calorie/domain';
-import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import type { Tables } from '../../database/tables.ts';
 import type { User } from '../accounts/user-tables.ts';
 import type { RecordedWeight } from './profile-tables.ts';
 
@@ -88,21 +87,6 @@ export async function upsertProfileWeight(
     .execute();
 }
 
-/** Builds the query for the input that applied on `date`, for use as a subquery too. */
-function selectTargetInput(
-  database: Database,
-  userId: string,
-  date: CalendarDate | Expression<CalendarDate>,
-): SelectQueryBuilder<Tables, 'targetInputs', { input: TargetInput }> {
-  return database
-    .selectFrom('targetInputs')
-    .select('input')
-    .where('userId', '=', userId)
-    .where('validFrom', '<=', date)
-    .orderBy('validFrom', 'desc')
-    .limit(1);
-}
-
 export async function findTargetKcal(
   database: Database,
   userId: string,
@@ -117,10 +101,16 @@ export async function getTargetKcalByDate(
   userId: string,
   dates: CalendarDate[],
 ): Promise<Map<CalendarDate, number>> {
+  const inputOnDate = database
+    .selectFrom('targetInputs')
+    .select('input')
+    .where('userId', '=', userId)
+    .where('validFrom', '<=', sql.ref<CalendarDate>('date'))
+    .orderBy('validFrom', 'desc')
+    .limit(1);
   const { rows } = await sql<{ date: CalendarDate; input: TargetInput }>`
     SELECT date, input
-    FROM unnest(${dates}::date[]) AS date,
-      LATERAL ${selectTargetInput(database, userId, sql.ref<CalendarDate>('date'))} AS target
+    FROM unnest(${dates}::date[]) AS date, LATERAL ${inputOnDate} AS target
   `.execute(database);
   return new Map(rows.map(({ date, input }) => [date, calculateCalorieTarget(input, date).kcal]));
 }

@@ -3,6 +3,7 @@ import {
   type CalendarDate,
   getAgeYears,
   getCalendarDate,
+  isAllowedAge,
   type Profile,
 } from '@photo-calorie/domain';
 import type { Database } from '../../database/database.ts';
@@ -24,9 +25,9 @@ export async function saveProfile(
   profile: Profile,
 ): Promise<void> {
   const today = getCalendarDate(clock.getTime(), user.timeZone);
-  const ageYears = getAgeYears(profile.birthDate, today);
-  const { min, max } = AGE_YEARS_RANGE;
-  if (ageYears < min || ageYears > max) {
+  if (!isAllowedAge(profile.birthDate, today)) {
+    const { min, max } = AGE_YEARS_RANGE;
+    const ageYears = getAgeYears(profile.birthDate, today);
     throw new ApiError('invalidAge', `age must be between ${min} and ${max}, received ${ageYears}`);
   }
 

@@ -80,6 +80,24 @@ async function waitForSharedFile(phone) {
   return phone.sharedFiles[0];
 }
 
+describe('a new member without the health consent', () => {
+  it('is told why "Continue" does not continue', async () => {
+    await launchAsMember({ consents: {}, profile: null });
+
+    await pressButton('Continue');
+
+    await expectText('To continue, turn on “Process my health data”.');
+  });
+
+  it('can scan without personal checks', async () => {
+    await launchAsMember({ consents: {}, profile: null });
+
+    await pressButton('Scan without personal checks');
+
+    await expectHeading('Your personal checks are off');
+  });
+});
+
 describe('withdrawing the health consent', () => {
   it('removes the profile, the diary and the chat from the phone', async () => {
     const { phone } = await launchWithHealthData();
@@ -153,6 +171,15 @@ describe('withdrawing the health consent', () => {
     await pressButton('Lab values');
     await expectHeading('Consent withdrawn');
     await pressButton('Close');
+
+    await expectHeading('Your personal checks are off');
+  });
+
+  it('is possible during the profile setup', async () => {
+    await launchAsMember({ profile: null });
+
+    await pressButton('Account options');
+    await pressButton('Continue without a profile');
 
     await expectHeading('Your personal checks are off');
   });
@@ -273,7 +300,7 @@ describe.each([
   ])('can choose "%s"', async (buttonName, expectedText) => {
     await launchAsMember({ consents, profile: null });
 
-    await pressButton('Sign out or delete account');
+    await pressButton('Account options');
     await pressButton(buttonName);
 
     await expectText(expectedText);

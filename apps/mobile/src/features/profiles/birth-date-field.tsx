@@ -1,13 +1,16 @@
-import { AGE_YEARS_RANGE, type CalendarDate, getAgeYears } from '@photo-calorie/domain';
+import { AGE_YEARS_RANGE, isAllowedAge } from '@photo-calorie/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../components/card.tsx';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/app-text.tsx';
 import { Field } from '../../components/field.tsx';
-import { ListRow } from '../../components/list-row.tsx';
+import { Icon } from '../../components/icon.tsx';
+import { Touchable } from '../../components/touchable.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useServices } from '../../services/services.ts';
+import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
 import { useToday } from '../accounts/use-today.ts';
 import type { ProfileFieldsProps } from './profile-form.ts';
 
@@ -17,35 +20,41 @@ export function BirthDateField({ control }: ProfileFieldsProps): ReactNode {
   const { t } = useTranslation('profiles');
   const { formatDate } = useFormatters();
   const { DatePicker } = useServices();
+  const colors = useColors();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function validateAge(birthDate: CalendarDate): true | string {
-    const { min, max } = AGE_YEARS_RANGE;
-    const ageYears = getAgeYears(birthDate, today);
-    return (ageYears >= min && ageYears <= max) || t('invalidAge', { min, max });
-  }
-
   const { field, fieldState } = useController({
     control,
     name: 'birthDate',
-    rules: { required: t('birthDateRequired'), validate: validateAge },
+    rules: {
+      required: t('birthDateRequired'),
+      validate: (birthDate) =>
+        isAllowedAge(birthDate, today) || t('invalidAge', { ...AGE_YEARS_RANGE }),
+    },
   });
+  const colorStyle = {
+    backgroundColor: colors.surface,
+    borderColor: fieldState.error ? colors.critical : colors.outline,
+  };
 
   return (
     <Field label={t('birthDate')} errorMessage={fieldState.error?.message}>
-      <ListCard>
-        <ListRow
-          icon={Calendar}
-          title={field.value ? formatDate(field.value, 'withYear') : t('chooseBirthDate')}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </ListCard>
+      <Touchable
+        role="button"
+        onPress={() => setIsPickerOpen(true)}
+        style={[styles.input, colorStyle]}
+      >
+        <AppText color={field.value ? 'text' : 'textMuted'}>
+          {field.value ? formatDate(field.value, 'withYear') : t('chooseBirthDate')}
+        </AppText>
+        <Icon source={Calendar} color="accent" />
+      </Touchable>
       {isPickerOpen && (
         <DatePicker
           title={t('birthDate')}
           initialDate={field.value || INITIAL_PICKER_DATE}
           maxDate={today}
+          startsWithYear
           onSelect={field.onChange}
           onClose={() => setIsPickerOpen(false)}
         />
@@ -53,3 +62,17 @@ export function BirthDateField({ control }: ProfileFieldsProps): ReactNode {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    minHeight: 50,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+});

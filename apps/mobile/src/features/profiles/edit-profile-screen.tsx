@@ -1,5 +1,6 @@
 import type { Profile } from '@photo-calorie/domain';
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionScreen } from '../../components/action-screen.tsx';
@@ -8,43 +9,42 @@ import { ErrorNotice } from '../../components/error-notice.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useDiscardGuard } from '../../navigation/use-discard-guard.ts';
 import { useAccount } from '../accounts/account-queries.ts';
-import { LiveTarget } from './live-target.tsx';
-import { FIELD_NAMES_BY_TOPIC } from './profile-form.ts';
-import { useChangeProfileMutation } from './profile-mutations.ts';
+import { LiveTargetRow } from './live-target.tsx';
+import type { ProfileTopic } from './profile-form.ts';
+import { useEditProfileMutation } from './profile-mutations.ts';
 import { ProfileTopicFields } from './profile-topic-fields.tsx';
 
-export function EditProfileScreen({ route, navigation }: ScreenProps<'EditProfile'>): ReactNode {
-  const { topic } = route.params;
+interface EditProfileFormProps {
+  topic: ProfileTopic;
+  initialProfile: Profile;
+}
+
+function EditProfileForm({ topic, initialProfile }: EditProfileFormProps): ReactNode {
   const { t } = useTranslation();
-  const { profile } = useAccount();
-  const changeProfileMutation = useChangeProfileMutation();
-  const { control, handleSubmit, formState } = useForm<Profile>({
-    defaultValues: profile ?? undefined,
-  });
+  const navigation = useNavigation();
+  const editMutation = useEditProfileMutation();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: initialProfile });
   const markSaved = useDiscardGuard(formState.isDirty);
 
-  const submitForm = handleSubmit((values) => {
-    const changes = Object.fromEntries(
-      FIELD_NAMES_BY_TOPIC[topic].map((name) => [name, values[name]]),
-    );
-    changeProfileMutation.mutate(changes, {
-      onSuccess: () => {
-        markSaved();
-        navigation.goBack();
-      },
-    });
+  function closeScreen(): void {
+    markSaved();
+    navigation.goBack();
+  }
+
+  const submitForm = handleSubmit((profile) => {
+    editMutation.mutate({ before: initialProfile, after: profile }, { onSuccess: closeScreen });
   });
 
   return (
     <ActionScreen
-      aboveFooter={<LiveTarget control={control} topic={topic} />}
+      aboveFooter={<LiveTargetRow control={control} topic={topic} />}
       footer={
         <>
-          <ErrorNotice error={changeProfileMutation.error} />
+          <ErrorNotice error={editMutation.error} />
           <Button
             label={t('save')}
             onPress={() => void submitForm()}
-            isLoading={changeProfileMutation.isPending}
+            isLoading={editMutation.isPending}
           />
         </>
       }
@@ -52,4 +52,11 @@ export function EditProfileScreen({ route, navigation }: ScreenProps<'EditProfil
       <ProfileTopicFields topic={topic} control={control} />
     </ActionScreen>
   );
+}
+
+export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>): ReactNode {
+  // The edit is compared with the profile that the form started from, not with a reloaded one.
+  const [initialProfile] = useState(useAccount().profile);
+  if (!initialProfile) return null;
+  return <EditProfileForm topic={route.params.topic} initialProfile={initialProfile} />;
 }

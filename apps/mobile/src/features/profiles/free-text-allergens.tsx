@@ -8,6 +8,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
 import { ListCard } from '../../components/card.tsx';
 import { Column } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
@@ -19,26 +20,24 @@ function ResolvedAllergenRow({ text, catalog }: { text: string; catalog: FoodCat
   const { t } = useTranslation(['profiles', 'checks']);
   const { language } = useFormatters();
   const { allergens, foods, unmatchedWords } = resolveAllergen(text, catalog);
-
-  if (unmatchedWords.length > 0) {
-    return (
-      <ListRow
-        icon={CircleQuestionMark}
-        title={text}
-        subtitle={t('allergenUnmatched', { words: unmatchedWords.join(', ') })}
-      />
-    );
-  }
   const names = [
     ...allergens.map((allergen) => t(`checks:allergens.${allergen}`)),
     ...foods.map((food) => toFoodReference(food).name[language]),
   ];
+  const isMatched = unmatchedWords.length === 0;
+
   return (
     <ListRow
-      icon={Check}
+      icon={isMatched ? Check : CircleQuestionMark}
       title={text}
-      subtitle={t('allergenUnderstood', { names: names.join(', ') })}
-    />
+      subtitle={names.length > 0 ? t('allergenUnderstood', { names: names.join(', ') }) : undefined}
+    >
+      {!isMatched && (
+        <AppText variant="captionStrong">
+          {t('allergenUnmatched', { words: unmatchedWords.join(', ') })}
+        </AppText>
+      )}
+    </ListRow>
   );
 }
 
@@ -57,7 +56,7 @@ export function FreeTextAllergens({ allergens, onChange }: FreeTextAllergensProp
     <Column gap="sm">
       <TextField
         label={t('otherAllergens')}
-        hint={t('otherAllergensHint')}
+        placeholder={t('otherAllergensPlaceholder')}
         value={typedText}
         onChangeText={(text) => {
           setTypedText(text);

@@ -3,30 +3,28 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/card.tsx';
-import { Chip } from '../../components/chip.tsx';
-import { Row } from '../../components/layout.tsx';
 import { OptionRow } from '../../components/list-row.tsx';
 import { Section } from '../../components/section.tsx';
+import { TargetLimitNotice } from '../../components/target-limit-notice.tsx';
+import { ChipGroup } from './chip-group.tsx';
 import { type ProfileFieldsProps, toggleValue } from './profile-form.ts';
+import { useLiveTarget } from './use-live-target.ts';
 
 export function HealthFields({ control }: ProfileFieldsProps): ReactNode {
   const { t } = useTranslation('profiles');
   const { field: conditionsField } = useController({ control, name: 'conditions' });
   const { field: medicationsField } = useController({ control, name: 'medications' });
+  const limit = useLiveTarget(control)?.limit;
 
   return (
     <>
-      <Row wraps>
-        {CONDITIONS.map((condition) => (
-          <Chip
-            key={condition}
-            label={t(`conditions.${condition}`)}
-            isSelected={conditionsField.value.includes(condition)}
-            onPress={() => conditionsField.onChange(toggleValue(conditionsField.value, condition))}
-          />
-        ))}
-      </Row>
-      <Section title={t('medicationsTitle')}>
+      <ChipGroup
+        values={CONDITIONS}
+        getLabel={(condition) => t(`conditions.${condition}`)}
+        field={conditionsField}
+      />
+      {limit?.reason === 'pregnancy' && <TargetLimitNotice limit={limit} />}
+      <Section title={t('medicationsTitle')} description={t('medicationsDescription')}>
         <ListCard>
           {MEDICATIONS.map((medication) => (
             <OptionRow

@@ -12,17 +12,12 @@ export const PROFILE_TOPICS = [
 
 export type ProfileTopic = (typeof PROFILE_TOPICS)[number];
 
-export const FIELD_NAMES_BY_TOPIC: Record<ProfileTopic, (keyof Profile)[]> = {
-  body: ['sex', 'birthDate', 'heightCm', 'weightKg'],
-  activity: ['activityFactor'],
-  goal: ['goal', 'rateKgPerWeek'],
-  allergies: ['allergens'],
-  health: ['conditions', 'medications'],
-  preferences: ['diets', 'dislikes'],
-};
-
 export interface ProfileFieldsProps {
   control: Control<Profile>;
+}
+
+export interface ProfileTopicProps extends ProfileFieldsProps {
+  topic: ProfileTopic;
 }
 
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {

@@ -1,5 +1,5 @@
 import { getAccountRoute, saveProfileRoute } from '@photo-calorie/api-contract';
-import type { Profile } from '@photo-calorie/domain';
+import { mergeProfileEdit, type Profile, type ProfileEdit } from '@photo-calorie/domain';
 import { AppError } from '../../services/app-error.ts';
 import { useSession } from '../../services/session/session.ts';
 import { type AccountMutation, useAccountMutation } from '../accounts/account-queries.ts';
@@ -9,12 +9,12 @@ export function useSaveProfileMutation(): AccountMutation<Profile> {
   return useAccountMutation((body) => callApi(saveProfileRoute, { body }));
 }
 
-/** Applies changes to the server's profile, so that an allergy added on another phone survives. */
-export function useChangeProfileMutation(): AccountMutation<Partial<Profile>> {
+/** Applies an edit to the server's profile, so that an allergy added on another phone survives. */
+export function useEditProfileMutation(): AccountMutation<ProfileEdit> {
   const { callApi } = useSession();
-  return useAccountMutation(async (changes) => {
+  return useAccountMutation(async (edit) => {
     const { profile } = await callApi(getAccountRoute, {});
     if (!profile) throw new AppError('healthConsentRequired', 'The account has no profile');
-    return callApi(saveProfileRoute, { body: { ...profile, ...changes } });
+    return callApi(saveProfileRoute, { body: mergeProfileEdit(profile, edit) });
   });
 }

@@ -10,12 +10,13 @@ import { Button, IconButton } from '../../components/button.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { ProgressBar } from '../../components/progress-bar.tsx';
+import { SPACING } from '../../theme/theme.ts';
 import { AccountOptionsButton } from '../account-data/account-options-button.tsx';
-import { useConsentsMutation } from '../consents/consent-mutations.ts';
-import { LiveTarget } from './live-target.tsx';
+import { LiveTargetRow } from './live-target.tsx';
 import { PROFILE_TOPICS, type ProfileTopic } from './profile-form.ts';
 import { useSaveProfileMutation } from './profile-mutations.ts';
 import { ProfileTopicFields } from './profile-topic-fields.tsx';
+import { SkipProfileRow } from './skip-profile-row.tsx';
 
 const DEFAULT_VALUES: DefaultValues<Profile> = {
   birthDate: '',
@@ -32,13 +33,13 @@ const DEFAULT_VALUES: DefaultValues<Profile> = {
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
   const saveProfileMutation = useSaveProfileMutation();
-  const consentsMutation = useConsentsMutation();
   const { control, handleSubmit } = useForm<Profile>({ defaultValues: DEFAULT_VALUES });
   const [topic, setTopic] = useState<ProfileTopic>('body');
-  const stepNumber = PROFILE_TOPICS.indexOf(topic) + 1;
+  const topicIndex = PROFILE_TOPICS.indexOf(topic);
+  const previousTopic = PROFILE_TOPICS[topicIndex - 1];
+  const nextTopic = PROFILE_TOPICS[topicIndex + 1];
+  const stepNumber = topicIndex + 1;
   const stepCount = PROFILE_TOPICS.length;
-  const previousTopic = PROFILE_TOPICS[stepNumber - 2];
-  const nextTopic = PROFILE_TOPICS[stepNumber];
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -60,10 +61,10 @@ export function ProfileSetupScreen(): ReactNode {
     <ActionScreen
       key={topic}
       isHeaderless
-      aboveFooter={<LiveTarget control={control} topic={topic} />}
+      aboveFooter={<LiveTargetRow control={control} topic={topic} />}
       footer={
         <>
-          <ErrorNotice error={saveProfileMutation.error ?? consentsMutation.error} />
+          <ErrorNotice error={saveProfileMutation.error} />
           <Row>
             {previousTopic && (
               <IconButton
@@ -84,20 +85,19 @@ export function ProfileSetupScreen(): ReactNode {
         </>
       }
     >
-      <ProgressBar
-        label={t('setupTitle')}
-        valueText={t('step', { stepNumber, stepCount })}
-        ratio={stepNumber / stepCount}
-      />
+      <Row gap="md" style={{ marginVertical: -SPACING.sm }}>
+        <Column fills>
+          <ProgressBar
+            label={t('setupTitle')}
+            valueText={t('step', { stepNumber, stepCount })}
+            ratio={stepNumber / stepCount}
+          />
+        </Column>
+        <AccountOptionsButton>
+          <SkipProfileRow />
+        </AccountOptionsButton>
+      </Row>
       <ProfileTopicFields topic={topic} control={control} />
-      {!previousTopic && (
-        <Button
-          variant="text"
-          label={t('skipProfile')}
-          onPress={() => consentsMutation.mutate({ health: false })}
-        />
-      )}
-      {!previousTopic && <AccountOptionsButton />}
     </ActionScreen>
   );
 }

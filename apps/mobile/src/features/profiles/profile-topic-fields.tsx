@@ -8,7 +8,7 @@ import { BodyFields } from './body-fields.tsx';
 import { GoalFields } from './goal-fields.tsx';
 import { HealthFields } from './health-fields.tsx';
 import { PreferenceFields } from './preference-fields.tsx';
-import type { ProfileFieldsProps, ProfileTopic } from './profile-form.ts';
+import type { ProfileFieldsProps, ProfileTopic, ProfileTopicProps } from './profile-form.ts';
 
 const FIELDS_BY_TOPIC: Record<ProfileTopic, ComponentType<ProfileFieldsProps>> = {
   body: BodyFields,
@@ -20,17 +20,14 @@ const FIELDS_BY_TOPIC: Record<ProfileTopic, ComponentType<ProfileFieldsProps>> =
 };
 
 /** One topic of the profile, shared by the setup and by Settings. */
-export function ProfileTopicFields({
-  topic,
-  control,
-}: ProfileFieldsProps & { topic: ProfileTopic }): ReactNode {
+export function ProfileTopicFields({ topic, control }: ProfileTopicProps): ReactNode {
   const { t } = useTranslation('profiles');
   const Fields = FIELDS_BY_TOPIC[topic];
   return (
     <>
       <Column gap="xs">
         <AppText variant="title" role="heading">
-          {t(`topics.${topic}.title`)}
+          {t(`topics.${topic}.heading`)}
         </AppText>
         <AppText color="textMuted">{t(`topics.${topic}.introduction`)}</AppText>
       </Column>

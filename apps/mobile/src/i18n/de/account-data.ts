@@ -3,7 +3,7 @@ import type { accountData as english } from '../en/account-data.ts';
 export const accountData: typeof english = {
   title: 'Deine Daten',
   settingsRow: 'Daten exportieren oder Konto löschen',
-  accountOptions: 'Abmelden oder Konto löschen',
+  accountOptions: 'Kontooptionen',
   account: 'Dein Konto',
   export: {
     title: 'Exportieren',
@@ -13,8 +13,8 @@ export const accountData: typeof english = {
     csv: 'Tagebuch exportieren',
     csvHint: 'CSV-Datei für Excel, Numbers und Co.',
     fileNames: { json: 'photo-calorie-daten', csv: 'photo-calorie-tagebuch' },
-    unsent_one: '{{count}} Änderung ist noch nicht synchronisiert und fehlt im Export.',
-    unsent_other: '{{count}} Änderungen sind noch nicht synchronisiert und fehlen im Export.',
+    unsent_one: '{{count}} Änderung ist noch nicht übertragen und fehlt im Export.',
+    unsent_other: '{{count}} Änderungen sind noch nicht übertragen und fehlen im Export.',
   },
   delete: 'Löschen',
   deleteForGood: 'Endgültig löschen',
@@ -36,9 +36,9 @@ export const accountData: typeof english = {
     signInAgain: 'Du wurdest abgemeldet. Melde dich neu an und prüfe, ob dein Konto noch besteht.',
   },
   withdrawal: {
-    title: 'Einwilligung widerrufen',
+    title: 'Einwilligung ist widerrufen',
     text: 'Deine Gesundheitsdaten wurden von diesem Handy entfernt. Was du nicht löschst, bleibt ungenutzt in deinem Konto und ist wieder da, wenn du erneut einwilligst.',
-    discarded_one: '{{count}} nicht synchronisierte Änderung wurde verworfen.',
-    discarded_other: '{{count}} nicht synchronisierte Änderungen wurden verworfen.',
+    discarded_one: '{{count}} nicht übertragene Änderung wurde verworfen.',
+    discarded_other: '{{count}} nicht übertragene Änderungen wurden verworfen.',
   },
 };

@@ -1,9 +1,12 @@
 import type { consents as english } from '../en/consents.ts';
 
 export const consents: typeof english = {
-  title: 'Du entscheidest über deine Daten',
-  introduction:
-    'Deine Daten liegen in der EU. Fotos werden nach dem Scan gelöscht. Jede Einwilligung kannst du jederzeit widerrufen.',
+  title: 'Deine Daten, deine\u00a0Wahl',
+  assurances: {
+    location: 'In der EU gespeichert',
+    photos: 'Fotos werden nach dem Scan gelöscht',
+    withdrawal: 'Jederzeit widerrufbar',
+  },
   health: {
     title: 'Meine Gesundheits\u00addaten verarbeiten',
     text: 'Ich willige ein, dass meine Körperdaten, Allergien, Erkrankungen, Medikamente, mein Tagebuch und meine Laborwerte für persönliche Checks, Pläne und den Chat verarbeitet werden.',
@@ -20,7 +23,8 @@ export const consents: typeof english = {
     text: 'Alle Werte sind Schätzungen. Der Allergie-Check macht dich nur aufmerksam: Verbindlich sind das Etikett und die Auskunft des Personals. Die App stellt keine Diagnosen, empfiehlt keine Dosierungen und ersetzt keinen Rat aus Arztpraxis oder Apotheke.',
   },
   continue: 'Weiter',
-  quickScansOnly: 'Nur Schnellscans nutzen',
+  healthConsentMissing: 'Dafür brauchen wir die erste Einwilligung.',
+  quickScansOnly: 'Ohne persönliche Checks scannen',
   withdrawTitle: 'Einwilligung widerrufen?',
   withdraw: 'Widerrufen',
   unsentTitle: 'Nicht alles ist übertragen',

@@ -1,42 +1,49 @@
 import type { profiles as english } from '../en/profiles.ts';
 
 export const profiles: typeof english = {
-  setupTitle: 'Dein Profil',
+  setupTitle: 'Profil',
   step: 'Schritt {{stepNumber}} von {{stepCount}}',
   next: 'Weiter',
   finish: 'Los geht’s',
-  skipProfile: 'Einwilligung widerrufen und nur Schnellscans nutzen',
+  skipProfile: 'Ohne Profil fortfahren',
+  skipProfileHint:
+    'Widerruft deine Einwilligung. Dir bleiben Schnellscans ohne persönliche Checks.',
   none: 'Keine',
   topics: {
     body: {
       title: 'Über dich',
+      heading: 'Ein paar Angaben zu dir',
       introduction: 'Daraus berechnen wir deinen Energiebedarf.',
     },
     activity: {
       title: 'Aktivität',
-      introduction: 'Wie sieht eine normale Woche bei dir aus?',
+      heading: 'Wie aktiv bist du?',
+      introduction: 'Denk an eine ganz normale Woche.',
     },
     goal: {
       title: 'Ziel',
+      heading: 'Was ist dein Ziel?',
       introduction: 'Du kannst es jederzeit ändern.',
     },
     allergies: {
       title: 'Allergien',
-      introduction: 'Darauf prüfen wir jede Mahlzeit, auch auf versteckte Quellen.',
+      heading: 'Hast du Allergien?',
+      introduction: 'Darauf prüfen wir jede Mahlzeit, auch auf versteckte Zutaten.',
     },
     health: {
       title: 'Gesundheit',
-      introduction:
-        'Wähle, was auf dich zutrifft, und darunter deine Medikamente. Darauf prüfen wir deine Vollscans.',
+      heading: 'Gesundheit und Medikamente',
+      introduction: 'Was du hier wählst, prüfen wir in Vollscans und im Wochenplan.',
     },
     preferences: {
       title: 'Vorlieben',
-      introduction: 'Danach richtet sich dein Wochenplan.',
+      heading: 'Wie isst du am liebsten?',
+      introduction: 'Danach richtet sich dein Wochenplan. Alle Angaben sind freiwillig.',
     },
   },
   sex: 'Geschlecht',
-  sexHint: 'Nur für die Kalorienformel.',
-  sexRequired: 'Wähle eines für die Kalorienformel.',
+  sexHint: 'Davon hängt die Kalorienformel ab.',
+  sexRequired: 'Die Kalorienformel braucht diese Angabe.',
   sexes: {
     female: 'Weiblich',
     male: 'Männlich',
@@ -54,11 +61,11 @@ export const profiles: typeof english = {
     },
     light: {
       title: 'Leicht aktiv',
-      example: 'Spaziergänge oder Sport an 1 bis 3 Tagen',
+      example: 'Spaziergänge oder Sport an 1\u00a0bis\u00a03\u00a0Tagen',
     },
     moderate: {
       title: 'Aktiv',
-      example: 'Viel auf den Beinen oder Sport an 3 bis 5 Tagen',
+      example: 'Viel auf den Beinen oder Sport an 3\u00a0bis\u00a05\u00a0Tagen',
     },
     high: {
       title: 'Sehr aktiv',
@@ -78,23 +85,24 @@ export const profiles: typeof english = {
   target: {
     title: 'Dein Tagesziel',
     method:
-      'Das Ziel beruht auf der Formel von Mifflin und St Jeor (1990) und 7.700 kcal pro Kilogramm. Wenn du eine Erkrankung hast, hol dir vor einer Ernährungsumstellung ärztlichen Rat.',
+      'Das Ziel beruht auf der Formel von Mifflin und St Jeor (1990) und 7.700\u00a0kcal pro Kilogramm. Wenn du eine Erkrankung hast, hol dir vor einer Ernährungsumstellung ärztlichen Rat.',
     limited: 'Ziel zur Sicherheit begrenzt',
     limits: {
-      floor: 'Tiefer gehen wir nicht. Mit diesem Ziel kannst du etwa {{rate}} pro Woche abnehmen.',
+      floor: 'Tiefer gehen wir nicht. So kannst du etwa {{rate}} pro Woche abnehmen.',
+      lowExpenditure: 'Dein Energiebedarf ist niedrig, deshalb gilt unsere Untergrenze.',
       pregnancy: 'In der Schwangerschaft planen wir kein Kaloriendefizit.',
       underage: 'Unter 18 Jahren planen wir kein Kaloriendefizit.',
       underweight: 'Bei einem BMI unter 18,5 planen wir kein Kaloriendefizit.',
     },
   },
-  intolerances: 'Unverträglichkeiten',
+  intolerances: 'Unverträglich\u00adkeiten',
   fructoseNotice:
     'Der Fruktose-Check gilt für die Malabsorption. Für die hereditäre Fruktoseintoleranz ist er nicht geeignet.',
-  otherAllergens: 'Noch etwas?',
-  otherAllergensHint: 'Trenne Lebensmittel mit Kommas, zum Beispiel: Kiwi, Tomate',
-  allergenUnderstood: 'Verstanden als: {{names}}',
+  otherAllergens: 'Weitere Lebensmittel',
+  otherAllergensPlaceholder: 'z. B. Kiwi, Tomate',
+  allergenUnderstood: 'Erkannt als: {{names}}',
   allergenUnmatched:
-    '„{{words}}“ kennen wir nicht. Wir können nur nach dem Namen suchen und geben nie Entwarnung.',
+    '„{{words}}“ kennen wir nicht. Prüfe die Schreibweise. Sonst suchen wir nur nach dem Namen und geben nie Entwarnung.',
   conditions: {
     hypertension: 'Bluthochdruck',
     diabetes2: 'Typ-2-Diabetes',
@@ -104,7 +112,9 @@ export const profiles: typeof english = {
     celiac: 'Zöliakie',
     pregnancy: 'Schwangerschaft',
   },
-  medicationsTitle: 'Regelmäßige Medikamente',
+  medicationsTitle: 'Medikamente',
+  medicationsDescription:
+    'Wir prüfen nur diese vier Gruppen. Frag bei anderen in der Apotheke nach.',
   medications: {
     statin: {
       title: 'Cholesterinsenker (Statine)',
@@ -112,7 +122,7 @@ export const profiles: typeof english = {
     },
     anticoagulant: {
       title: 'Blutverdünner',
-      examples: 'Zum Beispiel Marcumar, Falithrom, Warfarin',
+      examples: 'Vitamin-K-Antagonisten wie Marcumar, Falithrom, Warfarin',
     },
     tetracycline: {
       title: 'Antibiotika (Tetrazykline)',
@@ -130,7 +140,8 @@ export const profiles: typeof english = {
     noPork: 'Kein Schweinefleisch',
   },
   dislikes: 'Das magst du nicht',
-  searchDislike: 'Lebensmittel suchen',
+  searchDislike: 'Lebensmittel weglassen',
+  searchDislikePlaceholder: 'z. B. Oliven',
   dislikeCount_one: '{{count}} Abneigung',
   dislikeCount_other: '{{count}} Abneigungen',
 };

@@ -1,7 +1,7 @@
 export const accountData = {
   title: 'Your data',
   settingsRow: 'Export data or delete account',
-  accountOptions: 'Sign out or delete account',
+  accountOptions: 'Account options',
   account: 'Your account',
   export: {
     title: 'Export',

@@ -1,7 +1,10 @@
 export const consents = {
   title: 'You decide about your data',
-  introduction:
-    'Your data is stored in the EU. Meal photos are deleted after the scan. You can withdraw each consent at any time.',
+  assurances: {
+    location: 'Stored in the EU',
+    photos: 'Photos are deleted after the scan',
+    withdrawal: 'Withdraw at any time',
+  },
   health: {
     title: 'Process my health data',
     text: 'I consent to the processing of my body data, allergies, conditions, medication, diary and lab values for my personal checks, plans and chat.',
@@ -18,7 +21,8 @@ export const consents = {
     text: 'All values are estimates. The allergy check only raises awareness: labels and what staff tell you remain binding. The app gives no diagnoses or dosage advice and does not replace your doctor or pharmacist.',
   },
   continue: 'Continue',
-  quickScansOnly: 'Use quick scans only',
+  healthConsentMissing: 'To continue, turn on “Process my health data”.',
+  quickScansOnly: 'Scan without personal checks',
   withdrawTitle: 'Withdraw your consent?',
   withdraw: 'Withdraw',
   unsentTitle: 'Not everything is synced',

@@ -3,37 +3,43 @@ export const profiles = {
   step: 'Step {{stepNumber}} of {{stepCount}}',
   next: 'Next',
   finish: 'Finish',
-  skipProfile: 'Withdraw consent and use quick scans only',
+  skipProfile: 'Continue without a profile',
+  skipProfileHint: 'Withdraws your consent. You get quick scans without personal checks.',
   none: 'None',
   topics: {
     body: {
       title: 'About you',
-      introduction: 'This gives us your energy needs.',
+      heading: 'A little about you',
+      introduction: 'We use this to work out your energy needs.',
     },
     activity: {
       title: 'Activity',
-      introduction: 'What does a usual week look like?',
+      heading: 'How active are you?',
+      introduction: 'Think of a usual week.',
     },
     goal: {
       title: 'Goal',
+      heading: 'What is your goal?',
       introduction: 'You can change it at any time.',
     },
     allergies: {
       title: 'Allergies',
-      introduction: 'We check every meal for these, hidden sources included.',
+      heading: 'Any allergies?',
+      introduction: 'We check every meal for them, hidden sources included.',
     },
     health: {
       title: 'Health',
-      introduction:
-        'Choose your conditions and, below them, your medication. Each adds a check to your full scans.',
+      heading: 'Any conditions or medication?',
+      introduction: 'Your full scans and your plan are checked for what you choose.',
     },
     preferences: {
       title: 'Preferences',
-      introduction: 'Your meal plan follows these.',
+      heading: 'How do you like to eat?',
+      introduction: 'Your meal plan follows this. All of it is optional.',
     },
   },
   sex: 'Sex',
-  sexHint: 'Used only for the calorie formula.',
+  sexHint: 'The calorie formula depends on it.',
   sexRequired: 'Choose one for the calorie formula.',
   sexes: {
     female: 'Female',
@@ -52,11 +58,11 @@ export const profiles = {
     },
     light: {
       title: 'Lightly active',
-      example: 'Walks, or sport on 1 to 3 days',
+      example: 'Walks, or sport on 1\u00a0to\u00a03\u00a0days',
     },
     moderate: {
       title: 'Active',
-      example: 'On your feet a lot, or sport on 3 to 5 days',
+      example: 'On your feet a lot, or sport on 3\u00a0to\u00a05\u00a0days',
     },
     high: {
       title: 'Very active',
@@ -76,10 +82,11 @@ export const profiles = {
   target: {
     title: 'Your daily target',
     method:
-      'The target uses the Mifflin-St Jeor formula (1990) and 7,700 kcal per kilogram. If you have a condition, talk to your doctor before you change your diet.',
+      'The target uses the Mifflin-St Jeor formula (1990) and 7,700\u00a0kcal per kilogram. If you have a condition, talk to your doctor before you change your diet.',
     limited: 'Target limited for safety',
     limits: {
       floor: 'We go no lower. With this target you can lose about {{rate}} a week.',
+      lowExpenditure: 'Your energy needs are low, so your target is our daily minimum.',
       pregnancy: 'We plan no calorie deficit during pregnancy.',
       underage: 'We plan no calorie deficit under the age of 18.',
       underweight: 'We plan no calorie deficit below a BMI of 18.5.',
@@ -89,10 +96,10 @@ export const profiles = {
   fructoseNotice:
     'The fructose check is for malabsorption. It is not suitable for hereditary fructose intolerance.',
   otherAllergens: 'Anything else?',
-  otherAllergensHint: 'Separate foods with commas, for example: kiwi, tomato',
+  otherAllergensPlaceholder: 'e.g. kiwi, tomato',
   allergenUnderstood: 'Understood as: {{names}}',
   allergenUnmatched:
-    'We do not know “{{words}}”. We can only look for that name and will never give an all-clear.',
+    'We do not know “{{words}}”. Check the spelling. Otherwise we can only look for that name and never give an all-clear.',
   conditions: {
     hypertension: 'High blood pressure',
     diabetes2: 'Type 2 diabetes',
@@ -102,7 +109,8 @@ export const profiles = {
     celiac: 'Celiac disease',
     pregnancy: 'Pregnancy',
   },
-  medicationsTitle: 'Regular medication',
+  medicationsTitle: 'Medication',
+  medicationsDescription: 'We check these four groups only. Ask your pharmacy about others.',
   medications: {
     statin: {
       title: 'Statins',
@@ -110,7 +118,7 @@ export const profiles = {
     },
     anticoagulant: {
       title: 'Blood thinners',
-      examples: 'For example warfarin, phenprocoumon, Marcumar',
+      examples: 'Vitamin K antagonists such as warfarin, phenprocoumon, Marcumar',
     },
     tetracycline: {
       title: 'Tetracycline antibiotics',
@@ -127,8 +135,9 @@ export const profiles = {
     pescatarian: 'Pescatarian',
     noPork: 'No pork',
   },
-  dislikes: 'Foods you dislike',
-  searchDislike: 'Search for a food',
+  dislikes: 'What you dislike',
+  searchDislike: 'Foods to leave out',
+  searchDislikePlaceholder: 'e.g. olives',
   dislikeCount_one: '{{count}} dislike',
   dislikeCount_other: '{{count}} dislikes',
 };
