@@ -13,25 +13,30 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactNod
   const updateMutation = useUpdateAccountMutation();
   const [typedName, setTypedName] = useState(displayName);
 
+  function saveName(): void {
+    updateMutation.mutate({ displayName: typedName.trim() }, { onSuccess: onClose });
+  }
+
   return (
-    <Sheet title={t('displayName')} onClose={onClose} hasUnsavedChanges={typedName !== displayName}>
+    <Sheet
+      title={t('displayNameTitle')}
+      onClose={onClose}
+      hasUnsavedChanges={typedName !== displayName}
+    >
       <TextField
         label={t('displayName')}
         hint={t('displayNameHint')}
         value={typedName}
         onChangeText={setTypedName}
         maxLength={MAX_DISPLAY_NAME_LENGTH}
+        onSubmitEditing={saveName}
         autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
         autoFocus
       />
       <ErrorNotice error={updateMutation.error} />
-      <Button
-        label={t('common:save')}
-        onPress={() =>
-          updateMutation.mutate({ displayName: typedName.trim() }, { onSuccess: onClose })
-        }
-        isLoading={updateMutation.isPending}
-      />
+      <Button label={t('common:save')} onPress={saveName} isLoading={updateMutation.isPending} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { matchesSearchText } from '@photo-calorie/domain';
+import { type Language, matchesSearchText } from '@photo-calorie/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,27 +21,28 @@ import {
 
 interface RegionScreenProps {
   field: 'country' | 'timeZone';
-  listOptions: () => RegionOption[];
+  listOptions: (language: Language, preferredValues: string[]) => RegionOption[];
 }
 
 /** A searchable list that starts with the current value and the device's. */
 function RegionScreen({ field, listOptions }: RegionScreenProps): ReactNode {
   const { t } = useTranslation('settings');
+  const { language } = useFormatters();
   const navigation = useNavigation();
   const showErrorToast = useErrorToast();
   const selectedValue = useAccount()[field];
-  const deviceValue = useServices().getDeviceLocale()[field];
+  const preferredValues = [selectedValue, useServices().getDeviceLocale()[field]];
   const updateMutation = useUpdateAccountMutation();
-  const [options] = useState(listOptions);
+  const [options] = useState(() => listOptions(language, preferredValues));
   const [query, setQuery] = useState('');
 
   const searchText = useDeferredValue(query);
-  const isPreferred = ({ value }: RegionOption): boolean =>
-    value === selectedValue || value === deviceValue;
+  const isPreferred = ({ value }: RegionOption): boolean => preferredValues.includes(value);
   const visibleOptions = [
     ...options.filter(isPreferred),
     ...options.filter((option) => !isPreferred(option)),
-  ].filter(({ label }) => matchesSearchText(label, searchText));
+  ].filter(({ label, keywords }) => matchesSearchText([label, ...keywords].join(' '), searchText));
+  const checkedValue = updateMutation.isPending ? updateMutation.variables[field] : selectedValue;
 
   function selectValue(value: string): void {
     if (field === 'timeZone' && !isSupportedTimeZone(value)) {
@@ -59,15 +60,22 @@ function RegionScreen({ field, listOptions }: RegionScreenProps): ReactNode {
       data={visibleOptions}
       keyExtractor={({ value }) => value}
       ListHeaderComponent={
-        <TextField label={t('search')} value={query} onChangeText={setQuery} autoCorrect={false} />
+        <TextField
+          label={t('search')}
+          placeholder={t(`searchPlaceholders.${field}`)}
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+        />
       }
       ListEmptyComponent={<AppText color="textMuted">{t('noMatches')}</AppText>}
-      renderItem={({ item: { value, label } }) => (
+      renderItem={({ item: { value, label, detail } }) => (
         <ListCard>
           <OptionRow
             role="radio"
             title={label}
-            isSelected={value === selectedValue}
+            subtitle={detail}
+            isSelected={value === checkedValue}
             onPress={() => selectValue(value)}
           />
         </ListCard>
@@ -77,8 +85,7 @@ function RegionScreen({ field, listOptions }: RegionScreenProps): ReactNode {
 }
 
 export function CountryScreen(): ReactNode {
-  const { language } = useFormatters();
-  return <RegionScreen field="country" listOptions={() => listCountryOptions(language)} />;
+  return <RegionScreen field="country" listOptions={listCountryOptions} />;
 }
 
 export function TimeZoneScreen(): ReactNode {

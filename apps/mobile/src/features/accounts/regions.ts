@@ -1,5 +1,5 @@
 import { type Language, timeZoneSchema } from '@photo-calorie/domain';
-import { getAllTimezones } from 'countries-and-timezones';
+import { getAllTimezones, getTimezone, type Timezone } from 'countries-and-timezones';
 import germanCountries from 'i18n-iso-countries/langs/de.json';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 
@@ -9,31 +9,61 @@ const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {
   en: englishCountries.countries,
 };
 
+const CITY_ZONE_NAME =
+  /^(?:Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+
 export interface RegionOption {
   value: string;
   label: string;
+  detail?: string;
+  /** Further names by which a search finds the option. */
+  keywords: string[];
+}
+
+function listCountryNames(country: string, language: Language): string[] {
+  return [COUNTRY_NAMES[language][country] ?? []].flat();
 }
 
 export function getCountryName(country: string, language: Language): string {
-  return [COUNTRY_NAMES[language][country]].flat()[0] ?? country;
+  return listCountryNames(country, language)[0] ?? country;
 }
 
-export function formatTimeZone(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ');
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+function sortByLabel(options: RegionOption[], language: Language): RegionOption[] {
+  const collator = new Intl.Collator(language);
+  return options.sort((left, right) => collator.compare(left.label, right.label));
 }
 
 export function listCountryOptions(language: Language): RegionOption[] {
-  const collator = new Intl.Collator(language);
-  return Object.keys(COUNTRY_NAMES[language])
-    .map((value) => ({ value, label: getCountryName(value, language) }))
-    .sort((left, right) => collator.compare(left.label, right.label));
+  const options = Object.keys(COUNTRY_NAMES[language]).map((country) => ({
+    value: country,
+    label: getCountryName(country, language),
+    keywords: listCountryNames(country, language),
+  }));
+  return sortByLabel(options, language);
 }
 
-export function listTimeZoneOptions(): RegionOption[] {
-  // Many familiar names, such as Europe/Amsterdam, are aliases that count as deprecated.
-  return Object.keys(getAllTimezones({ deprecated: true }))
-    .sort()
-    .map((value) => ({ value, label: formatTimeZone(value) }));
+/** An alias counts only in another country than its target: Europe/Oslo does, Europe/Kiev not. */
+function isCityZone({ name, aliasOf, countries }: Timezone): boolean {
+  const targetCountry = aliasOf && getTimezone(aliasOf).countries[0];
+  return CITY_ZONE_NAME.test(name) && countries[0] !== targetCountry;
+}
+
+/** Lists the cities' zones, and those of `requiredZones` whatever their names are. */
+export function listTimeZoneOptions(language: Language, requiredZones: string[]): RegionOption[] {
+  // The library counts every alias as deprecated.
+  const options = Object.values(getAllTimezones({ deprecated: true }))
+    .filter((zone) => isCityZone(zone) || requiredZones.includes(zone.name))
+    .map(({ name, utcOffsetStr, countries }) => ({
+      value: name,
+      label: getTimeZoneCity(name),
+      detail: `UTC${utcOffsetStr}`,
+      keywords: countries.flatMap((country) => listCountryNames(country, language)),
+    }));
+  return sortByLabel(options, language);
 }
 
 /** An old phone's time zone database lacks the newest names. */

@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Clock from 'lucide-react-native/icons/clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
+import Globe from 'lucide-react-native/icons/globe';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import IdCard from 'lucide-react-native/icons/id-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
@@ -14,7 +18,7 @@ import { TabHeader } from '../../components/tab-header.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { DisplayNameSheet } from '../accounts/display-name-sheet.tsx';
-import { formatTimeZone, getCountryName } from '../accounts/regions.ts';
+import { getCountryName, getTimeZoneCity } from '../accounts/regions.ts';
 import { LegalLinks } from '../app-config/legal-links.tsx';
 import { ProfileSummary } from '../profiles/profile-summary.tsx';
 import { SubscriptionRow } from '../subscriptions/subscription-row.tsx';
@@ -30,7 +34,19 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen isHeaderless>
       <TabHeader title={t('title')} subtitle={email ?? undefined} />
-      {role === 'member' && <SubscriptionRow />}
+      {role === 'member' && (
+        <ListCard>
+          {!consents.health && (
+            <ListRow
+              icon={HeartPulse}
+              title={t('enableChecks')}
+              subtitle={t('enableChecksHint')}
+              onPress={() => navigation.navigate('Consents')}
+            />
+          )}
+          <SubscriptionRow />
+        </ListCard>
+      )}
       {profile && (
         <Section title={t('profile')}>
           <ProfileSummary
@@ -49,18 +65,21 @@ export function SettingsScreen(): ReactNode {
       <Section title={t('account')}>
         <ListCard>
           <ListRow
+            icon={IdCard}
             title={t('displayName')}
-            value={displayName}
+            value={displayName || t('addDisplayName')}
             onPress={() => setIsEditingName(true)}
           />
           <ListRow
+            icon={Globe}
             title={t('country')}
             value={getCountryName(country, language)}
             onPress={() => navigation.navigate('Country')}
           />
           <ListRow
+            icon={Clock}
             title={t('timeZone')}
-            value={formatTimeZone(timeZone)}
+            value={getTimeZoneCity(timeZone)}
             onPress={() => navigation.navigate('TimeZone')}
           />
         </ListCard>

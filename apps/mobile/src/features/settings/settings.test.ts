@@ -1,5 +1,6 @@
+import { saveProfileRoute } from '@photo-calorie/api-contract';
 import { buildDoneReply } from '@photo-calorie/api/test/builders.ts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchAsMember } from '../../../test/launch-app.tsx';
 import {
   enterText,
@@ -25,6 +26,30 @@ describe('the profile', () => {
     await openTab('Home');
 
     await expectText('Critical');
+  });
+
+  it('keeps an allergy that another device added during the edit', async () => {
+    const { api, member } = await launchAsMember();
+    await openTab('Settings');
+    await pressButton('Allergies');
+    const body = { ...member.account.profile, allergens: ['peanuts'] };
+    await api.callRouteAs(member, saveProfileRoute, { body });
+
+    await pressControl('checkbox', 'Eggs');
+    await pressButton('Save');
+
+    await expectText('Peanuts · Eggs');
+  });
+
+  it.each(['68,4', '68.4'])('shows the typed weight %s as 68,4 kg in German', async (text) => {
+    await launchAsMember({ language: 'de' });
+    await openTab('Profil');
+    await pressButton('Über dich');
+
+    await enterText('Gewicht (kg)', text);
+    await pressButton('Speichern');
+
+    await expectText('170 cm · 68,4 kg');
   });
 
   it.each([
@@ -65,6 +90,17 @@ describe('the account', () => {
 
     expect(await screen.findByRole('button', { name: 'Austria' })).toBeOnTheScreen();
   });
+
+  it('changes to a time zone that was found by its country', async () => {
+    await launchAsMember();
+    await openTab('Settings');
+
+    await pressButton('Time zone');
+    await enterText('Search', 'austria');
+    await pressControl('radio', 'Vienna');
+
+    expect(await screen.findByRole('button', { name: 'Vienna' })).toBeOnTheScreen();
+  });
 });
 
 describe('signing out', () => {
@@ -95,6 +131,23 @@ describe('signing out', () => {
 
     expect(phone.confirmations).toMatchObject([
       { message: '1 change has not been synced yet and will be lost.' },
+    ]);
+  });
+
+  it('warns that the chat will be deleted', async () => {
+    const { api, phone } = await launchAsMember();
+    await api.queueModelReplies(['Try an apple.']);
+    await openTab('Ask');
+    await enterText('Your question', 'Any snack ideas?');
+    await pressButton('Send');
+    await waitFor(() => expect([...phone.storedValues.values()].join()).toContain('an apple'));
+    phone.confirmationAnswer = false;
+    await openTab('Settings');
+
+    await pressButton('Sign out');
+
+    expect(phone.confirmations).toMatchObject([
+      { message: 'Your chat exists only on this phone and will be deleted.' },
     ]);
   });
 });

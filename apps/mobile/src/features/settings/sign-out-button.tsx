@@ -4,17 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
 import { useServices } from '../../services/services.ts';
 import { useSession } from '../../services/session/session.ts';
+import { readExchanges } from '../chat/chat-storage.ts';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { showConfirmation } = useServices();
-  const { outbox, signOut } = useSession();
+  const { outbox, storage, signOut } = useSession();
+
+  /** Names the data that has no copy on the server. */
+  async function listWarnings(): Promise<string[]> {
+    const unsentCount = outbox.getWrites().length;
+    // An unreadable chat must not prevent signing out.
+    const exchanges = await readExchanges(storage).catch(() => []);
+    return [
+      ...(unsentCount > 0 ? [t('signOutUnsent', { count: unsentCount })] : []),
+      ...(exchanges.length > 0 ? [t('signOutChat')] : []),
+    ];
+  }
 
   async function confirmSignOut(): Promise<void> {
-    const unsentCount = outbox.getWrites().length;
+    const warnings = await listWarnings();
     const isConfirmed = await showConfirmation({
       title: t('signOutTitle'),
-      message: unsentCount > 0 ? t('signOutUnsent', { count: unsentCount }) : t('signOutMessage'),
+      message: warnings.length > 0 ? warnings.join(' ') : t('signOutMessage'),
       confirmLabel: t('signOut'),
       cancelLabel: t('common:cancel'),
     });

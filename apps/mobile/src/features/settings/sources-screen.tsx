@@ -6,6 +6,7 @@ import { ListRow } from '../../components/list-row.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { Section } from '../../components/section.tsx';
+import { useErrorToast } from '../../i18n/use-error-message.ts';
 
 const SOURCE_URLS = {
   bls: 'https://doi.org/10.25826/Data20251217-134202-0',
@@ -21,6 +22,7 @@ const SOURCE_URLS = {
 
 export function SourcesScreen(): ReactNode {
   const { t } = useTranslation(['sources', 'consents']);
+  const showErrorToast = useErrorToast();
 
   const renderSources = (names: (keyof typeof SOURCE_URLS)[]): ReactNode => (
     <ListCard>
@@ -29,7 +31,7 @@ export function SourcesScreen(): ReactNode {
           key={name}
           title={t(`${name}.title`)}
           subtitle={t(`${name}.credit`)}
-          onPress={() => void Linking.openURL(SOURCE_URLS[name])}
+          onPress={() => void Linking.openURL(SOURCE_URLS[name]).catch(showErrorToast)}
         />
       ))}
     </ListCard>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionScreen } from '../../components/action-screen.tsx';
@@ -22,44 +23,52 @@ interface OffersViewProps {
 
 export function OffersView({ reason, onQuickScan }: OffersViewProps): ReactNode {
   const { t } = useTranslation('subscriptions');
+  const navigation = useNavigation();
   const { store } = useServices().billing;
   const { consents } = useAccount();
   const offersQuery = useOffersQuery();
   const checkoutMutation = useCheckoutMutation();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const offer = offersQuery.data?.[selectedIndex];
+  const isUnavailable = !offer && !offersQuery.isLoading;
   const runningAction = checkoutMutation.isPending ? checkoutMutation.variables.kind : null;
 
+  const quickScanButton = (
+    <Button
+      variant={isUnavailable ? 'primary' : 'text'}
+      label={t('useQuickScan')}
+      onPress={onQuickScan}
+    />
+  );
   const footer = (
     <>
       <CheckoutNotice mutation={checkoutMutation} />
-      {offer && (
-        <>
-          <OfferSummary offer={offer} />
-          <Button
-            label={t(offer.trialPeriod ? 'startTrial' : 'subscribe')}
-            onPress={() => checkoutMutation.mutate({ kind: 'purchase', offer })}
-            isLoading={runningAction === 'purchase'}
-            isDisabled={runningAction !== null}
-          />
-        </>
+      {offer && <OfferSummary offer={offer} />}
+      {isUnavailable ? (
+        quickScanButton
+      ) : (
+        <Button
+          label={t(offer?.trialPeriod ? 'startTrial' : 'subscribe')}
+          onPress={() => offer && checkoutMutation.mutate({ kind: 'purchase', offer })}
+          isLoading={runningAction === 'purchase'}
+          isDisabled={!offer || runningAction !== null}
+        />
       )}
     </>
   );
 
   return (
-    <ActionScreen
-      footer={footer}
-      belowFooter={
-        <Button
-          variant={offer ? 'text' : 'primary'}
-          label={t('useQuickScan')}
-          onPress={onQuickScan}
-        />
-      }
-    >
+    <ActionScreen footer={footer} belowFooter={!isUnavailable && quickScanButton}>
       <PremiumHeader title={t(`${reason}.title`)} message={t(`${reason}.message`)} />
-      {!consents.health && <Notice message={t('consentNeeded')} />}
+      {!consents.health && (
+        <Notice message={t('consentNeeded')}>
+          <Button
+            variant="text"
+            label={t('reviewConsent')}
+            onPress={() => navigation.navigate('Consents')}
+          />
+        </Notice>
+      )}
       {offersQuery.data ? (
         <Column gap="md">
           <OfferList

@@ -6,12 +6,14 @@ import { Card } from '../../components/card.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { Logo } from '../../components/logo.tsx';
+import { SPACING, useColors } from '../../theme/theme.ts';
 
 const BENEFITS = ['unlimitedScans', 'allChecks'] as const;
 
 /** The paywall's heading, followed by what premium includes. */
 export function PremiumHeader({ title, message }: { title: string; message: string }): ReactNode {
   const { t } = useTranslation('subscriptions');
+  const colors = useColors();
   return (
     <>
       <Column gap="sm">
@@ -20,14 +22,16 @@ export function PremiumHeader({ title, message }: { title: string; message: stri
         </AppText>
         <AppText color="textMuted">{message}</AppText>
       </Column>
-      <Card>
-        <Row gap="md">
+      <Card style={{ gap: SPACING.xs, backgroundColor: colors.accentSoft }}>
+        <Row justify="space-between">
+          <AppText variant="heading" color="accent">
+            {t('productName')}
+          </AppText>
           <Logo size={36} />
-          <AppText variant="heading">{t('productName')}</AppText>
         </Row>
         {BENEFITS.map((benefit) => (
-          <Row key={benefit} gap="md" align="flex-start">
-            <Icon source={Check} color="accent" />
+          <Row key={benefit}>
+            <Icon source={Check} color="accent" size={20} />
             <AppText>{t(`benefits.${benefit}`)}</AppText>
           </Row>
         ))}

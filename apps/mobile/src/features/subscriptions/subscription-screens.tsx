@@ -5,10 +5,6 @@ import { PaywallScreen } from './paywall-screen.tsx';
 
 export function renderSubscriptionScreens(t: TFunction<'subscriptions'>): ReactNode {
   return (
-    <RootStack.Screen
-      name="Paywall"
-      component={PaywallScreen}
-      options={{ title: t('subscription') }}
-    />
+    <RootStack.Screen name="Paywall" component={PaywallScreen} options={{ title: t('title') }} />
   );
 }

@@ -17,9 +17,9 @@ import {
   pressControl,
 } from '../../../test/user-actions.ts';
 
-async function openSubscriptionScreen() {
+async function openPaywall() {
   await openTab('Settings');
-  await pressButton(/Subscription/);
+  await pressButton('Photo Calorie Premium');
 }
 
 /** Buys in the store only, so the API does not know of it. */
@@ -32,7 +32,7 @@ async function launchAsSubscriber() {
   const purchase = await buyInStore(context.phone, context.member);
   await launchApp(context.phone);
   await openTab('Settings');
-  await expectText('Premium');
+  await expectText('Premium is active');
   return { ...context, purchase };
 }
 
@@ -40,10 +40,10 @@ describe('the paywall', () => {
   it("preselects the first plan, with the store's price and trial", async () => {
     await launchAsMember();
 
-    await openSubscriptionScreen();
+    await openPaywall();
 
     expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(
-      /€39.99 a year.*7 days free/,
+      /€39.99.*a year.*7 days free/,
     );
   });
 
@@ -78,7 +78,7 @@ describe('the paywall', () => {
   it('offers a quick scan when the store has no offers', async () => {
     const { phone } = await launchAsMember();
     phone.services.billing.getOffers = async () => [];
-    await openSubscriptionScreen();
+    await openPaywall();
     await expectText('Premium is not available on this phone at the moment.');
 
     await pressButton('Use a quick scan');
@@ -93,9 +93,9 @@ describe('the paywall', () => {
   ])('explains a purchase that ends as %s', async (purchaseStatus, message) => {
     const { phone } = await launchAsMember();
     phone.purchaseStatus = purchaseStatus;
-    await openSubscriptionScreen();
+    await openPaywall();
 
-    await pressControl('radio', '€6.99 a month');
+    await pressControl('radio', '€6.99');
     await pressButton('Subscribe');
 
     await expectText(message);
@@ -103,7 +103,7 @@ describe('the paywall', () => {
 
   it("does not restore another account's subscription", async () => {
     const { api, phone } = await launchAsMember();
-    await openSubscriptionScreen();
+    await openPaywall();
     await buyInStore(phone, await api.createMember());
 
     await pressButton('Restore purchases');
@@ -115,7 +115,7 @@ describe('the paywall', () => {
     'activates an owned subscription without a payment on "%s"',
     async (label) => {
       const { member, phone } = await launchAsMember();
-      await openSubscriptionScreen();
+      await openPaywall();
       await buyInStore(phone, member);
       phone.purchaseStatus = 'denied';
 
@@ -127,7 +127,7 @@ describe('the paywall', () => {
 
   it("opens the operator's terms", async () => {
     await launchAsMember();
-    await openSubscriptionScreen();
+    await openPaywall();
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
 
     await pressControl('link', 'Terms of use');
@@ -147,8 +147,8 @@ describe('a subscription', () => {
 
   it('stays unfinished while the API has not verified it', async () => {
     const { phone } = await launchAsMember();
-    await openSubscriptionScreen();
-    await expectText('€6.99 a month');
+    await openPaywall();
+    await expectText('€6.99');
     phone.sendRequest = () => Promise.reject(new TypeError('Network request failed'));
 
     await pressButton('Start free trial');
@@ -158,9 +158,9 @@ describe('a subscription', () => {
   });
 
   it.each([
-    ['Premium', '2027-07-18T09:59:00Z'],
-    ['Free', '2027-07-18T10:00:00Z'],
-  ])('shows as %s offline at %s', async (level, isoTime) => {
+    ['Premium is active', '2027-07-18T09:59:00Z'],
+    ['Get full scans without a daily limit', '2027-07-18T10:00:00Z'],
+  ])('shows "%s" offline at %s', async (expectedText, isoTime) => {
     const { phone } = await launchAsSubscriber();
     phone.setOnline(false);
     phone.time = new Date(isoTime);
@@ -168,12 +168,12 @@ describe('a subscription', () => {
     await restartApp(phone);
     await openTab('Settings');
 
-    await expectText(level);
+    await expectText(expectedText);
   });
 
   it('ends when the store reports its expiry', async () => {
     await launchAsSubscriber();
-    await pressButton(/Subscription/);
+    await pressButton('Premium is active');
 
     await pressButton('Manage subscription');
 

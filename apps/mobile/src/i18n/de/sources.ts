@@ -6,7 +6,7 @@ export const sources: typeof english = {
     'Fotografierte Mahlzeiten schätzt ein KI-Modell. Eingetippte Mahlzeiten und fehlende Werte stammen aus diesen Tabellen, wenige sind eigene Schätzungen.',
   targetTitle: 'Kalorienziel',
   targetDescription:
-    'Grundumsatz mal Aktivität, mit 7.700 kcal pro Kilogramm. Nie unter 1.200 kcal für Frauen und 1.500 kcal für Männer.',
+    'Grundumsatz mal Aktivität, mit 7.700\u00a0kcal pro Kilogramm. Nie unter 1.200\u00a0kcal für Frauen und 1.500\u00a0kcal für Männer.',
   checksTitle: 'Checks',
   checksDescription:
     'Welche Lebensmittel welche Allergene und Auslöser enthalten, hat ein KI-Modell zugeordnet; ärztlich geprüft ist das nicht. Die Grenzen pro Portion sind Festlegungen der App, keine Leitlinienwerte.',
@@ -14,17 +14,17 @@ export const sources: typeof english = {
   recipesDescription:
     'Die Rezepte der App hat ein KI-Modell geschrieben; probegekocht sind sie nicht. Nährwerte, Allergene und Ernährungsweisen werden aus den Zutaten berechnet. Prüfe immer selbst, ob Fleisch, Fisch und Eier durchgegart sind.',
   bls: {
-    title: 'Bundeslebensmittelschlüssel (BLS) 4.0',
+    title: 'Bundeslebens\u00admittel\u00adschlüssel (BLS)\u00a04.0',
     credit:
       'Max Rubner-Institut (2025), DOI 10.25826/Data20251217-134202-0, CC BY 4.0. Werte gerundet.',
   },
   swiss: {
-    title: 'Schweizer Nährwertdatenbank V 7.1',
+    title: 'Schweizer Nährwert\u00addatenbank V\u00a07.1',
     credit: 'Bundesamt für Lebensmittelsicherheit und Veterinärwesen (BLV), naehrwertdaten.ch',
   },
   usda: {
     title: 'FoodData Central: SR Legacy und FNDDS',
-    credit: 'US-Landwirtschaftsministerium (USDA), gemeinfrei',
+    credit: 'US-Landwirtschafts\u00administerium (USDA), gemeinfrei',
   },
   mifflin: {
     title: 'Formel von Mifflin und St Jeor',

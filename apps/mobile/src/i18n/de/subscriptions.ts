@@ -1,40 +1,37 @@
 import type { subscriptions as english } from '../en/subscriptions.ts';
 
 export const subscriptions: typeof english = {
-  subscription: 'Abo',
+  title: 'Premium',
   productName: 'Photo Calorie Premium',
-  levels: { free: 'Kostenlos', premium: 'Premium' },
   status: {
-    free: 'Vollscans mit Tageslimit',
+    free: 'Hol dir Vollscans ohne Tageslimit',
     renews: 'Verlängert sich am {{date}}',
     ends: 'Endet am {{date}}',
   },
   quotaUsed: {
     title: 'Deine Vollscans für heute sind aufgebraucht',
-    message:
-      'Um Mitternacht bekommst du neue. Schnellscans sind unbegrenzt und prüfen immer deine Allergien.',
+    message: 'Um Mitternacht gibt es neue. Schnellscans mit Allergie-Check gehen immer.',
   },
   upgrade: {
     title: 'Jede Mahlzeit komplett prüfen',
-    message:
-      'Mit Premium entfällt das Tageslimit. Schnellscans mit Allergie-Check bleiben immer kostenlos.',
+    message: 'Vollscans beachten auch Erkrankungen und Medikamente. Schnellscans bleiben gratis.',
   },
   benefits: {
     unlimitedScans: 'Unbegrenzt viele Vollscans',
     allChecks: 'Alle deine Checks für jedes Foto',
   },
-  consentNeeded:
-    'Vollscans brauchen auch mit Premium deine Einwilligung zu Gesundheitsdaten. Du kannst sie im Profil erteilen.',
+  consentNeeded: 'Vollscans brauchen auch mit Premium deine Einwilligung zu Gesundheitsdaten.',
+  reviewConsent: 'Einwilligung ansehen',
   plans: 'Tarife',
-  prices: {
-    day_one: '{{price}} pro Tag',
-    day_other: '{{price}} alle {{count}} Tage',
-    week_one: '{{price}} pro Woche',
-    week_other: '{{price}} alle {{count}} Wochen',
-    month_one: '{{price}} pro Monat',
-    month_other: '{{price}} alle {{count}} Monate',
-    year_one: '{{price}} pro Jahr',
-    year_other: '{{price}} alle {{count}} Jahre',
+  periods: {
+    day_one: 'pro Tag',
+    day_other: 'alle {{count}} Tage',
+    week_one: 'pro Woche',
+    week_other: 'alle {{count}} Wochen',
+    month_one: 'pro Monat',
+    month_other: 'alle {{count}} Monate',
+    year_one: 'pro Jahr',
+    year_other: 'alle {{count}} Jahre',
   },
   trials: {
     day_one: '{{count}} Tag gratis',

@@ -4,7 +4,7 @@ export const sources = {
     'An AI model estimates photographed meals. Typed meals and missing figures come from these tables; a few are our own estimates.',
   targetTitle: 'Calorie target',
   targetDescription:
-    'Resting energy times your activity, with 7,700 kcal per kilogram. Never below 1,200 kcal for women and 1,500 kcal for men.',
+    'Resting energy times your activity, with 7,700\u00a0kcal per kilogram. Never below 1,200\u00a0kcal for women and 1,500\u00a0kcal for men.',
   checksTitle: 'Checks',
   checksDescription:
     'An AI model labelled which foods contain which allergens and triggers; no clinician has reviewed this. The limits per serving are the app’s own, not guideline values.',
@@ -12,12 +12,12 @@ export const sources = {
   recipesDescription:
     'An AI model wrote the app’s recipes; they are not kitchen-tested. Their nutrients, allergens and diets are calculated from the ingredients. Always check that meat, fish and eggs are cooked through.',
   bls: {
-    title: 'Bundeslebensmittelschlüssel (BLS) 4.0',
+    title: 'Bundeslebens\u00admittel\u00adschlüssel (BLS)\u00a04.0',
     credit:
       'Max Rubner-Institut (2025), DOI 10.25826/Data20251217-134202-0, CC BY 4.0. Figures rounded.',
   },
   swiss: {
-    title: 'Swiss Food Composition Database 7.1',
+    title: 'Swiss Food Composition Database\u00a07.1',
     credit: 'Federal Food Safety and Veterinary Office (BLV), naehrwertdaten.ch',
   },
   usda: {

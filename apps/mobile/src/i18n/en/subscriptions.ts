@@ -1,37 +1,35 @@
 export const subscriptions = {
-  subscription: 'Subscription',
+  title: 'Premium',
   productName: 'Photo Calorie Premium',
-  levels: { free: 'Free', premium: 'Premium' },
   status: {
-    free: 'Full scans have a daily limit',
+    free: 'Get full scans without a daily limit',
     renews: 'Renews on {{date}}',
     ends: 'Ends on {{date}}',
   },
   quotaUsed: {
     title: 'You have used today’s full scans',
-    message:
-      'You get new ones at midnight. Quick scans are unlimited and always check your allergies.',
+    message: 'New ones come at midnight. Quick scans with the allergy check always work.',
   },
   upgrade: {
     title: 'Check every meal in full',
-    message: 'Premium lifts the daily limit. Quick scans and their allergy check always stay free.',
+    message: 'Full scans also cover your conditions and medication. Quick scans stay free.',
   },
   benefits: {
     unlimitedScans: 'Unlimited full scans',
     allChecks: 'All your checks for every photo',
   },
-  consentNeeded:
-    'Full scans need your consent to process health data, also with Premium. You can give it in Settings.',
+  consentNeeded: 'Full scans need your consent to process health data, even with Premium.',
+  reviewConsent: 'Review the consent',
   plans: 'Plans',
-  prices: {
-    day_one: '{{price}} a day',
-    day_other: '{{price}} every {{count}} days',
-    week_one: '{{price}} a week',
-    week_other: '{{price}} every {{count}} weeks',
-    month_one: '{{price}} a month',
-    month_other: '{{price}} every {{count}} months',
-    year_one: '{{price}} a year',
-    year_other: '{{price}} every {{count}} years',
+  periods: {
+    day_one: 'a day',
+    day_other: 'every {{count}} days',
+    week_one: 'a week',
+    week_other: 'every {{count}} weeks',
+    month_one: 'a month',
+    month_other: 'every {{count}} months',
+    year_one: 'a year',
+    year_other: 'every {{count}} years',
   },
   trials: {
     day_one: '{{count}} day free',
