@@ -40,6 +40,27 @@ export function appendLabPage(
   return [...drafts, ...newDrafts];
 }
 
+export function replaceSamplingDate(
+  drafts: readonly LabDraft[],
+  oldDate: CalendarDate | null,
+  newDate: CalendarDate | null,
+): LabDraft[] {
+  return drafts.map((draft) =>
+    draft.sampledOn === oldDate ? { ...draft, sampledOn: newDate } : draft,
+  );
+}
+
+/** Adds or replaces `editedDraft`. A date chosen for one undated row applies to all of them. */
+export function upsertLabDraft(drafts: readonly LabDraft[], editedDraft: LabDraft): LabDraft[] {
+  const previousDraft = drafts.find(({ id }) => id === editedDraft.id);
+  if (!previousDraft) return [...drafts, editedDraft];
+
+  const editedDrafts = drafts.map((draft) => (draft === previousDraft ? editedDraft : draft));
+  return previousDraft.sampledOn === null
+    ? replaceSamplingDate(editedDrafts, null, editedDraft.sampledOn)
+    : editedDrafts;
+}
+
 /** Returns the drafts that have a number and a date, in the form in which they are stored. */
 export function listCompleteLabValues(
   drafts: readonly LabDraft[],

@@ -10,6 +10,7 @@ import {
   parseLabRow,
   parseSamplingDate,
   searchLabMarkers,
+  upsertLabDraft,
 } from './index.ts';
 import { LAB_MARKERS } from './lab-markers.ts';
 
@@ -256,6 +257,17 @@ describe('drafts', () => {
     expect(
       appendLabPage([buildDraft({ value: '30' })], [buildDraft({ value: '30' }, null)]),
     ).toHaveLength(1);
+  });
+
+  it.each([
+    [null, '2027-02-01'],
+    ['2027-03-10', '2027-03-10'],
+  ])('with two rows dated %s, moving one to 2027-02-01 gives the other %s', (date, expected) => {
+    const drafts = [buildDraft({ marker: 'CRP' }, date), buildDraft({ marker: 'TSH' }, date)];
+
+    const [, otherDraft] = upsertLabDraft(drafts, { ...drafts[0], sampledOn: '2027-02-01' });
+
+    expect(otherDraft.sampledOn).toBe(expected);
   });
 
   it('keeps the bounds of a German range when the row is edited in English', () => {

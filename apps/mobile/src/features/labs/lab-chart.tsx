@@ -6,6 +6,7 @@ import { Card } from '../../components/card.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { LineChart } from '../../components/line-chart.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { RangePositionText } from './lab-value-row.tsx';
 
 export function LabChart({ series }: { series: LabSeries }): ReactNode {
   const { latest, points, hasConvertedValues } = series;
@@ -22,7 +23,7 @@ export function LabChart({ series }: { series: LabSeries }): ReactNode {
 
   return (
     <Card>
-      <Column>
+      <Column gap="xs">
         <Row align="baseline" wraps>
           <AppText variant="title">{valueText}</AppText>
           <AppText color="textMuted">{unit}</AppText>
@@ -30,6 +31,7 @@ export function LabChart({ series }: { series: LabSeries }): ReactNode {
         <AppText variant="caption" color="textMuted">
           {dateText}
         </AppText>
+        <RangePositionText labValue={latest} />
       </Column>
       <LineChart
         points={points.map(({ sampledOn, value, comparator }) => ({

@@ -1,5 +1,5 @@
 import type { LabValue } from '@photo-calorie/api-contract';
-import { getLabMarkerLabel, listLabSeries } from '@photo-calorie/domain';
+import { getLabMarkerLabel, type LabSeries, listLabSeries } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
@@ -20,6 +20,11 @@ interface LabMarkerHistoryProps extends Pick<ScrollViewProps, 'refreshControl'> 
   onSelectValue?: (labValue: LabValue) => void;
   header?: ReactNode;
   footer?: ReactNode;
+}
+
+/** A chart of one value without a range would be a dot on an arbitrary axis. */
+function hasComparison({ points, latest }: LabSeries): boolean {
+  return points.length > 1 || latest.refLow !== null || latest.refHigh !== null;
 }
 
 /** A whole screen with one marker's charts and values. */
@@ -47,9 +52,11 @@ export function LabMarkerHistory({
           <AppText variant="title" role="heading">
             {getLabMarkerLabel(markerName, language)}
           </AppText>
-          {listLabSeries(markerValues).map((series) => (
-            <LabChart key={series.latest.unit} series={series} />
-          ))}
+          {listLabSeries(markerValues)
+            .filter(hasComparison)
+            .map((series) => (
+              <LabChart key={series.latest.unit} series={series} />
+            ))}
           <AppText variant="heading" role="heading">
             {t('history.values')}
           </AppText>

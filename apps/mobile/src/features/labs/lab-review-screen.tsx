@@ -6,7 +6,9 @@ import {
   EMPTY_LAB_ROW,
   type LabDraft,
   type LabRow,
+  upsertLabDraft,
 } from '@photo-calorie/domain';
+import { usePreventRemove } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { type ReactNode, useState } from 'react';
@@ -29,17 +31,19 @@ export function LabReviewScreen({ navigation }: ScreenProps<'LabReview'>): React
   const { t } = useTranslation(['labs', 'common']);
   const { createId, playHaptic } = useServices();
   const sex = useAccount().profile?.sex;
-
-  function createDraft(row: LabRow, sampledOn: CalendarDate | null): LabDraft {
-    return createLabDraft(row, { id: createId(), sampledOn }, { sex });
-  }
-
   const [drafts, setDrafts] = useState<LabDraft[]>([]);
   const [isCameraOpen, setIsCameraOpen] = useState(true);
   const [openDraft, setOpenDraft] = useState<LabDraft | null>(null);
   const hasDrafts = drafts.length > 0;
   const isOpenDraftNew = !drafts.some(({ id }) => id === openDraft?.id);
-  const allowLeaving = useDiscardGuard(hasDrafts);
+  const markSaved = useDiscardGuard(hasDrafts && !isCameraOpen);
+
+  // Going back from the camera of a further page returns to the values.
+  usePreventRemove(hasDrafts && isCameraOpen, () => setIsCameraOpen(false));
+
+  function createDraft(row: LabRow, sampledOn: CalendarDate | null): LabDraft {
+    return createLabDraft(row, { id: createId(), sampledOn }, { sex });
+  }
 
   function addPage({ rows, sampledOn }: LabPage): void {
     const pageDrafts = rows.map((row) => createDraft(row, sampledOn));
@@ -48,11 +52,7 @@ export function LabReviewScreen({ navigation }: ScreenProps<'LabReview'>): React
   }
 
   function storeOpenDraft(editedDraft: LabDraft): void {
-    setDrafts(
-      isOpenDraftNew
-        ? [...drafts, editedDraft]
-        : drafts.map((draft) => (draft.id === editedDraft.id ? editedDraft : draft)),
-    );
+    setDrafts(upsertLabDraft(drafts, editedDraft));
     setOpenDraft(null);
   }
 
@@ -63,18 +63,12 @@ export function LabReviewScreen({ navigation }: ScreenProps<'LabReview'>): React
 
   function closeAfterSave(): void {
     playHaptic('success');
-    allowLeaving();
+    markSaved();
     navigation.goBack();
   }
 
-  if (isCameraOpen) {
-    return (
-      <LabPageCapture
-        onPage={addPage}
-        onCancel={hasDrafts ? () => setIsCameraOpen(false) : undefined}
-      />
-    );
-  }
+  if (isCameraOpen) return <LabPageCapture onPage={addPage} />;
+
   return (
     <Screen footer={hasDrafts && <SaveDraftsFooter drafts={drafts} onSaved={closeAfterSave} />}>
       {hasDrafts ? <AppText color="textMuted">{t('review.hint')}</AppText> : <NoLabValuesView />}

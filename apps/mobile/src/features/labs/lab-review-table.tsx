@@ -1,4 +1,4 @@
-import { getLabMarkerLabel, type LabDraft } from '@photo-calorie/domain';
+import { getLabMarkerLabel, type LabDraft, replaceSamplingDate } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/card.tsx';
@@ -23,11 +23,7 @@ export function LabReviewTable({ drafts, onChange, onEdit }: LabReviewTableProps
     <Column key={date ?? 'undated'} gap="md">
       <SamplingDateField
         date={date}
-        onChange={(sampledOn) =>
-          onChange(
-            drafts.map((draft) => (draft.sampledOn === date ? { ...draft, sampledOn } : draft)),
-          )
-        }
+        onChange={(newDate) => onChange(replaceSamplingDate(drafts, date, newDate))}
       />
       <ListCard>
         {drafts

@@ -8,12 +8,13 @@ import {
 } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type TextInputProps } from 'react-native';
+import { ScrollView, StyleSheet, type TextInputProps } from 'react-native';
 import { Chip } from '../../components/chip.tsx';
 import type { FieldProps } from '../../components/field.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { TextField } from '../../components/text-field.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useHasLargeText } from '../../theme/theme.ts';
 
 interface SuggestionsProps {
   labels: string[];
@@ -23,7 +24,11 @@ interface SuggestionsProps {
 function Suggestions({ labels, onSelect }: SuggestionsProps): ReactNode {
   if (labels.length === 0) return null;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
       <Row>
         {labels.map((label) => (
           <Chip key={label} label={label} onPress={() => onSelect(label)} />
@@ -33,7 +38,7 @@ function Suggestions({ labels, onSelect }: SuggestionsProps): ReactNode {
   );
 }
 
-function listUnitsOf(markerText: string): string[] {
+function listMarkerUnits(markerText: string): string[] {
   const marker = findLabMarker(markerText);
   return marker ? listLabUnits(marker) : [];
 }
@@ -63,6 +68,8 @@ export function LabRowFields({
 }: LabRowFieldsProps): ReactNode {
   const { t } = useTranslation('labs');
   const { language } = useFormatters();
+  const hasLargeText = useHasLargeText();
+  const cellStyle = hasLargeText ? styles.fullCell : styles.halfCell;
   const markerLabels = searchLabMarkers(row.marker).map(({ name }) =>
     getLabMarkerLabel(name, language),
   );
@@ -80,7 +87,7 @@ export function LabRowFields({
 
   /** Of several units none is preselected: CRP is as often printed in mg/L as in mg/dL. */
   function selectMarker(marker: string): void {
-    const [firstUnit = '', ...otherUnits] = listUnitsOf(marker);
+    const [firstUnit = '', ...otherUnits] = listMarkerUnits(marker);
     onChange({ ...row, marker, unit: otherUnits.length === 0 ? firstUnit : row.unit });
   }
 
@@ -91,8 +98,8 @@ export function LabRowFields({
         labels={markerLabels.includes(row.marker) ? [] : markerLabels}
         onSelect={selectMarker}
       />
-      <Row align="flex-start" gap="md">
-        <Column fills>
+      <Row align="flex-start" gap="md" wraps={hasLargeText}>
+        <Column style={cellStyle}>
           {/* The decimal keypad lacks the comparators. */}
           <TextField
             {...getFieldProps('value')}
@@ -100,12 +107,12 @@ export function LabRowFields({
             keyboardType="numbers-and-punctuation"
           />
         </Column>
-        <Column fills>
+        <Column style={cellStyle}>
           <TextField {...getFieldProps('unit')} autoCapitalize="none" />
         </Column>
       </Row>
       <Suggestions
-        labels={listUnitsOf(row.marker).filter((unit) => unit !== '' && unit !== row.unit)}
+        labels={listMarkerUnits(row.marker).filter((unit) => unit !== '' && unit !== row.unit)}
         onSelect={(unit) => onChange({ ...row, unit })}
       />
       <TextField
@@ -120,3 +127,8 @@ export function LabRowFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  halfCell: { flex: 1 },
+  fullCell: { width: '100%' },
+});

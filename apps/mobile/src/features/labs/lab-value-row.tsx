@@ -16,7 +16,7 @@ import { SPACING, useColors } from '../../theme/theme.ts';
 type ShownValue = Omit<ParsedLabRow, 'issue'>;
 
 /** It uses no colour, because the app does not rate lab values. */
-function RangePositionText({ labValue }: { labValue: ShownValue }): ReactNode {
+export function RangePositionText({ labValue }: { labValue: ShownValue }): ReactNode {
   const { t } = useTranslation('labs');
   const { value } = labValue;
   const position = value === null ? null : getRangePosition({ ...labValue, value });

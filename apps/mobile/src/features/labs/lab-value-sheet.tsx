@@ -12,7 +12,6 @@ import { ErrorNotice } from '../../components/error-notice.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { useServices } from '../../services/services.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { LabRowFields } from './lab-row-fields.tsx';
 import { SamplingDateField } from './sampling-date-field.tsx';
@@ -41,7 +40,6 @@ export function LabValueSheet({
 }: LabValueSheetProps): ReactNode {
   const { t } = useTranslation(['labs', 'common']);
   const { language } = useFormatters();
-  const { showConfirmation } = useServices();
   const sex = useAccount().profile?.sex;
   const [initialRow] = useState(() => formatLabRow(draft, language));
   const [row, setRow] = useState(initialRow);
@@ -69,16 +67,6 @@ export function LabValueSheet({
     if (markerName && value !== null) onSubmit({ ...editedDraft, issue: null });
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await showConfirmation({
-      title: t('history.deleteTitle'),
-      message: t('history.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      cancelLabel: t('common:cancel'),
-    });
-    if (isConfirmed) onDelete?.();
-  }
-
   return (
     <Sheet
       title={onDelete ? t('form.editTitle') : t('form.addTitle')}
@@ -102,7 +90,7 @@ export function LabValueSheet({
         <Button
           variant="destructive"
           label={t('common:delete')}
-          onPress={() => void confirmDeletion()}
+          onPress={onDelete}
           isDisabled={isPending}
         />
       )}

@@ -2,6 +2,7 @@ import { listLabValuesRoute, saveLabValuesRoute } from '@photo-calorie/api-contr
 import { buildLabReply, buildLabValue } from '@photo-calorie/api/test/lab-builders.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createMemberPhone, launchApp, restartApp } from '../../../test/launch-app.tsx';
+import { navigateBack } from '../../../test/navigate-back.ts';
 import {
   enterText,
   expectText,
@@ -55,17 +56,37 @@ describe('photographing a report', () => {
   });
 
   it.each([
-    [{ errorCode: 'modelTimeout' }, /^The AI took too long/],
-    [buildLabReply([]), /^We found no lab values/],
-  ])('keeps the first page when the second gives %j', async (reply, expectedMessage) => {
+    ['times out', { errorCode: 'modelTimeout' }, /^The AI took too long/],
+    ['has no rows', buildLabReply([]), /^We found no lab values/],
+  ])('goes back to the first page when the second %s', async (_cause, reply, expectedMessage) => {
     const context = await launchLabs();
     await photographPage(context, buildLabReply([HBA1C_ROW]));
 
     await photographPage(context, reply, 'Add a page');
     await expectText(expectedMessage);
-    await pressButton('Back to the values');
+    await navigateBack();
 
     await expectText('Save 1 value');
+  });
+
+  it('sends the same photo again on retry', async () => {
+    const context = await launchLabs();
+    await photographPage(context, { errorCode: 'modelTimeout' });
+    await context.api.queueModelReplies(buildLabReply([HBA1C_ROW]));
+
+    await pressButton('Try again');
+
+    await expectText('Save 1 value');
+  });
+
+  it('offers no retry for an unreadable file', async () => {
+    const context = await launchLabs();
+    context.phone.photoBase64 = 'AAAA';
+
+    await photographPage(context, buildLabReply([HBA1C_ROW]));
+
+    await expectText('Take another photo');
+    expect(screen.queryByText('Try again')).toBeNull();
   });
 
   it('shows a row without a number and does not save it', async () => {
@@ -210,7 +231,7 @@ describe('typing a value', () => {
 });
 
 describe('a saved value', () => {
-  it('can be edited', async () => {
+  it('changes in the chart and the list after an edit', async () => {
     await launchLabs([buildLabValue()]);
 
     await pressButton(/Glucose/);
@@ -219,7 +240,7 @@ describe('a saved value', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('img', { name: /Latest value: 120 mg\/dL/ })).toBeOnTheScreen();
-    await expectText('Above the printed range');
+    expect(screen.getByRole('button', { name: /Above the printed range/ })).toBeOnTheScreen();
   });
 
   it('is deleted after a confirmation', async () => {

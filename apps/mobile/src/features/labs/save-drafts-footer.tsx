@@ -21,7 +21,7 @@ export function SaveDraftsFooter({ drafts, onSaved }: SaveDraftsFooterProps): Re
   return (
     <>
       <ErrorNotice error={saveMutation.error} />
-      {(isDateMissing || skippedCount > 0) && (
+      {!saveMutation.isError && (isDateMissing || skippedCount > 0) && (
         <AppText variant="caption" color="textMuted" isCentered>
           {isDateMissing ? t('form.dateRequired') : t('review.skipped', { count: skippedCount })}
         </AppText>

@@ -25,11 +25,10 @@ export const labs = {
   },
   page: {
     hint: 'Lay the page flat and fill the frame. An AI reads the values, then the photo is deleted.',
-    reading: 'Reading the page …',
+    reading: 'Reading the page…',
     offline: 'Reading a photo and saving values need a connection.',
     noRows: 'We found no lab values on this photo. Photograph the whole table in good light.',
     retake: 'Take another photo',
-    backToReview: 'Back to the values',
   },
   review: {
     title: 'New report',
@@ -51,7 +50,7 @@ export const labs = {
     addTitle: 'New value',
     editTitle: 'Edit value',
     marker: 'Marker',
-    markerPlaceholder: 'Choose one or type any name',
+    markerPlaceholder: 'e.g. HbA1c',
     markerRequired: 'Enter the name of the marker.',
     value: 'Value',
     valueHint: 'Read as {{value}}',

@@ -9,22 +9,24 @@ import {
 } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/button.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useServices } from '../../services/services.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { useSaveLabValuesMutation } from './lab-queries.ts';
 import { LabValueSheet } from './lab-value-sheet.tsx';
 
-interface TypeValueButtonProps {
-  variant: 'primary' | 'text';
-  /** Gives a new value its marker and unit, and a suggestion for its range. */
-  previousValue?: LabValue;
+interface NewValueSheet {
+  openSheet: () => void;
+  /** Null while the sheet is closed. */
+  sheet: ReactNode;
 }
 
-/** Saves one typed value. Until midnight, the next one starts with the same date, as on one report. */
-export function TypeValueButton({ variant, previousValue }: TypeValueButtonProps): ReactNode {
-  const { t } = useTranslation(['labs', 'common']);
+/**
+ * Saves one typed value. Until midnight, the next one starts with the same date, as on one report.
+ * `previousValue` gives it its marker and unit, and a suggestion for its range.
+ */
+export function useNewValueSheet(previousValue?: LabValue): NewValueSheet {
+  const { t } = useTranslation();
   const { language } = useFormatters();
   const { createId, playHaptic } = useServices();
   const today = useToday();
@@ -53,20 +55,16 @@ export function TypeValueButton({ variant, previousValue }: TypeValueButtonProps
     });
   }
 
-  return (
-    <>
-      <Button variant={variant} label={t('typeValue')} onPress={openSheet} />
-      {draft && (
-        <LabValueSheet
-          draft={draft}
-          previousRow={previousRow}
-          submitLabel={t('common:save')}
-          onSubmit={saveDraft}
-          onClose={() => setDraft(null)}
-          isPending={saveMutation.isPending}
-          error={saveMutation.error}
-        />
-      )}
-    </>
+  const sheet = draft && (
+    <LabValueSheet
+      draft={draft}
+      previousRow={previousRow}
+      submitLabel={t('save')}
+      onSubmit={saveDraft}
+      onClose={() => setDraft(null)}
+      isPending={saveMutation.isPending}
+      error={saveMutation.error}
+    />
   );
+  return { openSheet, sheet };
 }
