@@ -40,6 +40,14 @@ describe('the chat', () => {
     await expectText('“peanut butter” contains peanuts.');
   });
 
+  it('shows the level of a warning both above and below the answer', async () => {
+    await openChat('Try peanuts.');
+
+    await askQuestion();
+
+    expect(await screen.findAllByText('Critical')).toHaveLength(2);
+  });
+
   it('says that an answer is not checked against medication', async () => {
     const { api } = await launchAsMember({ profile: { medications: ['anticoagulant'] } });
     await api.queueModelReplies('Eat more kale.');

@@ -31,8 +31,7 @@ export const chat: typeof english = {
     notRated:
       'Wir haben keines deiner Allergene gefunden, aber eine Antwort ist keine Zutatenliste. Lies die Etiketten.',
     noAllergies: 'In deinem Profil stehen keine Allergien.',
-    allergiesOnly:
-      'Ob die Antwort zu Medikamenten und weiteren Gesundheitsangaben passt, prüfen wir nicht.',
+    allergiesOnly: 'Medikamente und weitere Gesundheitsangaben prüfen wir hier nicht.',
   },
   emergency: {
     title: 'Das kann ein Notfall sein',
