@@ -17,8 +17,9 @@ const TOPICS = ['allergens', 'conditions', 'medications'] as const;
 
 function ConditionList({ profile }: { profile: HealthProfile | null }): ReactNode {
   const { t } = useTranslation(['coaches', 'profiles', 'checks']);
-  if (!profile)
+  if (!profile) {
     return <EmptyCategoryView grant="profileConditions" message={t('client.noProfile')} />;
+  }
 
   const namesByTopic = {
     allergens: profile.allergens.map((text) =>

@@ -6,6 +6,7 @@ import {
 import {
   type CalendarDate,
   getTrendRange,
+  isFoodEntry,
   MACRO_KEYS,
   type NutrientTotals,
   sumEatenNutrients,
@@ -52,13 +53,12 @@ function ClientDay({ client, date }: { client: Client; date: CalendarDate }): Re
   if (!query.data) return <QueryFallback query={query} />;
 
   const { entries, checksById } = query.data;
-  if (entries.length === 0) return <Notice message={t('client.noEntries')} />;
-
   const openEntry = entries.find(({ id }) => id === openEntryId);
   return (
     <>
       <StaleNotice query={query} />
-      <DayTotals totals={sumEatenNutrients(entries)} />
+      {entries.length === 0 && <Notice message={t('client.noEntries')} />}
+      {entries.some(isFoodEntry) && <DayTotals totals={sumEatenNutrients(entries)} />}
       <DayList
         entries={entries}
         renderEntry={(entry) => (

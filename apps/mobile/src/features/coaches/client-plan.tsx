@@ -22,8 +22,9 @@ function PlanDays({
   entries: ClientPlanEntry[];
 }): ReactNode {
   const { t } = useTranslation('coaches');
-  if (entries.length === 0)
+  if (entries.length === 0) {
     return <EmptyCategoryView grant="mealPlan" message={t('client.noPlan')} />;
+  }
 
   return (
     <>

@@ -82,7 +82,7 @@ describe('Coach access', () => {
 
     await pressControl('switch', /^Diary/);
 
-    await expectText(/may be out of date/);
+    await expectText(/^The sharing change was not confirmed/);
     expect(await screen.findByRole('switch', { name: /^Diary/, checked: true })).toBeOnTheScreen();
   });
 

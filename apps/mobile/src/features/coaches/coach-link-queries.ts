@@ -14,7 +14,9 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useErrorToast } from '../../i18n/use-error-message.ts';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { useErrorMessage } from '../../i18n/use-error-message.ts';
 import { useSession } from '../../services/session/session.ts';
 
 export const COACH_LINKS_QUERY_KEY = ['coachLinks'];
@@ -59,6 +61,8 @@ export function useGrantMutation(
   id: string,
   grant: Grant,
 ): UseMutationResult<GrantState, Error, GrantState> {
+  const { t } = useTranslation('coaches');
+  const getErrorMessage = useErrorMessage();
   const { callApi, queryClient } = useSession();
   return useMutation<GrantState, Error, GrantState>({
     mutationFn: (body) => callApi(setGrantRoute, { params: { id, grant }, body }),
@@ -76,7 +80,7 @@ export function useGrantMutation(
       );
     },
     // A toast also reaches a member who has left the screen, believing that the grant is withdrawn.
-    onError: useErrorToast(),
+    onError: (error) => void toast.error(`${t('access.grantFailed')} ${getErrorMessage(error)}`),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: COACH_LINKS_QUERY_KEY }),
   });
 }

@@ -21,8 +21,9 @@ export function RedeemInviteSheet({ onRedeemed, onClose }: RedeemInviteSheetProp
 
   function redeemInvite(): void {
     // The code works once, so a second request would report the first one's success as an error.
-    if (hasText && !redeemMutation.isPending)
+    if (hasText && !redeemMutation.isPending) {
       redeemMutation.mutate(text, { onSuccess: onRedeemed });
+    }
   }
 
   function editText(newText: string): void {

@@ -34,6 +34,7 @@ export const coaches: typeof english = {
     readOnly:
       'Prüfe, ob das dein Coach ist. Diese Person kann lesen, was du einschaltest, und nichts ändern.',
     foodHint: 'Auch deine Mahlzeiten können auf eine Allergie oder Erkrankung hindeuten.',
+    grantFailed: 'Die Änderung der Freigabe ist nicht bestätigt.',
     revoke: 'Zugriff entziehen',
     revokeTitle: '{{name}} den Zugriff entziehen?',
     revokeMessage: 'Er endet sofort. Um wieder zu teilen, brauchst du eine neue Einladung.',

@@ -29,6 +29,7 @@ export const coaches = {
     readOnly:
       'Check that this is your coach. They can read what you switch on, and change nothing.',
     foodHint: 'What you eat can itself hint at an allergy or a condition.',
+    grantFailed: 'The sharing change was not confirmed.',
     revoke: 'Revoke access',
     revokeTitle: 'Revoke access for {{name}}?',
     revokeMessage: 'It ends at once. To share again, you need a new invite.',
