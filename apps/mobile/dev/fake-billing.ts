@@ -6,20 +6,23 @@ import type { Services } from '../src/services/services.ts';
 const STORAGE_KEY = 'fake-store-subscription';
 const SUBSCRIPTION_DURATION_MS = 7 * 24 * 3600 * 1000;
 
-const OFFERS: Offer[] = [
-  {
-    productId: 'premium.yearly',
-    price: '€39.99',
-    period: { unit: 'year', count: 1 },
-    trialPeriod: { unit: 'day', count: 7 },
-  },
-  {
-    productId: 'premium.monthly',
-    price: '€6.99',
-    period: { unit: 'month', count: 1 },
-    trialPeriod: null,
-  },
-];
+function listOffers(locale: string): Offer[] {
+  const priceFormat = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' });
+  return [
+    {
+      productId: 'premium.yearly',
+      price: priceFormat.format(39.99),
+      period: { unit: 'year', count: 1 },
+      trialPeriod: { unit: 'day', count: 7 },
+    },
+    {
+      productId: 'premium.monthly',
+      price: priceFormat.format(6.99),
+      period: { unit: 'month', count: 1 },
+      trialPeriod: null,
+    },
+  ];
+}
 
 /** As JSON, it is the purchase token that the API's fake verifier accepts. */
 interface FakeSubscription {
@@ -31,7 +34,7 @@ interface FakeSubscription {
   isFinished: boolean;
 }
 
-interface FakeBillingOptions extends Pick<Services, 'storage' | 'getTime'> {
+interface FakeBillingOptions extends Pick<Services, 'storage' | 'getTime' | 'getDeviceLocale'> {
   /** Replaces the store's payment dialog. */
   choosePurchaseStatus: () => Promise<PurchaseResult['status'] | 'denied'>;
   /** Replaces the store's subscription settings; true expires the subscription. */
@@ -39,7 +42,8 @@ interface FakeBillingOptions extends Pick<Services, 'storage' | 'getTime'> {
 }
 
 export function createFakeBilling(options: FakeBillingOptions): Billing {
-  const { storage, getTime } = options;
+  const { storage, getTime, getDeviceLocale } = options;
+  const offers = listOffers(getDeviceLocale().language);
   const listeners = new Set<() => void>();
 
   async function readSubscription(): Promise<FakeSubscription | null> {
@@ -62,7 +66,7 @@ export function createFakeBilling(options: FakeBillingOptions): Billing {
   return {
     store: Platform.OS === 'android' ? 'googlePlay' : 'appStore',
     getOffers: (productIds) =>
-      Promise.resolve(OFFERS.filter(({ productId }) => productIds.includes(productId))),
+      Promise.resolve(offers.filter(({ productId }) => productIds.includes(productId))),
 
     async purchaseOffer(_offer, accountId) {
       const status = await options.choosePurchaseStatus();

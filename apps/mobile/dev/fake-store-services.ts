@@ -9,8 +9,9 @@ const APPLE_IDENTITY = { subject: 'dev-apple-user', verifiedEmail: 'apple@exampl
 export function createFakeStoreServices({
   storage,
   getTime,
+  getDeviceLocale,
   showConfirmation,
-}: Pick<Services, 'storage' | 'getTime' | 'showConfirmation'>): Pick<
+}: Pick<Services, 'storage' | 'getTime' | 'getDeviceLocale' | 'showConfirmation'>): Pick<
   Services,
   'billing' | 'appleSignIn'
 > {
@@ -21,6 +22,7 @@ export function createFakeStoreServices({
     billing: createFakeBilling({
       storage,
       getTime,
+      getDeviceLocale,
       choosePurchaseStatus: async () =>
         (await askDeveloper('Grant this purchase?')) ? 'purchased' : 'denied',
       confirmExpiry: () => askDeveloper('Expire the subscription now?'),

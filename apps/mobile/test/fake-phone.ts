@@ -52,6 +52,7 @@ export function createFakePhone(api, { user, language = 'en' } = {}) {
     },
   };
 
+  const getDeviceLocale = () => ({ language, country: 'DE', timeZone: 'Europe/Berlin' });
   phone.services = {
     apiUrl: api.url,
     fetch: (url, init) =>
@@ -60,7 +61,7 @@ export function createFakePhone(api, { user, language = 'en' } = {}) {
         : Promise.reject(new TypeError('Network request failed')),
     getTime: () => phone.time,
     createId: randomUUID,
-    getDeviceLocale: () => ({ language, country: 'DE', timeZone: 'Europe/Berlin' }),
+    getDeviceLocale,
     subscribeToConnectivity(listener) {
       listener(phone.isOnline);
       connectivityListeners.add(listener);
@@ -82,6 +83,7 @@ export function createFakePhone(api, { user, language = 'en' } = {}) {
     billing: createFakeBilling({
       storage: createStorage(phone),
       getTime: () => phone.time,
+      getDeviceLocale,
       choosePurchaseStatus: async () => phone.purchaseStatus,
       confirmExpiry: async () => phone.confirmationAnswer,
     }),
