@@ -70,6 +70,7 @@ it('acceptance 5: a seventh full scan opens the paywall, and a quick scan still 
   await pressButton('Scan a meal');
   await pressControl('radio', 'Full');
   await expectHeading('You have used today’s full scans');
+  await expectText('Start free trial');
 
   await pressButton('Use a quick scan');
   await pressButton('Take the photo');

@@ -15,7 +15,7 @@ import { CheckCard } from '../checks/check-card.tsx';
 import { CheckSummary } from '../checks/check-summary.tsx';
 import { useCheckResults } from '../checks/use-check-results.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
-import { SkippedChecksNotice } from '../scans/skipped-checks-notice.tsx';
+import { UpgradeScanButton } from '../scans/upgrade-scan-button.tsx';
 import { SourcesButton } from '../settings/sources-button.tsx';
 import { MacroFigures } from './macro-figures.tsx';
 import { MealHeader } from './meal-header.tsx';
@@ -67,6 +67,7 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
     >
       <Column gap="md">
         {profile && results && <CheckSummary meal={meal} profile={profile} results={results} />}
+        {scanId && <UpgradeScanButton meal={meal} scanId={scanId} onUpgraded={enableAllChecks} />}
         {canSave && isOriginalScan && <Notice message={t('scans:history.asScannedMessage')} />}
         <Card>
           <MealHeader meal={meal} photoUri={photoUri} onRename={() => setIsRenaming(true)} />
@@ -86,7 +87,6 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
         ) : (
           <LoadingView />
         )}
-        {scanId && <SkippedChecksNotice meal={meal} scanId={scanId} onUpgraded={enableAllChecks} />}
       </Column>
       {results && catalog && (
         <MealItemsSection meal={meal} results={results} catalog={catalog} onChange={replaceMeal} />

@@ -185,13 +185,23 @@ describe('scanning', () => {
 });
 
 describe('a quick scan', () => {
-  it('runs the skipped checks on request, without a new photo', async () => {
+  async function runQuickScanWithHypertension() {
     const { api } = await launchAsMember({ profile: { conditions: ['hypertension'] } });
     await api.queueModelReplies(buildDoneReply([{ sodiumMg: 820 }]));
     await pressButton('Scan a meal');
     await pressControl('radio', 'Quick');
     await pressButton('Take the photo');
-    await expectText('Not checked');
+  }
+
+  it('names the checks that it skipped', async () => {
+    await runQuickScanWithHypertension();
+
+    await expectText('Not checked in a quick scan');
+    await expectText('Blood pressure');
+  });
+
+  it('runs the skipped checks on request, without a new photo', async () => {
+    await runQuickScanWithHypertension();
 
     await pressButton('Run all checks (1 full scan)');
 

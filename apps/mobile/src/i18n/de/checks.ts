@@ -100,7 +100,7 @@ export const checks: typeof english = {
     crossReaction: 'Kreuzreaktion möglich: {{concern}}.',
     notRated: 'Keine Entwarnung. Frag nach oder lies das Etikett.',
     unremarkable: 'Nichts gefunden. Spuren sind nicht erkennbar.',
-    skipped: 'Nicht geprüft',
+    skipped: 'Im Schnellscan nicht geprüft',
   },
   quote: '„{{text}}“',
   wordsInSubject: '{{words}} (in {{subject}})',

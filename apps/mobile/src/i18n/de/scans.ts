@@ -50,10 +50,7 @@ export const scans: typeof english = {
     discardTitle: 'Diesen Scan verwerfen?',
     discardMessage: 'Das Foto wird gelöscht, und der Scan zählt nicht.',
   },
-  skipped: {
-    message: 'Ein Schnellscan prüft nur deine Allergien.',
-    upgrade: 'Alles prüfen (1 Vollscan)',
-  },
+  upgrade: 'Alles prüfen (1\u00a0Vollscan)',
   history: {
     title: 'Scan-Verlauf',
     asLogged: 'Wie im Tagebuch',

@@ -97,7 +97,7 @@ export const checks = {
     crossReaction: 'Possible cross-reaction: {{concern}}.',
     notRated: 'No all-clear. Ask or read the label.',
     unremarkable: 'Nothing found. Traces cannot be seen.',
-    skipped: 'Not checked',
+    skipped: 'Not checked in a quick scan',
   },
   quote: '“{{text}}”',
   wordsInSubject: '{{words}} (in {{subject}})',

@@ -48,10 +48,7 @@ export const scans = {
     discardTitle: 'Discard this scan?',
     discardMessage: 'The photo is deleted, and the scan is not counted.',
   },
-  skipped: {
-    message: 'A quick scan checks only your allergies.',
-    upgrade: 'Run all checks (1 full scan)',
-  },
+  upgrade: 'Run all checks (1 full scan)',
   history: {
     title: 'Scan history',
     asLogged: 'As in your diary',

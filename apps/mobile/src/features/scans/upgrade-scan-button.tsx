@@ -2,25 +2,20 @@ import { listSkippedChecks, type Meal } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
-import { Notice } from '../../components/notice.tsx';
 import { useErrorToast } from '../../i18n/use-error-message.ts';
 import { getErrorCode } from '../../services/app-error.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { useQuotaPaywall } from '../subscriptions/use-quota-paywall.ts';
 import { useUpgradeScanMutation } from './scan-queries.ts';
 
-interface SkippedChecksNoticeProps {
+interface UpgradeScanButtonProps {
   meal: Meal;
   scanId: string;
   onUpgraded: () => void;
 }
 
-/** Offers to run the checks that a quick scan skipped. */
-export function SkippedChecksNotice({
-  meal,
-  scanId,
-  onUpgraded,
-}: SkippedChecksNoticeProps): ReactNode {
+/** Runs the checks that a quick scan skipped. Shows nothing if it skipped none. */
+export function UpgradeScanButton({ meal, scanId, onUpgraded }: UpgradeScanButtonProps): ReactNode {
   const { t } = useTranslation('scans');
   const openQuotaPaywall = useQuotaPaywall('meal');
   const showErrorToast = useErrorToast();
@@ -39,13 +34,11 @@ export function SkippedChecksNotice({
   }
 
   return (
-    <Notice message={t('skipped.message')}>
-      <Button
-        variant="text"
-        label={t('skipped.upgrade')}
-        onPress={upgradeScan}
-        isLoading={upgradeMutation.isPending}
-      />
-    </Notice>
+    <Button
+      variant="secondary"
+      label={t('upgrade')}
+      onPress={upgradeScan}
+      isLoading={upgradeMutation.isPending}
+    />
   );
 }
