@@ -20,10 +20,7 @@ export function RedeemInviteSheet({ onRedeemed, onClose }: RedeemInviteSheetProp
   const hasText = text.trim() !== '';
 
   function redeemInvite(): void {
-    // The code works once, so a second request would report the first one's success as an error.
-    if (hasText && !redeemMutation.isPending) {
-      redeemMutation.mutate(text, { onSuccess: onRedeemed });
-    }
+    if (hasText) redeemMutation.mutate(text, { onSuccess: onRedeemed });
   }
 
   function editText(newText: string): void {
