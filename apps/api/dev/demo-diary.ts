@@ -87,7 +87,7 @@ function listDayContents(dayIndex: number, startKg: number, catalog: FoodCatalog
   if (activity) {
     const minutes = 45;
     const kcalBurned = estimateBurnedKcal(activity, minutes, kg);
-    contents.push({ type: 'exercise', activity, minutes, kcalBurned });
+    contents.push({ type: 'exercise', activity, minutes, kcalBurned, isKcalEstimated: true });
   }
   return contents;
 }

@@ -18,7 +18,11 @@ describe('listAxisTicks', () => {
 });
 
 describe('getDateRatio', () => {
-  it('centers the point of a single day', () => {
-    expect(getDateRatio('2027-07-10', '2027-07-10', '2027-07-10')).toBe(0.5);
+  it.each([
+    ['2027-07-10', '2027-07-10', 0.5],
+    ['2027-07-10', '2027-07-11', 0.25],
+    ['2027-07-06', '2027-07-10', 0.9],
+  ])('puts 10 July on an axis from %s to %s at %d', (from, to, expectedRatio) => {
+    expect(getDateRatio('2027-07-10', { from, to })).toBe(expectedRatio);
   });
 });

@@ -1,4 +1,4 @@
-import { type CalendarDate, countDaysBetween } from '@photo-calorie/domain';
+import { type CalendarDate, countDaysBetween, type DateRange } from '@photo-calorie/domain';
 
 const TICK_STEP_FACTORS = [1, 2, 5];
 const TICK_INTERVAL_COUNT = 3;
@@ -20,7 +20,12 @@ export function listAxisTicks(values: readonly number[]): number[] {
   );
 }
 
-/** Returns 0 for `from` and 1 for `to`; 0.5 if they are the same day. */
-export function getDateRatio(date: CalendarDate, from: CalendarDate, to: CalendarDate): number {
-  return from === to ? 0.5 : countDaysBetween(from, date) / countDaysBetween(from, to);
+/** Includes both ends. */
+export function countRangeDays({ from, to }: DateRange): number {
+  return countDaysBetween(from, to) + 1;
+}
+
+/** Gives each day of `range` an equal column, and returns the center of that of `date`, from 0 to 1. */
+export function getDateRatio(date: CalendarDate, range: DateRange): number {
+  return (countDaysBetween(range.from, date) + 0.5) / countRangeDays(range);
 }

@@ -7,7 +7,7 @@ import {
   sumAmounts,
   sumNutrients,
 } from '../nutrients/nutrients.ts';
-import type { EntryContent } from './entry-content.ts';
+import { type EntryContent, isFoodEntry } from './entry-content.ts';
 
 export const WATER_GOAL_ML = 1500;
 export const WATER_GLASS_ML = 250;
@@ -27,7 +27,7 @@ export function sumEatenNutrients(entries: readonly EntryContent[]): NutrientTot
 
 /** Null unless `entry` is food. It keeps fractions, so that a day's sum is rounded only once. */
 export function getEatenKcal(entry: EntryContent): NutrientTotal | null {
-  if (!('slot' in entry)) return null;
+  if (!isFoodEntry(entry)) return null;
   const amounts = listPortions(entry).map(({ nutrientsPer100g, grams }) =>
     scaleAmount(nutrientsPer100g.kcal, grams),
   );

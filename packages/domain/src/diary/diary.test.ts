@@ -8,6 +8,7 @@ import {
   calculateMovingAverage,
   getTrendRange,
   listDailyWeights,
+  listWeeklyIntakes,
 } from './trends.ts';
 import { createUsualGramsLookup } from './usual-portions.ts';
 
@@ -17,10 +18,15 @@ const MEAL_ENTRY = {
 };
 
 describe('sumEatenNutrients', () => {
-  it('counts the calories of a quick add and makes the other totals lower bounds', () => {
+  it('counts the calories of a quick add', () => {
     const totals = sumEatenNutrients([MEAL_ENTRY, { type: 'quickAdd', kcal: 1200 }]);
 
     expect(totals.kcal).toEqual({ amount: 1600, isComplete: true });
+  });
+
+  it('makes the other totals lower bounds after a quick add', () => {
+    const totals = sumEatenNutrients([MEAL_ENTRY, { type: 'quickAdd', kcal: 1200 }]);
+
     expect(totals.sugar).toEqual({ amount: 12, isComplete: false });
   });
 
@@ -36,7 +42,7 @@ describe('listDailyReferences', () => {
     ['hypertension', 'salt', 2, 5],
     ['diabetes2', 'sugar', 12, 50],
     ['cholesterol', 'satFat', 3, 22],
-  ])('follows %s with %s', (condition, nutrient, amount, referenceGrams) => {
+  ])('with %s, compares %s of %i g with %i g', (condition, nutrient, amount, referenceGrams) => {
     const references = listDailyReferences(sumEatenNutrients([MEAL_ENTRY]), [condition], 2000);
 
     expect(references).toMatchObject([{ nutrient, eatenGrams: { amount }, referenceGrams }]);
@@ -56,14 +62,22 @@ describe('getTrendRange', () => {
 });
 
 describe('calculateMovingAverage', () => {
-  it('averages over seven days, not over seven entries', () => {
-    const points = calculateMovingAverage([
-      { date: '2027-07-01', value: 82 },
-      { date: '2027-07-07', value: 80 },
-      { date: '2027-07-08', value: 78 },
-    ]);
+  const points = [
+    { date: '2027-07-01', value: 82 },
+    { date: '2027-07-07', value: 80 },
+    { date: '2027-07-08', value: 78 },
+  ];
 
-    expect(points.map(({ value }) => value)).toEqual([82, 81, 79]);
+  it('averages over seven days, not over seven entries', () => {
+    const averages = calculateMovingAverage(points, { from: '2027-07-01', to: '2027-07-08' });
+
+    expect(averages.map(({ value }) => value)).toEqual([82, 81, 79]);
+  });
+
+  it("counts the days before the range in the range's first average", () => {
+    const averages = calculateMovingAverage(points, { from: '2027-07-07', to: '2027-07-07' });
+
+    expect(averages).toEqual([{ date: '2027-07-07', value: 81 }]);
   });
 });
 
@@ -87,6 +101,21 @@ describe('calculateMeanIntake', () => {
     ]);
 
     expect(mean).toEqual({ kcal: { amount: 1500, isComplete: false }, targetKcal: null });
+  });
+});
+
+describe('listWeeklyIntakes', () => {
+  it('averages the logged days from Monday to Sunday', () => {
+    const weeks = listWeeklyIntakes([
+      { date: '2027-07-05', kcal: { amount: 1000, isComplete: true }, targetKcal: 1900 },
+      { date: '2027-07-11', kcal: { amount: 2000, isComplete: true }, targetKcal: 1800 },
+      { date: '2027-07-13', kcal: { amount: 2400, isComplete: true }, targetKcal: 1800 },
+    ]);
+
+    expect(weeks).toMatchObject([
+      { date: '2027-07-05', kcal: { amount: 1500 }, targetKcal: 1850 },
+      { date: '2027-07-12', kcal: { amount: 2400 }, targetKcal: 1800 },
+    ]);
   });
 });
 

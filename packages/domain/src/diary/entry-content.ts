@@ -27,8 +27,17 @@ export const entryContentSchemas = {
     activity: type.enumerated(...EXERCISE_ACTIVITIES),
     minutes: createNumberSchema(EXERCISE_MINUTES_RANGE),
     kcalBurned: createNumberSchema(BURNED_KCAL_RANGE),
+    /** Unless true, `kcalBurned` is the member's own figure, which no estimate may replace. */
+    'isKcalEstimated?': 'boolean',
   }),
   weight: type({ type: "'weight'", kg: createNumberSchema(WEIGHT_KG_RANGE) }),
 };
 
 export type EntryContent = (typeof entryContentSchemas)[keyof typeof entryContentSchemas]['infer'];
+
+/** A meal or a quick add. */
+export function isFoodEntry<Entry extends EntryContent>(
+  entry: Entry,
+): entry is Extract<Entry, { type: 'meal' | 'quickAdd' }> {
+  return entry.type === 'meal' || entry.type === 'quickAdd';
+}

@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../dates/calendar-date.ts';
+import { addCalendarDays, type CalendarDate, getWeekStart } from '../dates/calendar-date.ts';
 import type { NutrientTotal } from '../nutrients/nutrients.ts';
 
 export const TREND_PERIODS = ['week', 'month', 'year'] as const;
@@ -28,6 +28,10 @@ interface CalorieIntake {
   targetKcal: number | null;
 }
 
+interface DatedIntake extends CalorieIntake {
+  date: CalendarDate;
+}
+
 export function getTrendRange(period: TrendPeriod, lastDate: CalendarDate): DateRange {
   return { from: addCalendarDays(lastDate, 1 - PERIOD_DAY_COUNTS[period]), to: lastDate };
 }
@@ -51,9 +55,12 @@ export function listDailyWeights(weights: readonly DatedWeight[]): DatedValue[] 
     .sort((left, right) => (left.date < right.date ? -1 : 1));
 }
 
-/** Replaces each value with the mean of the seven days up to its date. */
-export function calculateMovingAverage(points: readonly DatedValue[]): DatedValue[] {
-  return points.map(({ date }) => {
+/** Returns the mean of the seven days up to each point in `range`. Points before `range` count too. */
+export function calculateMovingAverage(
+  points: readonly DatedValue[],
+  range: DateRange,
+): DatedValue[] {
+  return filterByDateRange(points, range).map(({ date }) => {
     const weekPoints = filterByDateRange(points, getTrendRange('week', date));
     return { date, value: calculateMean(weekPoints.map(({ value }) => value)) };
   });
@@ -69,4 +76,13 @@ export function calculateMeanIntake(days: readonly CalorieIntake[]): CalorieInta
     },
     targetKcal: targets.length > 0 ? Math.round(calculateMean(targets)) : null,
   };
+}
+
+/** Returns the daily mean of each calendar week that occurs in `days`, dated on its Monday. */
+export function listWeeklyIntakes(days: readonly DatedIntake[]): DatedIntake[] {
+  const weekStarts = new Set(days.map(({ date }) => getWeekStart(date)));
+  return [...weekStarts].map((date) => {
+    const weekDays = filterByDateRange(days, { from: date, to: addCalendarDays(date, 6) });
+    return { date, ...calculateMeanIntake(weekDays) };
+  });
 }

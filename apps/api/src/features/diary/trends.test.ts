@@ -1,6 +1,6 @@
 import { listDailyIntakesRoute, listWeightsRoute } from '@photo-calorie/api-contract';
 import { buildMeal } from '@photo-calorie/domain/test';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import {
   buildExerciseEntry,
   buildMealEntry,
@@ -29,6 +29,14 @@ describe('trends', () => {
     expect(await listIntakes(api, member)).toEqual([
       { date: '2027-07-10', kcal: { amount: 200, isComplete: true }, targetKcal: 1948 },
     ]);
+  });
+
+  it('keep the date on a server east of UTC', async ({ api, member, onTestFinished }) => {
+    vi.stubEnv('TZ', 'Europe/Berlin');
+    onTestFinished(() => vi.unstubAllEnvs());
+    await saveEntries(api, member, [buildQuickAddEntry({ date: '2027-02-10' })]);
+
+    expect(await listIntakes(api, member)).toMatchObject([{ date: '2027-02-10' }]);
   });
 
   it('leave out a day without food', async ({ api, member }) => {

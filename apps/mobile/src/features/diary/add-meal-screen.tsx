@@ -20,8 +20,8 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
 import { useFavoriteMeals, useRecentMeals } from './diary-queries.ts';
-import { EditEntrySheet } from './edit-entry-sheet.tsx';
 import { favoriteCollection } from './favorite-collection.ts';
+import { QuickAddSheet } from './quick-add-sheet.tsx';
 import { RepeatMealRow } from './repeat-meal-row.tsx';
 import { RowSyncStatus } from './row-sync-status.tsx';
 
@@ -124,7 +124,7 @@ export function AddMealScreen({ route, navigation }: ScreenProps<'AddMeal'>): Re
         )}
       />
       {isQuickAddOpen && (
-        <EditEntrySheet
+        <QuickAddSheet
           draft={{ type: 'quickAdd', ...position }}
           onClose={() => setIsQuickAddOpen(false)}
           onSaved={() => navigation.goBack()}

@@ -1,36 +1,29 @@
 import type { DiaryDay } from '@photo-calorie/api-contract';
-import { addCalendarDays, type CalendarDate } from '@photo-calorie/domain';
+import { addCalendarDays, isFoodEntry } from '@photo-calorie/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
 import { Sheet } from '../../components/sheet.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { type Destination, DestinationForm } from './destination-form.tsx';
 import { useCopyEntriesMutation } from './entry-mutations.ts';
 
-interface CopyDayButtonProps {
-  day: DiaryDay;
-  onCopied: (date: CalendarDate) => void;
-}
-
 /** Copies the day's meals and quick adds, each into its own slot. */
-export function CopyDayButton({ day, onCopied }: CopyDayButtonProps): ReactNode {
+export function CopyDayButton({ day }: { day: DiaryDay }): ReactNode {
   const { t } = useTranslation('diary');
+  const { formatDate } = useFormatters();
   const today = useToday();
-  const copyMutation = useCopyEntriesMutation(t('copied'));
+  const copyMutation = useCopyEntriesMutation();
   const [isOpen, setIsOpen] = useState(false);
-  const foodEntries = day.entries.filter((entry) => 'slot' in entry);
+  const foodEntries = day.entries.filter(isFoodEntry);
   if (foodEntries.length === 0) return null;
 
   function copyEntries({ date }: Destination): void {
-    const copies = foodEntries.map((entry) => ({ ...entry, date }));
-    copyMutation.mutate(copies, {
-      onSuccess: () => {
-        setIsOpen(false);
-        onCopied(date);
-      },
-    });
+    const entries = foodEntries.map((entry) => ({ ...entry, date }));
+    const message = t('copied', { date: formatDate(date, 'short') });
+    copyMutation.mutate({ entries, message }, { onSuccess: () => setIsOpen(false) });
   }
 
   return (

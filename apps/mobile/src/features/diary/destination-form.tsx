@@ -1,5 +1,4 @@
 import type { CalendarDate, MealSlot } from '@photo-calorie/domain';
-import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
@@ -38,8 +37,8 @@ export function DestinationForm(props: DestinationFormProps): ReactNode {
     <>
       <ListCard>
         <ListRow
-          icon={Calendar}
-          title={formatDate(date, 'full')}
+          title={t('date')}
+          value={formatDate(date, 'full')}
           onPress={() => setIsPickerOpen(true)}
         />
       </ListCard>

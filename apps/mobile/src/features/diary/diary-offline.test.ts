@@ -1,4 +1,4 @@
-import { refreshTokensRoute, saveDiaryEntryRoute, signOutRoute } from '@photo-calorie/api-contract';
+import { refreshTokensRoute, saveDiaryEntryRoute } from '@photo-calorie/api-contract';
 import { buildWaterEntry } from '@photo-calorie/api/test/builders.ts';
 import { listEntries, saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
 import { screen } from '@testing-library/react-native';
@@ -151,6 +151,16 @@ describe('a rejected entry', () => {
     await expectText(/^The server did not accept this input/);
   });
 
+  it('is one tap from Home on a later day', async () => {
+    const { phone } = await saveRejectedWeight();
+    phone.time = new Date('2027-07-20T10:00:00Z');
+    await restartApp(phone);
+
+    await pressButton('Show in the diary');
+
+    await expectText('An entry under “Weight” could not be synced.');
+  });
+
   it('blocks no other', async () => {
     const { api, member, phone } = await saveRejectedWeight();
 
@@ -180,17 +190,18 @@ describe('a rejected entry', () => {
   });
 });
 
-describe('entries queued before the session ended', () => {
-  async function queueEntriesAndEndSession() {
+describe('entries queued before the session expired', () => {
+  async function queueEntriesAndExpireSession() {
     const context = await launchOffline();
     await addGlasses(3);
-    await context.api.callRoute(context.member, signOutRoute);
+    // The session started on 10 July 2027 and lasts 180 days.
+    await context.api.setClock('2028-01-07T10:00:00Z');
     await setConnection(context.phone, true);
     return context;
   }
 
   it('are uploaded once after signing in to the same account', async () => {
-    const { api, member, phone } = await queueEntriesAndEndSession();
+    const { api, member, phone } = await queueEntriesAndExpireSession();
 
     await signInWithCode(api, member.account.email);
 
@@ -199,7 +210,7 @@ describe('entries queued before the session ended', () => {
   });
 
   it('are neither shown to nor uploaded for another account', async () => {
-    const { api, phone } = await queueEntriesAndEndSession();
+    const { api, phone } = await queueEntriesAndExpireSession();
     const otherMember = await api.createMember();
 
     await signInWithCode(api, otherMember.account.email);
@@ -250,7 +261,7 @@ describe('a day that the API fails to load', () => {
   it('names the server as the cause', async () => {
     await launchWithFailingDiary();
 
-    await expectText(/^Something went wrong on our side\. This day is not loaded/);
+    await expectText(/^Something went wrong on our side\. Entries may be missing/);
   });
 
   it("still shows today's target in the diary", async () => {

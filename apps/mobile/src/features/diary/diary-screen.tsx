@@ -5,10 +5,9 @@ import {
   getTrendRange,
   sumEatenNutrients,
 } from '@photo-calorie/domain';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import Calendar from 'lucide-react-native/icons/calendar';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/button.tsx';
@@ -17,6 +16,7 @@ import { ProgressBar } from '../../components/progress-bar.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { TabHeader } from '../../components/tab-header.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import type { TabParamList } from '../../navigation/root-stack.ts';
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { useToday } from '../accounts/use-today.ts';
@@ -29,21 +29,13 @@ import { RejectedEntryNotice } from './rejected-entry-notice.tsx';
 import { WeightChart } from './trend-charts.tsx';
 import { WeekStrip } from './week-strip.tsx';
 
-/** A selection lasts until midnight, so that a resumed app logs nothing into an old day. */
-function useSelectedDate(today: CalendarDate): [CalendarDate, (date: CalendarDate) => void] {
-  const [selection, setSelection] = useState({ date: today, selectedOn: today });
-  return [
-    selection.selectedOn === today ? selection.date : today,
-    (date) => setSelection({ date, selectedOn: today }),
-  ];
-}
-
-/** Today's target follows from the profile, so it is known even if the day is not loaded. */
+/** From today on the target follows from the profile, as on Home, even if the day is not loaded. */
 function useTargetKcal(day: CachedDay): number | null {
   const { profile } = useAccount();
   const today = useToday();
-  if (!day.isPartial || day.date !== today || !profile) return day.targetKcal;
-  return calculateCalorieTarget(profile, today).kcal;
+  return profile && day.date >= today
+    ? calculateCalorieTarget(profile, day.date).kcal
+    : day.targetKcal;
 }
 
 function CalorieProgress({ day }: { day: CachedDay }): ReactNode {
@@ -64,22 +56,29 @@ function CalorieProgress({ day }: { day: CachedDay }): ReactNode {
   );
 }
 
-export function DiaryScreen(): ReactNode {
+export function DiaryScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabParamList, 'Diary'>): ReactNode {
   const { t } = useTranslation(['diary', 'common']);
   const navigation = useNavigation();
   const { DatePicker, getTime } = useServices();
   const today = useToday();
-  const [date, selectDate] = useSelectedDate(today);
+  const date = route.params?.selectedOn === today ? route.params.date : today;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { day, query } = useDiaryDay(date);
   const weights = useWeights().records;
+
+  function selectDate(selectedDate: CalendarDate): void {
+    tabNavigation.setParams({ date: selectedDate, selectedOn: today });
+  }
 
   function addMeal(): void {
     navigation.navigate('AddMeal', { date, slot: getMealSlotForHour(getTime().getHours()) });
   }
 
   return (
-    <Screen isHeaderless footer={<Button icon={Plus} label={t('add.meal')} onPress={addMeal} />}>
+    <Screen isHeaderless footer={<Button label={t('add.meal')} onPress={addMeal} />}>
       <Column>
         <TabHeader title={t('title')}>
           {date !== today && (
@@ -90,13 +89,13 @@ export function DiaryScreen(): ReactNode {
             label={t('trends.title')}
             onPress={() => navigation.navigate('Trends')}
           />
-          <IconButton
-            icon={Calendar}
-            label={t('chooseDate')}
-            onPress={() => setIsPickerOpen(true)}
-          />
         </TabHeader>
-        <WeekStrip selectedDate={date} today={today} onSelect={selectDate} />
+        <WeekStrip
+          selectedDate={date}
+          today={today}
+          onSelect={selectDate}
+          onOpenPicker={() => setIsPickerOpen(true)}
+        />
       </Column>
       <RejectedEntryNotice shownDate={date} onShowDay={selectDate} />
       <DaySyncNotice day={day} query={query} />
@@ -107,7 +106,7 @@ export function DiaryScreen(): ReactNode {
         <CalorieProgress day={day} />
       )}
       <EditableDay day={day} isLoading={query.isLoading} />
-      <CopyDayButton day={day} onCopied={selectDate} />
+      <CopyDayButton day={day} />
       <WeightChart weights={weights} range={getTrendRange('month', today)} />
       {isPickerOpen && (
         <DatePicker

@@ -4,12 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { useOutboxWrites } from '../../services/outbox/use-outbox.ts';
 import { useToday } from '../accounts/use-today.ts';
-import { DayList, type EntryGroup } from './day-list.tsx';
+import { DayList } from './day-list.tsx';
+import { diaryCollection } from './diary-collection.ts';
 import { useDiaryDay } from './diary-queries.ts';
-import { EditEntrySheet, type EntryDraft } from './edit-entry-sheet.tsx';
+import { EditEntrySheet } from './edit-entry-sheet.tsx';
 import { EditableEntryRow } from './editable-entry-row.tsx';
 import { EntryActionsSheet } from './entry-actions-sheet.tsx';
+import type { EntryDraft } from './entry-draft.ts';
+import type { EntryGroup } from './entry-groups.ts';
 import { RepeatSlotSuggestion } from './repeat-slot-suggestion.tsx';
 
 interface EditableDayProps {
@@ -24,6 +28,7 @@ export function EditableDay({ day: { date, entries }, isLoading }: EditableDayPr
   const navigation = useNavigation();
   const today = useToday();
   const previousDay = useDiaryDay(addCalendarDays(date, -1)).day;
+  const unsyncedIds = useOutboxWrites(diaryCollection).map(({ id }) => id);
   const [draft, setDraft] = useState<EntryDraft | null>(null);
   const [menuEntry, setMenuEntry] = useState<DiaryEntry | null>(null);
 
@@ -48,6 +53,7 @@ export function EditableDay({ day: { date, entries }, isLoading }: EditableDayPr
     <>
       <DayList
         entries={entries}
+        unsyncedIds={unsyncedIds}
         onAdd={addEntry}
         renderEmptyGroup={isLoading ? undefined : renderSuggestion}
         renderEntry={(entry) => (

@@ -6,16 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/button.tsx';
 import { useCheckResults } from '../checks/use-check-results.ts';
 import { diaryCollection } from './diary-collection.ts';
-import { EntryRow } from './entry-row.tsx';
+import { EntryRow, useEntryTexts } from './entry-row.tsx';
 import { RowSyncStatus } from './row-sync-status.tsx';
 
 function MealEntryRow({ entry, action }: { entry: MealEntry; action: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const { meal, scanId } = entry;
+  const checkResults = useCheckResults(meal);
   return (
     <EntryRow
       entry={entry}
-      checkResults={useCheckResults(meal)}
+      checkResults={checkResults}
       onPress={() => navigation.navigate('Meal', { meal, scanId, entry })}
       action={action}
     />
@@ -35,7 +36,8 @@ export function EditableEntryRow({
   onOpenActions,
 }: EditableEntryRowProps): ReactNode {
   const { t } = useTranslation('diary');
-  const action = <IconButton icon={Ellipsis} label={t('actions.open')} onPress={onOpenActions} />;
+  const label = t('actions.open', { name: useEntryTexts(entry).title });
+  const action = <IconButton icon={Ellipsis} label={label} onPress={onOpenActions} />;
   return (
     <>
       {entry.type === 'meal' ? (

@@ -1,45 +1,28 @@
 import type { DiaryEntry } from '@photo-calorie/api-contract';
+import { isFoodEntry } from '@photo-calorie/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Copy from 'lucide-react-native/icons/copy';
-import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
 import { ListCard } from '../../components/card.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
-import { ListRow, SwitchRow } from '../../components/list-row.tsx';
+import { ListRow } from '../../components/list-row.tsx';
 import { Sheet } from '../../components/sheet.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { type Destination, DestinationForm } from './destination-form.tsx';
 import {
-  type RepeatableMeal,
   useCopyEntriesMutation,
   useDeleteEntryMutation,
-  useFavoriteToggle,
   useMoveEntryMutation,
 } from './entry-mutations.ts';
 import { useEntryTexts } from './entry-row.tsx';
+import { FavoriteSwitch } from './favorite-switch.tsx';
 
-function moveEntry(entry: DiaryEntry, { date, slot }: Destination): DiaryEntry {
-  return 'slot' in entry && slot ? { ...entry, date, slot } : { ...entry, date };
-}
-
-function FavoriteSwitch({ entry }: { entry: RepeatableMeal }): ReactNode {
-  const { t } = useTranslation('diary');
-  const { isFavorite, toggleMutation } = useFavoriteToggle(entry);
-  return (
-    <>
-      <SwitchRow
-        icon={Star}
-        title={t('actions.favorite')}
-        isOn={isFavorite}
-        isDisabled={toggleMutation.isPending}
-        onChange={() => toggleMutation.mutate()}
-      />
-      <ErrorNotice error={toggleMutation.error} />
-    </>
-  );
+function applyDestination(entry: DiaryEntry, { date, slot }: Destination): DiaryEntry {
+  return isFoodEntry(entry) && slot ? { ...entry, date, slot } : { ...entry, date };
 }
 
 interface EntryActionsSheetProps {
@@ -51,12 +34,19 @@ interface EntryActionsSheetProps {
 export function EntryActionsSheet({ entry, onClose }: EntryActionsSheetProps): ReactNode {
   const { t } = useTranslation(['diary', 'common']);
   const { title } = useEntryTexts(entry);
+  const { formatDate } = useFormatters();
   const today = useToday();
   const moveMutation = useMoveEntryMutation(entry);
-  const copyMutation = useCopyEntriesMutation(t('copied'));
+  const copyMutation = useCopyEntriesMutation();
   const deleteMutation = useDeleteEntryMutation();
   const [step, setStep] = useState<'menu' | 'move' | 'copy'>('menu');
-  const slot = 'slot' in entry ? entry.slot : undefined;
+  const slot = isFoodEntry(entry) ? entry.slot : undefined;
+
+  function copyEntry(destination: Destination): void {
+    const entries = [applyDestination(entry, destination)];
+    const message = t('copied', { date: formatDate(destination.date, 'short') });
+    copyMutation.mutate({ entries, message }, { onSuccess: onClose });
+  }
 
   return (
     <Sheet title={title} onClose={onClose}>
@@ -90,7 +80,7 @@ export function EntryActionsSheet({ entry, onClose }: EntryActionsSheetProps): R
           submitLabel={t('actions.move')}
           mutation={moveMutation}
           onSubmit={(destination) =>
-            moveMutation.mutate(moveEntry(entry, destination), { onSuccess: onClose })
+            moveMutation.mutate(applyDestination(entry, destination), { onSuccess: onClose })
           }
         />
       )}
@@ -99,9 +89,7 @@ export function EntryActionsSheet({ entry, onClose }: EntryActionsSheetProps): R
           initialDestination={{ date: today, slot }}
           submitLabel={t('actions.copy')}
           mutation={copyMutation}
-          onSubmit={(destination) =>
-            copyMutation.mutate([moveEntry(entry, destination)], { onSuccess: onClose })
-          }
+          onSubmit={copyEntry}
         />
       )}
     </Sheet>

@@ -30,8 +30,9 @@ export function EntryFormSheet<Values extends FieldValues>(
   const { playHaptic } = useServices();
   const { isDirty } = useFormState({ control: form.control });
   const saveMutation = useSaveDiaryEntriesMutation();
+  const createRecord = useRecordFactory();
   // One id for the sheet's lifetime, so that a double tap saves one entry.
-  const [newRecord] = useState(useRecordFactory());
+  const [newRecord] = useState(createRecord);
 
   const submitForm = form.handleSubmit((values) =>
     saveMutation.mutate([createEntry(values, newRecord)], {

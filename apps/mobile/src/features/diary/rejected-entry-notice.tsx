@@ -6,6 +6,7 @@ import { Notice } from '../../components/notice.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useOutboxWrites } from '../../services/outbox/use-outbox.ts';
 import { diaryCollection } from './diary-collection.ts';
+import { getEntryGroup } from './entry-groups.ts';
 
 interface RejectedEntryNoticeProps {
   /** The day whose rows show their rejections themselves. */
@@ -13,17 +14,23 @@ interface RejectedEntryNoticeProps {
   onShowDay: (date: CalendarDate) => void;
 }
 
-/** Points to a rejected entry on a day that the member might not open again. */
+/** Points to a rejected entry, which can be far down the list or on a day that is not opened again. */
 export function RejectedEntryNotice({ shownDate, onShowDay }: RejectedEntryNoticeProps): ReactNode {
   const { t } = useTranslation('diary');
   const { formatDate } = useFormatters();
-  const date = useOutboxWrites(diaryCollection)
-    .flatMap(({ rejection, record }) => (rejection && record ? record.date : []))
-    .find((rejectedDate) => rejectedDate !== shownDate);
-  if (!date) return null;
+  const rejectedEntries = useOutboxWrites(diaryCollection).flatMap(({ rejection, record }) =>
+    rejection && record ? record : [],
+  );
+  const entry = rejectedEntries.find(({ date }) => date === shownDate) ?? rejectedEntries[0];
+  if (!entry) return null;
+
+  if (entry.date === shownDate) {
+    const group = t(`groups.${getEntryGroup(entry)}`);
+    return <Notice isError message={t('rejectedInGroup', { group })} />;
+  }
   return (
-    <Notice isError message={t('rejectedEntry', { date: formatDate(date, 'withYear') })}>
-      <Button variant="text" label={t('showDay')} onPress={() => onShowDay(date)} />
+    <Notice isError message={t('rejectedOnDate', { date: formatDate(entry.date, 'withYear') })}>
+      <Button variant="text" label={t('showDay')} onPress={() => onShowDay(entry.date)} />
     </Notice>
   );
 }

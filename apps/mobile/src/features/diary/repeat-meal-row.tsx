@@ -28,12 +28,15 @@ export function RepeatMealRow({
   const { t } = useTranslation('diary');
   const navigation = useNavigation();
   const isRated = useFoodCatalog() !== undefined;
-  const copyMutation = useCopyEntriesMutation(t('saved'));
+  const copyMutation = useCopyEntriesMutation();
   const showError = useErrorToast();
 
   function logMeal(): void {
     const entry: MealEntry = { ...source, ...position, type: 'meal' };
-    copyMutation.mutate([entry], { onSuccess: onLogged, onError: showError });
+    copyMutation.mutate(
+      { entries: [entry], message: t('saved') },
+      { onSuccess: onLogged, onError: showError },
+    );
   }
 
   return (

@@ -17,10 +17,11 @@ import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { useCopyEntriesMutation } from './entry-mutations.ts';
 
 function SuggestedMeal({ meal }: { meal: Meal }): ReactNode {
+  const results = useCheckResults(meal);
   return (
     <Column>
       <AppText color="textMuted">{meal.name}</AppText>
-      <LevelSummary results={useCheckResults(meal)} />
+      <LevelSummary results={results} />
     </Column>
   );
 }
@@ -37,16 +38,20 @@ export function RepeatSlotSuggestion({ entries, date }: RepeatSlotSuggestionProp
   const colors = useColors();
   const today = useToday();
   const catalog = useFoodCatalog();
-  const copyMutation = useCopyEntriesMutation(t('saved'));
+  const copyMutation = useCopyEntriesMutation();
   const showError = useErrorToast();
   if (!catalog) return null;
 
-  const copies = entries.map((entry) => ({ ...entry, date }));
+  function logMeals(): void {
+    const copies = entries.map((entry) => ({ ...entry, date }));
+    copyMutation.mutate({ entries: copies, message: t('saved') }, { onError: showError });
+  }
+
   return (
     <Touchable
       role="button"
       disabled={copyMutation.isPending}
-      onPress={() => copyMutation.mutate(copies, { onError: showError })}
+      onPress={logMeals}
       style={[styles.suggestion, { borderColor: colors.outline }]}
     >
       <Row>
@@ -65,7 +70,8 @@ export function RepeatSlotSuggestion({ entries, date }: RepeatSlotSuggestionProp
 const styles = StyleSheet.create({
   suggestion: {
     gap: SPACING.xs,
-    margin: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.lg,
     padding: SPACING.md,
     borderWidth: 1,
     borderStyle: 'dashed',

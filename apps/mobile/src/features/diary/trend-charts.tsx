@@ -2,44 +2,26 @@ import type { DailyIntake } from '@photo-calorie/api-contract';
 import {
   calculateMeanIntake,
   calculateMovingAverage,
+  countDaysBetween,
   type DatedWeight,
   type DateRange,
   filterByDateRange,
   listDailyWeights,
+  listWeeklyIntakes,
   roundToDigits,
 } from '@photo-calorie/domain';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/app-text.tsx';
-import { Card } from '../../components/card.tsx';
-import { Column } from '../../components/layout.tsx';
-import { LineChart, type LineChartProps } from '../../components/line-chart.tsx';
+import { BarChart } from '../../components/bar-chart.tsx';
+import { LineChart } from '../../components/line-chart.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { ChartCard, Figure, LegendItem } from './chart-card.tsx';
 
-interface ChartCardProps extends LineChartProps {
-  title: string;
-  figure: string;
-  legend?: string;
-}
-
-function ChartCard({ title, figure, legend, ...chartProps }: ChartCardProps): ReactNode {
-  return (
-    <Card>
-      <Column accessible role="heading">
-        <AppText variant="captionStrong" color="textMuted">
-          {title}
-        </AppText>
-        <AppText variant="title">{figure}</AppText>
-      </Column>
-      <LineChart {...chartProps} />
-      <AppText variant="caption" color="textMuted" aria-hidden>
-        {chartProps.summary} {legend}
-      </AppText>
-    </Card>
-  );
-}
+const MAX_DAILY_BAR_COUNT = 31;
+const CHANGE_SIGNS = { fell: '−', rose: '+', steady: '±' };
 
 interface TrendChartProps {
+  /** Ends today. */
   range: DateRange;
   /** Shown if `range` holds no data. */
   fallback?: ReactNode;
@@ -50,40 +32,59 @@ interface WeightChartProps extends TrendChartProps {
   weights: readonly DatedWeight[];
 }
 
+function getDirection(changeKg: number): keyof typeof CHANGE_SIGNS {
+  if (changeKg === 0) return 'steady';
+  return changeKg < 0 ? 'fell' : 'rose';
+}
+
 export function WeightChart({ weights, range, fallback }: WeightChartProps): ReactNode {
-  const { t } = useTranslation('diary');
+  const { t } = useTranslation('diary', { keyPrefix: 'trends.weight' });
   const { formatAmount, formatDate } = useFormatters();
-  const dailyWeights = useMemo(() => listDailyWeights(weights), [weights]);
-  const averages = useMemo(() => calculateMovingAverage(dailyWeights), [dailyWeights]);
+  const dailyWeights = listDailyWeights(weights);
   const points = filterByDateRange(dailyWeights, range);
-  const smoothedPoints = filterByDateRange(averages, range);
-  const lastWeight = points.at(-1);
-  const firstAverage = smoothedPoints[0];
-  const lastAverage = smoothedPoints.at(-1);
-  if (!lastWeight || !firstAverage || !lastAverage) return fallback;
+  const averages = calculateMovingAverage(dailyWeights, range);
+  const lastPoint = points.at(-1);
+  const firstAverage = averages[0];
+  const lastAverage = averages.at(-1);
+  if (!lastPoint || !firstAverage || !lastAverage) return fallback;
 
-  function describeChange(changeKg: number): string {
-    if (roundToDigits(changeKg, 1) === 0) return t('trends.weightSteady');
-    const change = formatAmount(Math.abs(changeKg), 'kg', 1);
-    return changeKg < 0 ? t('trends.weightFell', { change }) : t('trends.weightRose', { change });
-  }
+  const hasTrend = points.length > 1;
+  const changeKg = roundToDigits(lastAverage.value - firstAverage.value, 1);
+  const direction = getDirection(changeKg);
+  const change = formatAmount(Math.abs(changeKg), 'kg', 1);
+  const weight = formatAmount(lastPoint.value, 'kg', 1);
+  const sentences = [t('summary', { weight, date: formatDate(lastPoint.date, 'withYear') })];
+  if (hasTrend) sentences.push(t(direction, { change }));
 
-  const weight = formatAmount(lastWeight.value, 'kg', 1);
-  const sentences = [
-    t('trends.weightSummary', { weight, date: formatDate(lastWeight.date, 'withYear') }),
-  ];
-  if (points.length > 1) {
-    sentences.push(describeChange(lastAverage.value - firstAverage.value));
-  }
   return (
     <ChartCard
-      title={t('trends.weight')}
-      figure={weight}
-      summary={sentences.join(' ')}
-      dateRange={range}
-      points={points}
-      smoothedPoints={smoothedPoints}
-    />
+      title={t('title')}
+      figures={
+        <>
+          <Figure
+            value={weight}
+            caption={t('lastDate', { date: formatDate(lastPoint.date, 'short') })}
+          />
+          {hasTrend && (
+            <Figure isSecondary value={CHANGE_SIGNS[direction] + change} caption={t('change')} />
+          )}
+        </>
+      }
+      legend={
+        <>
+          <LegendItem mark="dot" label={t('measurement')} />
+          {hasTrend && <LegendItem mark="line" label={t('average')} />}
+        </>
+      }
+    >
+      <LineChart
+        summary={sentences.join(' ')}
+        dateRange={range}
+        allowsWeekdays
+        points={points}
+        smoothedPoints={averages}
+      />
+    </ChartCard>
   );
 }
 
@@ -93,42 +94,56 @@ interface CalorieChartProps extends TrendChartProps {
 }
 
 export function CalorieChart({ days, range, fallback }: CalorieChartProps): ReactNode {
-  const { t } = useTranslation('diary');
+  const { t } = useTranslation('diary', { keyPrefix: 'trends.calories' });
   const { formatAmount, formatTotal } = useFormatters();
   const shownDays = filterByDateRange(days, range);
   if (shownDays.length === 0) return fallback;
 
-  // The range ends today, and an unfinished day would understate the mean.
+  // Today is unfinished and would understate a mean, so it counts only while it is the only day.
   const pastDays = shownDays.filter(({ date }) => date < range.to);
-  const averagedDays = pastDays.length > 0 ? pastDays : shownDays;
+  const hasPastDays = pastDays.length > 0;
+  const averagedDays = hasPastDays ? pastDays : shownDays;
   const mean = calculateMeanIntake(averagedDays);
   const kcal = formatTotal(mean.kcal, 'kcal');
-  const sentences = [
-    pastDays.length > 0
-      ? t('trends.calorieSummary', { kcal, count: pastDays.length })
-      : t('trends.todaySummary', { kcal }),
-  ];
-  if (mean.targetKcal !== null) {
-    sentences.push(t('trends.targetSummary', { target: formatAmount(mean.targetKcal, 'kcal') }));
-  }
+  const caption = hasPastDays ? t('mean', { count: pastDays.length }) : t('todaySoFar');
+  const target = mean.targetKcal === null ? null : formatAmount(mean.targetKcal, 'kcal');
+  const sentences = [`${caption}: ${kcal}.`];
+  if (target) sentences.push(`${t('meanTarget')}: ${target}.`);
 
-  const points = shownDays.map((day) => ({
-    date: day.date,
-    value: day.kcal.amount,
-    isFlagged: !day.kcal.isComplete || day.date === range.to,
+  const isWeekly = countDaysBetween(range.from, range.to) >= MAX_DAILY_BAR_COUNT;
+  const bars = (isWeekly ? listWeeklyIntakes(averagedDays) : shownDays).map((intake) => ({
+    date: intake.date,
+    value: intake.kcal.amount,
+    isHollow: !intake.kcal.isComplete || intake.date === range.to,
+    target: intake.targetKcal,
   }));
+
   return (
     <ChartCard
-      title={t('trends.calories')}
-      legend={t('trends.calorieLegend')}
-      figure={kcal}
-      summary={sentences.join(' ')}
-      dateRange={range}
-      points={points}
-      smoothedPoints={calculateMovingAverage(points.slice(0, pastDays.length))}
-      referencePoints={shownDays.flatMap(({ date, targetKcal }) =>
-        targetKcal === null ? [] : { date, value: targetKcal },
-      )}
-    />
+      title={t('title')}
+      figures={
+        <>
+          <Figure value={kcal} caption={caption} />
+          {target && <Figure isSecondary value={target} caption={t('meanTarget')} />}
+        </>
+      }
+      legend={
+        <>
+          <LegendItem mark="bar" label={isWeekly ? t('weeklyMean') : t('eaten')} />
+          {bars.some(({ isHollow }) => isHollow) && (
+            <LegendItem mark="hollowBar" label={t('incomplete')} />
+          )}
+          {target && <LegendItem mark="dashedLine" label={t('target')} />}
+        </>
+      }
+    >
+      <BarChart
+        summary={sentences.join(' ')}
+        dateRange={range}
+        allowsWeekdays
+        bars={bars}
+        daysPerBar={isWeekly ? 7 : 1}
+      />
+    </ChartCard>
   );
 }

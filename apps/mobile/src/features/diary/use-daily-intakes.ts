@@ -1,5 +1,5 @@
 import { type DailyIntake, listDailyIntakesRoute } from '@photo-calorie/api-contract';
-import { sumEatenNutrients } from '@photo-calorie/domain';
+import { isFoodEntry, sumEatenNutrients } from '@photo-calorie/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useOutboxWrites } from '../../services/outbox/use-outbox.ts';
 import { useSession } from '../../services/session/session.ts';
@@ -28,7 +28,7 @@ function updateIntake(
       return { ...serverIntake, kcal: { amount: unloadedKcal + kcal.amount, isComplete } };
     }
   }
-  if (!entries.some((entry) => 'slot' in entry)) return null;
+  if (!entries.some(isFoodEntry)) return null;
   return { date: day.date, kcal, targetKcal: serverIntake?.targetKcal ?? day.targetKcal };
 }
 

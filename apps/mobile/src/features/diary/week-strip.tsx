@@ -1,4 +1,5 @@
 import { addCalendarDays, type CalendarDate, getWeekStart } from '@photo-calorie/domain';
+import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -6,22 +7,66 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { IconButton } from '../../components/button.tsx';
+import { Icon } from '../../components/icon.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { Touchable } from '../../components/touchable.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
+import { RADIUS, SPACING, useColors, useHasLargeText } from '../../theme/theme.ts';
 
 const WEEK_DAY_COUNT = 7;
 // Seven columns must fit on a narrow phone; the date above them scales fully.
 const MAX_DAY_FONT_SCALE = 1.3;
+const LONG_DATE_FORMATS = { currentYear: 'full', otherYear: 'withYear' } as const;
+const SHORT_DATE_FORMATS = { currentYear: 'short', otherYear: 'shortWithYear' } as const;
 
 interface WeekStripProps {
   selectedDate: CalendarDate;
   today: CalendarDate;
   onSelect: (date: CalendarDate) => void;
+  /** Makes the date above the days a button. */
+  onOpenPicker?: () => void;
 }
 
-export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): ReactNode {
+function DateLabel({
+  selectedDate,
+  today,
+  onOpenPicker,
+}: Omit<WeekStripProps, 'onSelect'>): ReactNode {
+  const { t } = useTranslation('diary');
+  const { formatDate } = useFormatters();
+  const formats = useHasLargeText() ? SHORT_DATE_FORMATS : LONG_DATE_FORMATS;
+  const isCurrentYear = selectedDate.slice(0, 4) === today.slice(0, 4);
+  const dateText = formatDate(
+    selectedDate,
+    isCurrentYear ? formats.currentYear : formats.otherYear,
+  );
+  const label = (
+    <AppText color="textMuted" aria-live="polite">
+      {dateText}
+    </AppText>
+  );
+  if (!onOpenPicker) return label;
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={t('chooseDate')}
+      aria-valuetext={dateText}
+      onPress={onOpenPicker}
+      style={styles.dateButton}
+    >
+      <Icon source={Calendar} color="accent" size={18} />
+      {label}
+    </Touchable>
+  );
+}
+
+export function WeekStrip({
+  selectedDate,
+  today,
+  onSelect,
+  onOpenPicker,
+}: WeekStripProps): ReactNode {
   const { t } = useTranslation('diary');
   const { formatDate } = useFormatters();
   const colors = useColors();
@@ -29,7 +74,6 @@ export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): Re
   const dates = Array.from({ length: WEEK_DAY_COUNT }, (_, index) =>
     addCalendarDays(weekStart, index),
   );
-  const isCurrentYear = selectedDate.slice(0, 4) === today.slice(0, 4);
 
   function renderDay(date: CalendarDate): ReactNode {
     const isSelected = date === selectedDate;
@@ -68,9 +112,7 @@ export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): Re
     <Column>
       <Row gap="xs">
         <Column fills>
-          <AppText color="textMuted" aria-live="polite">
-            {formatDate(selectedDate, isCurrentYear ? 'full' : 'withYear')}
-          </AppText>
+          <DateLabel selectedDate={selectedDate} today={today} onOpenPicker={onOpenPicker} />
         </Column>
         <IconButton
           icon={ChevronLeft}
@@ -91,6 +133,7 @@ export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): Re
 }
 
 const styles = StyleSheet.create({
+  dateButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   days: { gap: 2 },
   day: { flex: 1, alignItems: 'center', paddingVertical: SPACING.sm, borderRadius: RADIUS.control },
 });

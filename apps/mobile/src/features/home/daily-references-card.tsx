@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
 import { Card } from '../../components/card.tsx';
+import { Column } from '../../components/layout.tsx';
 import { ProgressBar } from '../../components/progress-bar.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 
@@ -13,21 +14,22 @@ export function DailyReferencesCard({ references }: { references: DailyReference
   return (
     <Card>
       {references.map(({ nutrient, eatenGrams, referenceGrams }) => (
-        <ProgressBar
-          key={nutrient}
-          label={t(`references.${nutrient}`)}
-          valueText={t('references.amount', {
-            amount: formatTotal(eatenGrams, 'g', 1),
-            reference: formatAmount(referenceGrams, 'g'),
-          })}
-          ratio={eatenGrams.amount / referenceGrams}
-        />
+        <Column key={nutrient} gap="xs">
+          <ProgressBar
+            label={t(`references.${nutrient}`)}
+            valueText={t('references.amount', {
+              amount: formatTotal(eatenGrams, 'g', 1),
+              reference: formatAmount(referenceGrams, 'g'),
+            })}
+            ratio={eatenGrams.amount / referenceGrams}
+          />
+          {nutrient === 'sugar' && (
+            <AppText variant="caption" color="textMuted">
+              {t('references.sugarNote')}
+            </AppText>
+          )}
+        </Column>
       ))}
-      {references.some(({ nutrient }) => nutrient === 'sugar') && (
-        <AppText variant="caption" color="textMuted">
-          {t('references.sugarNote')}
-        </AppText>
-      )}
     </Card>
   );
 }

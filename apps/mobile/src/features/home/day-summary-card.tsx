@@ -21,9 +21,10 @@ import { CalorieRing } from './calorie-ring.tsx';
 interface DaySummaryCardProps {
   totals: NutrientTotals;
   targetKcal: number;
+  isLoading: boolean;
 }
 
-export function DaySummaryCard({ totals, targetKcal }: DaySummaryCardProps): ReactNode {
+export function DaySummaryCard({ totals, targetKcal, isLoading }: DaySummaryCardProps): ReactNode {
   const { t } = useTranslation('home');
   const { formatNumber, formatAmount, formatTotal } = useFormatters();
   const navigation = useNavigation();
@@ -35,7 +36,7 @@ export function DaySummaryCard({ totals, targetKcal }: DaySummaryCardProps): Rea
   return (
     <Card>
       <Row gap="md" justify="center" wraps>
-        <CalorieRing eatenKcal={totals.kcal.amount} targetKcal={targetKcal} />
+        <CalorieRing eatenKcal={totals.kcal} targetKcal={targetKcal} isLoading={isLoading} />
         <Column gap="md" style={styles.macros}>
           {MACRO_KEYS.map((key) => (
             <ProgressBar

@@ -1,6 +1,6 @@
-import type { DiaryDay } from '@photo-calorie/api-contract';
 import {
   calculateCalorieTarget,
+  type CalendarDate,
   listDailyReferences,
   type Profile,
   sumEatenNutrients,
@@ -18,7 +18,12 @@ import { useHasLargeText } from '../../theme/theme.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { DaySyncNotice } from '../diary/day-sync-notice.tsx';
-import { useDiaryDay, useFavoriteMeals, useRecentMeals } from '../diary/diary-queries.ts';
+import {
+  type DiaryDayState,
+  useDiaryDay,
+  useFavoriteMeals,
+  useRecentMeals,
+} from '../diary/diary-queries.ts';
 import { RejectedEntryNotice } from '../diary/rejected-entry-notice.tsx';
 import { RemainingScansText } from '../scans/remaining-scans-text.tsx';
 import { ScanButton, ScanHistoryButton } from '../scans/scan-buttons.tsx';
@@ -27,13 +32,27 @@ import { DaySummaryCard } from './day-summary-card.tsx';
 import { TodayMeals } from './today-meals.tsx';
 import { WaterCard } from './water-card.tsx';
 
-function DayProgress({ day, profile }: { day: DiaryDay; profile: Profile }): ReactNode {
+function TypeMealButton({ label }: { label: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Button variant="secondary" label={label} onPress={() => navigation.navigate('TypeMeal')} />
+  );
+}
+
+interface DayProgressProps extends DiaryDayState {
+  profile: Profile;
+  /** Shown directly below the day's figures. */
+  children: ReactNode;
+}
+
+function DayProgress({ day, query, profile, children }: DayProgressProps): ReactNode {
   const totals = sumEatenNutrients(day.entries);
   // From the profile, not from `day`, so that a day that starts offline has a target too.
   const target = calculateCalorieTarget(profile, day.date);
   return (
     <Column gap="md">
-      <DaySummaryCard totals={totals} targetKcal={target.kcal} />
+      <DaySummaryCard totals={totals} targetKcal={target.kcal} isLoading={query.isLoading} />
+      {children}
       <WaterCard day={day} />
       {target.limit && <TargetLimitNotice limit={target.limit} />}
       <DailyReferencesCard
@@ -55,20 +74,17 @@ export function HomeScreen(): ReactNode {
   useRecentMeals();
   useFavoriteMeals();
 
-  const typeButton = (
-    <Button
-      variant="secondary"
-      label={t('typeMeal')}
-      onPress={() => navigation.navigate('TypeMeal')}
-    />
-  );
+  function showInDiary(date: CalendarDate): void {
+    navigation.navigate('Tabs', { screen: 'Diary', params: { date, selectedOn: today } });
+  }
+
   const fullFooter = (
     <Column gap="xs">
       <Row align="stretch">
         <Column fills>
           <ScanButton />
         </Column>
-        {typeButton}
+        <TypeMealButton label={t('typeMeal')} />
       </Row>
       <RemainingScansText />
     </Column>
@@ -79,12 +95,19 @@ export function HomeScreen(): ReactNode {
       <TabHeader title={t('today')} subtitle={formatDate(today, 'full')}>
         <ScanHistoryButton />
       </TabHeader>
-      {hasLargeText && typeButton}
-      <RejectedEntryNotice onShowDay={() => navigation.navigate('Tabs', { screen: 'Diary' })} />
+      <RejectedEntryNotice onShowDay={showInDiary} />
       <DaySyncNotice day={day} query={query} />
-      {profile && <DayProgress day={day} profile={profile} />}
+      {profile && (
+        <DayProgress day={day} query={query} profile={profile}>
+          {hasLargeText && (
+            <Column gap="xs">
+              <TypeMealButton label={t('typeMealStandalone')} />
+              <RemainingScansText />
+            </Column>
+          )}
+        </DayProgress>
+      )}
       <TodayMeals day={day} query={query} />
-      {hasLargeText && <RemainingScansText />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { MEAL_SLOTS } from '@photo-calorie/domain';
+import { isFoodEntry, MEAL_SLOTS } from '@photo-calorie/domain';
 import { useNavigation } from '@react-navigation/native';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Fragment, type ReactNode, useState } from 'react';
@@ -7,19 +7,34 @@ import { ListCard } from '../../components/card.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Section } from '../../components/section.tsx';
 import { LoadingView } from '../../components/state-view.tsx';
-import { diaryCollection } from '../diary/diary-collection.ts';
+import { diaryCollection, type EntryOfType } from '../diary/diary-collection.ts';
 import type { DiaryDayState } from '../diary/diary-queries.ts';
-import { EditEntrySheet, type EntryDraft } from '../diary/edit-entry-sheet.tsx';
-import { EntryRow } from '../diary/entry-row.tsx';
+import { useEntryTexts } from '../diary/entry-row.tsx';
+import { QuickAddSheet } from '../diary/quick-add-sheet.tsx';
 import { RowSyncStatus } from '../diary/row-sync-status.tsx';
 import { MealRow } from '../meals/meal-row.tsx';
+
+function QuickAddRow({ entry }: { entry: EntryOfType<'quickAdd'> }): ReactNode {
+  const { t } = useTranslation('meals');
+  const { title, subtitle } = useEntryTexts(entry);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={[t(`slots.${entry.slot}`), subtitle].join(' · ')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <QuickAddSheet draft={entry} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
 
 export function TodayMeals({ day, query }: DiaryDayState): ReactNode {
   const { t } = useTranslation(['home', 'meals']);
   const navigation = useNavigation();
-  const [draft, setDraft] = useState<EntryDraft | null>(null);
   const foodEntries = day.entries
-    .filter((entry) => 'slot' in entry)
+    .filter(isFoodEntry)
     .sort((left, right) => MEAL_SLOTS.indexOf(left.slot) - MEAL_SLOTS.indexOf(right.slot));
 
   return (
@@ -36,7 +51,7 @@ export function TodayMeals({ day, query }: DiaryDayState): ReactNode {
                 }
               />
             ) : (
-              <EntryRow entry={entry} onPress={() => setDraft(entry)} />
+              <QuickAddRow entry={entry} />
             )}
             <RowSyncStatus collection={diaryCollection} id={entry.id} />
           </Fragment>
@@ -46,7 +61,6 @@ export function TodayMeals({ day, query }: DiaryDayState): ReactNode {
           <ListRow icon={Utensils} title={t('emptyTitle')} subtitle={t('emptyMessage')} />
         )}
       </ListCard>
-      {draft && <EditEntrySheet draft={draft} onClose={() => setDraft(null)} />}
     </Section>
   );
 }

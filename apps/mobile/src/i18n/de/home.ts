@@ -13,6 +13,7 @@ export const home: typeof english = {
   },
   targetSources: 'So berechnen wir dein Ziel',
   typeMeal: 'Eintippen',
+  typeMealStandalone: 'Mahlzeit eintippen',
   meals: 'Mahlzeiten',
   emptyTitle: 'Noch nichts eingetragen',
   emptyMessage: 'Scanne deine erste Mahlzeit oder tipp sie ein.',
@@ -22,12 +23,12 @@ export const home: typeof english = {
     salt: 'Salz',
     sugar: 'Zucker',
     satFat: 'Gesättigte Fettsäuren',
-    amount: '{{amount}} · Tagesrichtwert {{reference}}',
+    amount: '{{amount}} · Richtwert {{reference}}',
     sugarNote: 'Der Richtwert gilt für freien Zucker. Wir zählen auch den aus Obst und Milch mit.',
   },
   quickScans: {
     title: 'Schnellscans',
-    checksOffTitle: 'Deine persönlichen Checks sind aus',
+    checksOffTitle: 'Deine Checks sind ausgeschaltet',
     checksOffMessage:
       'Ein Schnellscan zeigt Nährwerte und die Allergene, die wir erkennen. Für Checks, Tagebuch und Plan brauchen wir deine Einwilligung zu Gesundheitsdaten.',
     reviewConsent: 'Einwilligung ansehen',

@@ -11,6 +11,7 @@ export const home = {
   },
   targetSources: 'How the target is calculated',
   typeMeal: 'Type a meal',
+  typeMealStandalone: 'Type a meal',
   meals: 'Meals',
   emptyTitle: 'Nothing logged yet',
   emptyMessage: 'Scan or type your first meal of the day.',
