@@ -12,7 +12,8 @@ export function MacroFigures({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation('meals');
   const { formatAmount } = useFormatters();
   const totals = sumNutrients(meal.items);
-  if (MACRONUTRIENTS.some((nutrient) => !totals[nutrient].isComplete)) return null;
+  const isComplete = MACRONUTRIENTS.every((nutrient) => totals[nutrient].isComplete);
+  if (meal.items.length === 0 || !isComplete) return null;
 
   return (
     <Row gap="xxl">

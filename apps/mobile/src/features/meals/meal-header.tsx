@@ -17,7 +17,7 @@ function CalorieFigure({ meal }: { meal: Meal }): ReactNode {
   const { amount, isComplete } = sumNutrients(meal.items).kcal;
   if (!isComplete && amount === 0) return <AppText color="textMuted">{t('kcalUnknown')}</AppText>;
 
-  const isEstimate = isComplete && !meal.isPortionConfirmed;
+  const isEstimate = isComplete && !meal.isPortionConfirmed && amount > 0;
   return (
     <Column accessible>
       <Row align="baseline" gap="xs" wraps>

@@ -41,6 +41,15 @@ describe('editing a meal', () => {
     expect(screen.queryByText(/^Likely/)).toBeNull();
   });
 
+  it('shows no range for 0 kcal', async () => {
+    await openScanResult([
+      { name: 'water', kcal: 0, protein: 0, carbs: 0, fat: 0, satFat: 0, fibre: 0, sugar: 0 },
+    ]);
+
+    await expectText('water');
+    expect(screen.queryByText(/^Likely/)).toBeNull();
+  });
+
   it('re-rates when the portion changes', async () => {
     await openScanResult([{ sodiumMg: 600 }], { conditions: ['hypertension'] });
 

@@ -28,6 +28,8 @@ export function PortionControl({ meal, remark, factor, onSelect }: PortionContro
   const { formatAmount } = useFormatters();
   // With large text, five factors fit in one row only without the sign.
   const factorSign = useHasLargeText() ? '' : '×';
+  if (items.length === 0) return null;
+
   const totalGrams = items.reduce((sum, { grams }) => sum + grams, 0);
   const weight = formatAmount(totalGrams, 'g');
 

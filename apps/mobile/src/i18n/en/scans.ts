@@ -48,7 +48,7 @@ export const scans = {
     discardTitle: 'Discard this scan?',
     discardMessage: 'The photo is deleted, and the scan is not counted.',
   },
-  upgrade: 'Run all checks (1 full scan)',
+  upgrade: 'Run all checks (1\u00a0full\u00a0scan)',
   history: {
     title: 'Scan history',
     asLogged: 'As in your diary',
