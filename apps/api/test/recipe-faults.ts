@@ -15,6 +15,12 @@ const SERVING_LIMITS = {
   snack: { minKcal: 60, maxKcal: 400, maxSaltGrams: 2 },
 };
 
+const SOFT_EGG =
+  /Spiegelei|wachsweich|Carbonara|Hollandaise|bis das (?:Eiweiß|Weiße)|\bEier\b[^.]*(?:pochieren| [3-7] Minuten (?:kochen|braten))/i;
+const PINK_MEAT = /(?:innen|Kern) rosa|seite[^.,]* rosa braten/i;
+const PULSE = /bohnen|kichererbsen|linsen/i;
+const COOKED = /^gekochte |aus der Dose$/;
+
 /** German capitalizes nouns. The stem drops umlauts and plural endings. */
 function listNouns(text) {
   return (text.match(/\p{Lu}\p{Ll}+/gu) ?? []).map((noun) => {
@@ -55,8 +61,7 @@ function listServingFaults(meal, slot) {
 }
 
 /** An allergen that only the steps name would escape the checks, which read the ingredients. */
-function listUnlistedAllergenFaults(meal, stepNouns, listedNouns) {
-  const itemMatches = meal.items.flatMap(({ name }) => matchFoods(name, catalog).matches);
+function listUnlistedAllergenFaults(itemMatches, stepNouns, listedNouns) {
   const absentAllergens = EU_ALLERGENS.filter(
     (allergen) => !itemMatches.some((match) => match.triggerSources.has(allergen)),
   );
@@ -73,12 +78,37 @@ function listUnlistedAllergenFaults(meal, stepNouns, listedNouns) {
     .map(({ noun }) => `the steps name "${noun}", whose allergen is in no ingredient`);
 }
 
+/** The pregnancy check reads the ingredients, so they must say what is not cooked through. */
+function listDonenessFaults(itemMatches, text) {
+  const hasTrigger = (trigger) => itemMatches.some((match) => match.triggerSources.has(trigger));
+  const hasEgg = itemMatches.some(({ food }) => ['egg', 'egg-yolk'].includes(food.id));
+  return [
+    hasEgg &&
+      SOFT_EGG.test(text) &&
+      !hasTrigger('rawEgg') &&
+      'an egg is served soft, which no ingredient line says',
+    PINK_MEAT.test(text) &&
+      !hasTrigger('rawMeat') &&
+      !hasTrigger('rawFish') &&
+      'meat or fish is served pink, which no ingredient line says',
+  ];
+}
+
+/** A cook who takes dried beans for canned ones serves them raw, and raw beans are toxic. */
+function listPulseFaults({ name }) {
+  if (!PULSE.test(name) || COOKED.test(name)) return [];
+
+  const isCanned = matchFoods(name, catalog).matches.some(({ food }) => food.aisle === 'canned');
+  return isCanned ? [`"${name}" must say that it is cooked or canned`] : [];
+}
+
 /** Returns a message for each rule that a curated recipe breaks. */
 export function listRecipeFaults({ title, servings, mealSlots, ingredients, steps }) {
   const { meal, unresolvedLines } = createRecipeMeal(
     { title, servings, ingredientLines: ingredients },
     catalog,
   );
+  const itemMatches = meal.items.flatMap(({ name }) => matchFoods(name, catalog).matches);
   const stepText = steps.join(' ');
   const stepNouns = listNouns(stepText);
   const isHeated =
@@ -88,8 +118,10 @@ export function listRecipeFaults({ title, servings, mealSlots, ingredients, step
     ...unresolvedLines.map((line) => `"${line}" does not resolve`),
     ...ingredients.flatMap((line) => listLineFaults(line, stepNouns)),
     ...meal.items.flatMap(listItemFaults),
+    ...meal.items.flatMap(listPulseFaults),
     ...listServingFaults(meal, mealSlots[0]),
-    ...listUnlistedAllergenFaults(meal, stepNouns, listNouns(ingredients.join(' '))),
+    ...listDonenessFaults(itemMatches, `${title}. ${stepText}`),
+    ...listUnlistedAllergenFaults(itemMatches, stepNouns, listNouns(ingredients.join(' '))),
     isHeated && !/\d (?:Sekunde|Minute|Stunde)/.test(stepText) && 'the steps give no time',
     /ofen\b/i.test(stepText) && !/\d °C/.test(stepText) && 'the steps give no oven temperature',
   ].filter(Boolean);

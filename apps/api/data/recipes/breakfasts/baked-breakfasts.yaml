@@ -254,7 +254,7 @@
     - 1 EL Honig
     - 35 g Butter
   steps:
-    - Eine Gusseisenpfanne von 24 cm im Backofen auf 220 °C Ober-/Unterhitze vorheizen. Solange den Maisgrieß 15 Minuten in der Buttermilch quellen lassen.
+    - Eine Gusseisenpfanne von 24 cm im Backofen auf 220 °C Ober-/Unterhitze vorheizen. Inzwischen den Maisgrieß 15 Minuten in der Buttermilch quellen lassen.
     - Die Eier und den Honig unterschlagen. Das Maismehl mit Backpulver und Salz mischen und einrühren.
     - Die Butter in der heißen Pfanne schmelzen und schwenken. Etwa zwei Drittel davon in den Teig rühren und diesen sofort in die Pfanne gießen, wo er hörbar zischen soll.
     - Das Maisbrot 18 bis 20 Minuten backen, bis sich der braune Rand löst und die Mitte auf Druck zurückfedert. Nach 5 Minuten wie eine Torte aufschneiden.

@@ -359,7 +359,7 @@
   ingredients:
     - 1 kleine Zwiebel
     - 2 TL Rapsöl
-    - 200 g schwarze Bohnen
+    - 200 g gekochte schwarze Bohnen
     - 1/2 TL Kreuzkümmel
     - 60 ml Wasser
     - 2 Brötchen
@@ -603,7 +603,7 @@
     - 2 TL Majoran
     - 1 Prise Piment
     - 1/4 TL geräuchertes Paprikapulver
-    - 160 g Kidneybohnen
+    - 160 g gekochte Kidneybohnen
     - 2 EL Wasser
     - 1 Prise Pfeffer
     - 4 Scheiben Graubrot

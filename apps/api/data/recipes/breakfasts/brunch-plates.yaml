@@ -9,7 +9,7 @@
     - 250 g Gurke
     - 1/2 rote Zwiebel
     - 1/2 Bund Petersilie
-    - 150 g Kichererbsen
+    - 150 g gekochte Kichererbsen
     - 1 EL Olivenöl
     - 3 EL Zitronensaft
     - 2 Prisen Salz
@@ -354,7 +354,7 @@
     - 1 EL Rapsöl
     - 1 TL Kreuzkümmel
     - 1/2 TL geräuchertes Paprikapulver
-    - 250 g Pintobohnen
+    - 250 g gekochte Pintobohnen
     - 70 ml Wasser
     - 6 glutenfreie Maistortillas
     - 1/2 Avocado
@@ -420,7 +420,7 @@
     - 300 ml Wasser
     - 1/4 TL Salz
     - 400 ml fettarme Milch
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 6 Zweige Koriander
     - 1 Prise Pfeffer
   steps:
@@ -527,7 +527,7 @@
     - 110 g Belugalinsen
     - 330 ml Wasser
     - 1 Lorbeerblatt
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 1 EL Rotweinessig
     - 1 TL Dijonsenf
     - 2 Prisen Salz
@@ -554,7 +554,7 @@
     - 80 g passierte Tomaten
     - 1/2 TL getrockneter Oregano
     - 60 g Mozzarella
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 30 g Rucola
   steps:
     - Den Backofen samt Blech auf 230 °C Ober-/Unterhitze vorheizen. Dinkelmehl, Backpulver und Salz mit Quark, Wasser und Olivenöl kurz zu einem glatten Teig kneten.
@@ -838,7 +838,7 @@
   mealSlots: [breakfast]
   tags: [french, salad]
   ingredients:
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 150 g Friséesalat
     - 150 g Kirschtomaten
     - 50 g Frühstücksspeck

@@ -5,7 +5,7 @@
   mealSlots: [breakfast]
   tags: [german]
   ingredients:
-    - 5 Eier
+    - 5 Eier (weich serviert)
     - 3 EL laktosefreie Milch
     - 2 Prisen Salz
     - 1 Prise Pfeffer
@@ -54,7 +54,7 @@
     - 1 Prise Cayennepfeffer
     - 400 g Dosentomaten
     - 2 Prisen Salz
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 4 Zweige Petersilie
   steps:
     - Zwiebel und Knoblauch schälen und würfeln, die Paprika entkernen und in kurze Streifen schneiden.
@@ -73,7 +73,7 @@
     - 150 g grüne Spitzpaprika
     - 2 EL Olivenöl
     - 2 Prisen Salz
-    - 5 Eier
+    - 5 Eier (weich serviert)
     - 1/2 TL Chiliflocken
     - 1/2 TL getrockneter Oregano
   steps:
@@ -95,7 +95,7 @@
     - 1 EL Olivenöl
     - 1 TL Pul Biber
     - 1 EL Apfelessig
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 3 Zweige Dill
   steps:
     - Den Knoblauch schälen, fein reiben und mit dem Joghurt und dem Salz verrühren. Auf zwei tiefe Teller streichen, damit er die Kühlschrankkälte verliert.
@@ -134,7 +134,7 @@
     - 10 g Butter
     - 50 g roher Schinken
     - 2 TL Rapsöl
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 1 Prise Pfeffer
     - 1/4 Bund Schnittlauch
     - 1 Gewürzgurke
@@ -150,12 +150,12 @@
   tags: [american]
   ingredients:
     - 40 g Butter
-    - 1 Eigelb
+    - 1 Eigelb (halbgar serviert)
     - 2 EL Wasser
     - 2 TL Zitronensaft
     - 1 Prise Cayennepfeffer
     - 1 EL Weißweinessig
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 4 Scheiben Toastbrot
     - 60 g Kochschinken
   steps:
@@ -179,7 +179,7 @@
     - 300 g Blattspinat
     - 1 Prise Salz
     - 1 EL Apfelessig
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 2 Scheiben Vollkorntoast
   steps:
     - Zwei Drittel der Butter zerlassen und das Mehl darin 1 Minute anschwitzen. Die Milch einrühren und 5 Minuten köcheln lassen. Den Gruyère hineinreiben, schmelzen lassen und die Sauce mit Muskatnuss würzen.
@@ -199,11 +199,11 @@
     - 300 g Tomaten
     - 4 TL Rapsöl
     - 2 Prisen Salz
-    - 150 g schwarze Bohnen
+    - 150 g gekochte schwarze Bohnen
     - 3 EL Wasser
     - 1/2 TL Kreuzkümmel
     - 4 glutenfreie Maistortillas
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 4 Zweige Koriander
   steps:
     - Zwiebel und Knoblauch schälen und mit der entkernten Jalapeño fein hacken. In der Hälfte vom Rapsöl 3 Minuten andünsten. Die gewürfelten Tomaten und das Salz zugeben und 10 Minuten einkochen lassen.
@@ -241,7 +241,7 @@
     - 2 Prisen Salz
     - 1 Prise Muskatnuss
     - 50 g Crème fraîche
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 1 Prise Pfeffer
   steps:
     - Den Backofen auf 180 °C Ober-/Unterhitze vorheizen. Den Lauch längs aufschlitzen, gründlich waschen und in feine Streifen schneiden.
@@ -407,7 +407,7 @@
   ingredients:
     - 80 g glutenfreie Sucuk
     - 1 TL Olivenöl
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 2 Tomaten
     - 150 g Gurke
     - 3 Zweige Petersilie
@@ -445,7 +445,7 @@
   tags: []
   ingredients:
     - 2 Avocados
-    - 4 kleine Eier
+    - 4 kleine Eier (weich serviert)
     - 2 Prisen Salz
     - 1/4 TL geräuchertes Paprikapulver
     - 120 g Kirschtomaten
@@ -463,7 +463,7 @@
   mealSlots: [breakfast]
   tags: []
   ingredients:
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 30 g Parmesan
     - 1/4 Bund Schnittlauch
     - 4 Scheiben glutenfreies Brot
@@ -486,7 +486,7 @@
     - 1/2 TL Zitronenschale
     - 1/4 TL Salz
     - 1 Prise Pfeffer
-    - 4 Eier
+    - 4 Eier (weich serviert)
   steps:
     - Vom Spargel die holzigen Enden abbrechen und dicke Stangen längs halbieren. Die abgeriebene Zitronenschale mit Salz und Pfeffer verreiben.
     - Den Spargel im Olivenöl bei mittlerer bis starker Hitze 6 Minuten braten. Er soll gebräunt sein, sich aber noch nicht biegen.
@@ -588,7 +588,7 @@
     - 80 g Nürnberger Rostbratwürste
     - 30 g Frühstücksspeck
     - 160 g Baked Beans
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 2 Scheiben Vollkorntoast
     - 1 Prise Pfeffer
   steps:
@@ -611,7 +611,7 @@
     - 1 TL geräuchertes Paprikapulver
     - 1/2 TL getrockneter Thymian
     - 1/4 TL Salz
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 1 Prise Pfeffer
   steps:
     - Süßkartoffeln und Zwiebel schälen, die Paprika entkernen und alles in 1 cm große Würfel schneiden.
@@ -630,7 +630,7 @@
     - 4 TL Rapsöl
     - 1/4 TL Salz
     - 1 Prise Muskatnuss
-    - 4 kleine Eier
+    - 4 kleine Eier (weich serviert)
     - 1/4 Bund Schnittlauch
   steps:
     - Den Backofen auf 210 °C Ober-/Unterhitze vorheizen. Vier ofenfeste Förmchen von etwa 9 cm mit der Hälfte vom Rapsöl gründlich einfetten.
@@ -647,7 +647,7 @@
   ingredients:
     - 1 große rote Paprika
     - 1 EL Olivenöl
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 2 Prisen Salz
     - 1 Prise Pfeffer
     - 2 Scheiben glutenfreies Brot
@@ -668,7 +668,7 @@
     - 1 Frühlingszwiebel
     - 1/2 Avocado
     - 2 TL Limettensaft
-    - 120 g Kidneybohnen
+    - 120 g gekochte Kidneybohnen
     - 2 TL Rapsöl
     - 1/2 TL Kreuzkümmel
     - 3 Eier
@@ -757,7 +757,7 @@
     - 1 EL Olivenöl
     - 80 ml Wasser
     - 2 TL Zitronensaft
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 50 g Feta
     - 1 Prise Chiliflocken
   steps:

@@ -446,7 +446,7 @@
     - 1 Prise Salz
     - 40 g Emmentaler
     - 2 TL Rapsöl
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 60 g Kochschinken
     - 1 Prise Pfeffer
   steps:

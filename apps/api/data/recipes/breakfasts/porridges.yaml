@@ -588,8 +588,8 @@
   ingredients:
     - 140 g geschälter Weizen
     - 1300 ml Wasser
-    - 100 g Kichererbsen
-    - 100 g weiße Bohnen
+    - 100 g gekochte Kichererbsen
+    - 100 g gekochte weiße Bohnen
     - 60 g getrocknete Aprikosen
     - 40 g Rosinen
     - 50 g Zucker

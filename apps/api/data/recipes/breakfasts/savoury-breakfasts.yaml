@@ -147,7 +147,7 @@
     - 1 Knoblauchzehe
     - 1 rote Paprika
     - 2 EL Rapsöl
-    - 240 g schwarze Bohnen
+    - 240 g gekochte schwarze Bohnen
     - 1 TL Kreuzkümmel
     - 2 Prisen Salz
     - 1 EL Limettensaft
@@ -442,7 +442,7 @@
     - 3 Knoblauchzehen
     - 3 EL Olivenöl
     - 2 TL Kreuzkümmel
-    - 400 g Kichererbsen
+    - 400 g gekochte Kichererbsen
     - 500 ml Wasser
     - 1 rote Chilischote
     - 1/4 TL Kümmel
@@ -488,7 +488,7 @@
     - 1/2 TL geräuchertes Paprikapulver
     - 250 g passierte Tomaten
     - 2 TL Zuckerrübensirup
-    - 300 g weiße Bohnen
+    - 300 g gekochte weiße Bohnen
     - 2 TL Apfelessig
     - 1 Prise Pfeffer
     - 4 Scheiben veganer Vollkorntoast
@@ -764,7 +764,7 @@
     - 1 Schalotte
     - 1 Knoblauchzehe
     - 1 Zweig Rosmarin
-    - 240 g weiße Bohnen
+    - 240 g gekochte weiße Bohnen
     - 1 Tomate
     - 2 TL Zitronensaft
     - 1 Prise Salz
@@ -894,7 +894,7 @@
   ingredients:
     - 80 g Pitabrot
     - 1 EL Olivenöl
-    - 260 g Kichererbsen
+    - 260 g gekochte Kichererbsen
     - 150 ml Wasser
     - 1 TL Kreuzkümmel
     - 1 kleine Knoblauchzehe

@@ -63,7 +63,7 @@
     - 1/2 TL Kümmel
     - 1 TL getrockneter Majoran
     - 1/3 TL Salz
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 4 Zweige Petersilie
   steps:
     - Die Kartoffeln 20 Minuten in der Schale kochen, pellen, 10 Minuten auskühlen lassen und in Scheiben schneiden.
@@ -360,7 +360,7 @@
   mealSlots: [lunch, dinner]
   tags: [german, salad]
   ingredients:
-    - 400 g Käferbohnen
+    - 400 g gekochte Käferbohnen
     - 1 rote Zwiebel
     - 3 EL Zitronensaft
     - 2 Prisen Pfeffer
@@ -479,7 +479,7 @@
     - 3 Prisen Salz
     - 20 g Butterschmalz
     - 2 EL Milch
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 80 g Feldsalat
     - 1 EL Apfelessig
   steps:

@@ -18,7 +18,7 @@
     - 800 g Dosentomaten
     - 600 ml Wasser
     - 1 TL Kakaopulver
-    - 400 g Kidneybohnen
+    - 400 g gekochte Kidneybohnen
     - 1/4 TL Salz
     - 200 g Reis
   steps:
@@ -46,7 +46,7 @@
     - 600 g Dosentomaten
     - 400 ml Wasser
     - 1/4 TL Salz
-    - 480 g schwarze Bohnen
+    - 480 g gekochte schwarze Bohnen
     - 2 EL Limettensaft
     - 1 Avocado
     - 1/2 Bund Koriander
@@ -155,7 +155,7 @@
     - 1 Zwiebel
     - 1 Zucchini
     - 1 rote Paprika
-    - 240 g schwarze Bohnen
+    - 240 g gekochte schwarze Bohnen
     - 140 g Mais
     - 12 Maistortillas
     - 120 g Gouda
@@ -203,7 +203,7 @@
     - 1 rote Paprika
     - 1 rote Zwiebel
     - 1 EL Olivenöl
-    - 200 g schwarze Bohnen
+    - 200 g gekochte schwarze Bohnen
     - 1 TL Kreuzkümmel
     - 1 TL geräuchertes Paprikapulver
     - 2 Prisen Salz
@@ -236,7 +236,7 @@
     - 1/2 TL Kreuzkümmel
     - 1/2 TL Oregano
     - 1/3 TL Salz
-    - 160 g schwarze Bohnen
+    - 160 g gekochte schwarze Bohnen
     - 5 glutenfreie Maistortillas
     - 1/2 Avocado
     - 4 Zweige Koriander
@@ -370,7 +370,7 @@
     - 2 EL Rapsöl
     - 1/2 TL Kreuzkümmel
     - 1/2 TL Chipotle
-    - 320 g schwarze Bohnen
+    - 320 g gekochte schwarze Bohnen
     - 280 ml Wasser
     - 1 Prise Salz
     - 8 glutenfreie Maistortillas
@@ -424,7 +424,7 @@
     - 1 TL Kreuzkümmel
     - 1 TL geräuchertes Paprikapulver
     - 400 g Dosentomaten
-    - 400 g Kidneybohnen
+    - 400 g gekochte Kidneybohnen
     - 140 g Mais
     - 180 g glutenfreie Tortillachips
     - 110 g Cheddar
@@ -593,7 +593,7 @@
     - 240 g Langkornreis
     - 150 ml Kokosmilch
     - 330 ml Wasser
-    - 150 g Kidneybohnen
+    - 150 g gekochte Kidneybohnen
     - 1 Gurke
   steps:
     - Am Vorabend die Habanero mit Handschuhen entkernen. Mit Frühlingszwiebeln, Knoblauch, Ingwer, den Blättchen von 4 Zweigen Thymian, Piment, Zimt, Zucker, 3 EL Limettensaft und dem Salz pürieren.
@@ -617,7 +617,7 @@
     - 1/4 TL Chiliflocken
     - 1/2 TL Salz
     - 2 EL Rapsöl
-    - 180 g Kidneybohnen
+    - 180 g gekochte Kidneybohnen
     - 1/2 TL Kreuzkümmel
     - 170 g Masa Harina
     - 270 ml Wasser
@@ -753,7 +753,7 @@
     - 1 rote Paprika
     - 1 Knoblauchzehe
     - 3 EL Olivenöl
-    - 240 g Limabohnen
+    - 240 g gekochte Limabohnen
     - 150 g Kirschtomaten
     - 80 ml Wasser
     - 1/2 TL geräuchertes Paprikapulver
@@ -803,7 +803,7 @@
     - 190 ml Wasser
     - 1 EL Reisessig
     - 100 g Edamame
-    - 220 g roher Thunfisch
+    - 220 g rohes Thunfischsteak
     - 2 Frühlingszwiebeln
     - 10 g Ingwer
     - 25 ml Sojasauce
@@ -1024,7 +1024,7 @@
     - 1 EL Rapsöl
     - 1 EL Currypulver
     - 1 TL Kreuzkümmel
-    - 480 g Kichererbsen
+    - 480 g gekochte Kichererbsen
     - 1 EL Tamarindenpaste
     - 1/2 Gurke
     - 1/2 Bund Koriander
@@ -1108,7 +1108,7 @@
     - 200 ml Rinderbrühe
     - 2 TL Sojasauce
     - 2 TL Maisstärke
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 1 Frühlingszwiebel
   steps:
     - Den Reis waschen, im Wasser zugedeckt 12 Minuten garen und warm halten.

@@ -40,7 +40,7 @@
     - 120 g sojafreie Kokos-Joghurtalternative
     - 1 EL Zitronensaft
     - 2 Prisen Salz
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 4 Zweige Koriander
   steps:
     - Den Backofen auf 210 °C Ober-/Unterhitze vorheizen. Zwei große Kartoffeln bürsten, einstechen, mit 1 TL Rapsöl einreiben und auf dem Rost etwa 60 Minuten backen, bis sie durch und durch weich sind.

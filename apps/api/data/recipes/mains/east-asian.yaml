@@ -607,7 +607,7 @@
     - 2 EL Sojasauce
     - 2 EL Mirin
     - 1 TL Zucker
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 2 Frühlingszwiebeln
   steps:
     - Den Reis mehrmals waschen, mit dem Wasser zugedeckt 13 Minuten köcheln und ohne Hitze 10 Minuten ziehen lassen.
@@ -873,7 +873,7 @@
     - 80 g Erbsen
     - 4 EL Ketchup
     - 2 TL Tamari
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 2 EL Milch
     - 1 Prise Salz
   steps:
@@ -972,7 +972,7 @@
     - 150 g Zucchini
     - 120 g Shiitake
     - 2 EL Rapsöl
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 2 EL Gochujang
     - 2 TL Reisessig
     - 2 TL Sesam

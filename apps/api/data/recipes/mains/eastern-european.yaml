@@ -301,7 +301,7 @@
     - 1/2 TL Zucker
     - 25 g Weizenmehl
     - 250 ml fettarme Milch
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 1/2 Bund Petersilie
     - 1/2 TL Paprikapulver
   steps:
@@ -512,7 +512,7 @@
     - 1600 ml Wasser
     - 2 Lorbeerblätter
     - 1/2 TL Salz
-    - 200 g weiße Bohnen
+    - 200 g gekochte weiße Bohnen
     - 3 Knoblauchzehen
     - 1 Bund Dill
   steps:
@@ -677,7 +677,7 @@
     - 1 EL Sonnenblumenöl
     - 200 g Mozzarella
     - 140 g Feta
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 15 g Butter
     - 4 Tomaten
     - 1/2 Bund Koriander
@@ -696,7 +696,7 @@
   ingredients:
     - 2 Zwiebeln
     - 2 EL Sonnenblumenöl
-    - 400 g Kidneybohnen
+    - 400 g gekochte Kidneybohnen
     - 220 ml Wasser
     - 55 g Walnüsse
     - 2 Knoblauchzehen

@@ -721,7 +721,7 @@
   ingredients:
     - 1 rote Zwiebel
     - 2 EL Rotweinessig
-    - 400 g weiße Bohnen
+    - 400 g gekochte weiße Bohnen
     - 2 Stangen Staudensellerie
     - 200 g Kirschtomaten
     - 1/2 Bund Petersilie

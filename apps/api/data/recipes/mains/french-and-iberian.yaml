@@ -333,7 +333,7 @@
     - 1600 ml Wasser
     - 1 TL Salz
     - 2 Zucchini
-    - 400 g weiße Bohnen
+    - 400 g gekochte weiße Bohnen
     - 120 g Hörnchennudeln ohne Ei
     - 3 Knoblauchzehen
     - 2 Bund Basilikum
@@ -455,7 +455,7 @@
     - Aus dem Chicorée den Strunk kegelförmig herausschneiden. Die ganzen Stauden 15 Minuten dämpfen und kopfüber sanft ausdrücken, damit sie die Sauce nicht verwässern.
     - Den Backofen auf 210 °C Ober-/Unterhitze vorheizen. Aus Butter und Mehl eine helle Schwitze rühren und mit der Milch 5 Minuten köcheln lassen. Muskat, Pfeffer und die Hälfte des geriebenen Gruyère zugeben.
     - Jede Staude in eine Scheibe Schinken wickeln und mit der Naht nach unten in eine Form legen.
-    - Mit der Sauce und dem übrigen Gruyère bedecken und 20 Minuten braun überbacken. Solange die Kartoffeln schälen und als Beilage kochen.
+    - Mit der Sauce und dem übrigen Gruyère bedecken und 20 Minuten braun überbacken. Inzwischen die Kartoffeln schälen und als Beilage kochen.
 - id: salat-mit-warmem-ziegenkaese
   title: Salat mit warmem Ziegenkäse
   servings: 2
@@ -632,7 +632,7 @@
     - 2 TL geräuchertes Paprikapulver
     - 1 Tomate
     - 400 g Blattspinat
-    - 280 g Kichererbsen
+    - 280 g gekochte Kichererbsen
     - 1 Prise Salz
     - 1 EL Zitronensaft
   steps:
@@ -842,7 +842,7 @@
     - 2 Zwiebeln
     - 2 Knoblauchzehen
     - 1 Lorbeerblatt
-    - 3 Eier
+    - 3 Eier (weich serviert)
     - 30 g schwarze Oliven
     - 4 Zweige Petersilie
   steps:
@@ -909,7 +909,7 @@
     - 1 grüne Paprika
     - 3 EL Olivenöl
     - 1 Prise Salz
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 50 g Serranoschinken
     - 1 Prise geräuchertes Paprikapulver
   steps:

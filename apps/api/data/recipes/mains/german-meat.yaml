@@ -409,7 +409,7 @@
     - 80 ml Wasser
     - 1 EL Apfelessig
     - 2 Prisen Pfeffer
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 2 Gewürzgurken
     - 60 g Bismarckhering
   steps:
@@ -670,7 +670,7 @@
     - 1/2 Salatgurke
     - 2 EL Rapsöl
     - 200 g glutenfreier Leberkäse
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 1 Prise Pfeffer
   steps:
     - Die Kartoffeln in der Schale 22 Minuten kochen, pellen und warm in dünne Scheiben schneiden.

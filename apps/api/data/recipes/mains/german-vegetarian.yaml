@@ -105,7 +105,7 @@
     - 100 ml Kochsahne
     - 1 TL Kartoffelstärke
     - 2 Prisen Muskat
-    - 4 Eier
+    - 4 Eier (weich serviert)
   steps:
     - Die Kartoffeln schälen und knapp bedeckt mit der Hälfte des Salzes 20 Minuten kochen.
     - Den Spinat gründlich waschen. Die Schalotte schälen, würfeln und in der Hälfte des Öls glasig dünsten. Den Spinat zugeben und zugedeckt in 3 Minuten zusammenfallen lassen.
@@ -191,7 +191,7 @@
     - 1/3 TL Salz
     - 1 TL Zucker
     - 80 g Butter
-    - 2 Eigelb
+    - 2 Eigelb (halbgar serviert)
     - 3 EL Wasser
     - 2 TL Zitronensaft
     - 1 Prise Cayennepfeffer
@@ -398,7 +398,7 @@
     - 1 Zwiebel
     - 20 g Butter
     - 150 ml Milch
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 1/4 TL Salz
     - 2 Prisen Muskat
   steps:

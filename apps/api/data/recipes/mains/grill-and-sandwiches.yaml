@@ -110,7 +110,7 @@
   tags: [german, sandwich]
   ingredients:
     - 160 g Rote Bete
-    - 150 g Kidneybohnen
+    - 150 g gekochte Kidneybohnen
     - 1 Schalotte
     - 50 g zarte Haferflocken
     - 1 EL geschrotete Leinsamen
@@ -263,7 +263,7 @@
   mealSlots: [lunch, dinner]
   tags: [american, sandwich]
   ingredients:
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 1 Blatt Nori
     - 1 Stange Staudensellerie
     - 1/2 rote Zwiebel
@@ -588,7 +588,7 @@
   tags: [latinAmerican]
   ingredients:
     - 80 g Walnüsse
-    - 200 g schwarze Bohnen
+    - 200 g gekochte schwarze Bohnen
     - 1 Knoblauchzehe
     - 2 TL Olivenöl
     - 1 EL Tomatenmark
@@ -717,7 +717,7 @@
   mealSlots: [lunch, dinner]
   tags: [american, sandwich]
   ingredients:
-    - 240 g schwarze Bohnen
+    - 240 g gekochte schwarze Bohnen
     - 1 rote Zwiebel
     - 1 Knoblauchzehe
     - 2 EL Rapsöl

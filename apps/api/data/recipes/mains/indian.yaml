@@ -14,7 +14,7 @@
     - 1/2 TL Kurkuma
     - 1/4 TL Cayennepfeffer
     - 3 Tomaten
-    - 280 g Kichererbsen
+    - 280 g gekochte Kichererbsen
     - 400 ml Wasser
     - 3 Prisen Salz
     - 110 g Basmatireis
@@ -208,7 +208,7 @@
     - 1 TL Zucker
     - 2 g getrocknete Bockshornkleeblätter
   steps:
-    - Das Hähnchen in große Würfel schneiden, Knoblauch und Ingwer reiben. Das Fleisch mit der Hälfte davon, dem Joghurt, je 2 TL Garam Masala und Paprikapulver sowie dem Salz mischen und 30 Minuten kalt stellen.
+    - Das Hähnchen in große Würfel schneiden, Knoblauch und Ingwer reiben. Das Fleisch mit der Hälfte davon, dem Joghurt, 2 TL Garam Masala, 2 TL Paprikapulver und dem Salz mischen und 30 Minuten kalt stellen.
     - Die Zwiebel würfeln und mit dem übrigen Knoblauch und Ingwer in der Hälfte der Butter 5 Minuten dünsten. Tomaten, Cashewkerne, die restlichen Gewürze und 150 ml Wasser zugeben, 15 Minuten köcheln lassen und samtig pürieren.
     - Den Reis mit 480 ml Wasser zum Kochen bringen und zugedeckt 12 Minuten ausquellen lassen.
     - Das Fleisch in zwei Portionen im sehr heißen Öl je 4 Minuten braten, bis es dunkle Ränder hat. In der Sauce 8 Minuten sanft köcheln lassen, bis es durchgegart ist.
@@ -677,7 +677,7 @@
     - Das Kichererbsenmehl in einer trockenen Pfanne 2 Minuten rösten. Knoblauch und Ingwer reiben und mit dem Mehl, der Hälfte des Joghurts, Öl, Garam Masala, Paprikapulver und Salz zu einer dicken Marinade rühren.
     - Paneer, Paprika und Zwiebel in 3 cm große Stücke schneiden, in der Marinade wenden und 15 Minuten ziehen lassen.
     - Alles mit Abstand auf ein Blech mit Backpapier legen und im vorgeheizten Ofen bei 220 °C Ober-/Unterhitze im oberen Drittel 18 bis 20 Minuten backen, bis die Kanten bräunen.
-    - Solange den Reis im Wasser zugedeckt 12 Minuten garen und die Minzeblätter mit dem übrigen Joghurt mixen.
+    - Inzwischen den Reis im Wasser zugedeckt 12 Minuten garen und die Minzeblätter mit dem übrigen Joghurt mixen.
     - Das Tikka mit dem Zitronensaft beträufeln und mit Reis und Minzjoghurt servieren.
 - id: avial-gemuese-in-kokos
   title: Avial – Gemüse in Kokos

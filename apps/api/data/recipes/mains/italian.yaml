@@ -574,7 +574,7 @@
     - Den geriebenen Parmesan einrühren. Den Reis flach ausstreichen, kurz ausdampfen lassen und 40 Minuten kalt stellen.
     - Die Semmelbrösel in 2 EL Öl goldgelb rösten, den Mozzarella in 12 Würfel schneiden. Den Backofen auf 220 °C Ober-/Unterhitze vorheizen.
     - Ein Ei unter den Reis mischen und mit feuchten Händen 12 feste Kugeln mit je einem Würfel in der Mitte formen. Im zweiten, verquirlten Ei und dann in den Bröseln wälzen.
-    - Auf Backpapier 22 Minuten knusprig backen. Solange die Tomaten mit Oregano und dem übrigen Öl und Salz einköcheln und zum Eintunken dazustellen.
+    - Auf Backpapier 22 Minuten knusprig backen. Inzwischen die Tomaten mit Oregano und dem übrigen Öl und Salz einköcheln und zum Eintunken dazustellen.
 - id: dorade-all-acqua-pazza
   title: Dorade all'acqua pazza
   servings: 2

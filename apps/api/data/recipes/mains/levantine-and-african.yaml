@@ -154,7 +154,7 @@
   mealSlots: [lunch, dinner]
   tags: [middleEastern]
   ingredients:
-    - 300 g Kichererbsen
+    - 300 g gekochte Kichererbsen
     - 40 g Tahin
     - 3 EL Zitronensaft
     - 1 Knoblauchzehe
@@ -276,7 +276,7 @@
     - 4 Knoblauchzehen
     - 5 Tomaten
     - 1 EL Tomatenmark
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 120 ml Wasser
     - 3 Prisen Salz
     - 2 TL getrocknete Minze
@@ -302,7 +302,7 @@
     - 600 g passierte Tomaten
     - 160 g braune Linsen
     - 1700 ml Wasser
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 80 g Spaghetti ohne Ei
     - 30 g Weizenmehl
     - 3/4 TL Salz
@@ -332,7 +332,7 @@
     - 850 ml Wasser
     - 1/2 TL Salz
     - 1 Zucchini
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 300 g Aprikosen
     - 200 g Hirse
     - 1/2 Bund Koriander
@@ -360,7 +360,7 @@
     - 300 g Weißkohl
     - 400 g Hokkaidokürbis
     - 1 Zucchini
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 300 g Couscous
   steps:
     - Die Zwiebeln in Streifen schneiden und die Tomaten reiben. In einem großen Topf mit 4 EL Olivenöl, Ras el-Hanout und Ingwerpulver 10 Minuten schmoren. 950 ml Wasser und das Salz zugeben.
@@ -509,7 +509,7 @@
     - 1 TL gemahlener Koriander
     - 2 Karotten
     - 4 Tomaten
-    - 160 g weiße Bohnen
+    - 160 g gekochte weiße Bohnen
     - 550 ml Wasser
     - 1/4 TL Salz
     - 130 g Maisgrieß

@@ -50,7 +50,7 @@
   ingredients:
     - 600 g Süßkartoffeln
     - 1 EL Olivenöl
-    - 120 g schwarze Bohnen
+    - 120 g gekochte schwarze Bohnen
     - 1/2 TL Kreuzkümmel
     - 180 g Avocado
     - 2 EL Limettensaft

@@ -33,8 +33,8 @@
   ingredients:
     - 80 g Guanciale
     - 190 g Spaghetti
-    - 1 Ei
-    - 2 Eigelb
+    - 1 Ei (halbgar serviert)
+    - 2 Eigelb (halbgar serviert)
     - 40 g Pecorino
     - 1/2 TL Pfeffer
   steps:
@@ -330,7 +330,7 @@
   steps:
     - Jagdwurst, Zwiebeln und Paprika 1 cm groß würfeln. Die Wurst im Rapsöl 4 Minuten braun braten, dann das Gemüse 4 Minuten mitdünsten.
     - Tomatenmark, Mehl und Paprikapulver kurz anschwitzen und unter Rühren mit den Tomaten und dem Wasser aufgießen.
-    - Die Sauce 12 Minuten köcheln lassen, bis sie sämig ist. Solange die Spirelli kochen.
+    - Die Sauce 12 Minuten köcheln lassen, bis sie sämig ist. Inzwischen die Spirelli kochen.
     - Die Gewürzgurken klein schneiden, mit Zucker und Pfeffer einrühren und die Sauce über die abgetropften Nudeln schöpfen.
 - id: schwarze-nudeln-mit-tintenfisch
   title: Schwarze Nudeln mit Tintenfisch

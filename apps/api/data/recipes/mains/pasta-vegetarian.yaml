@@ -192,7 +192,7 @@
     - 3 EL Olivenöl
     - 1 Zweig Rosmarin
     - 1 EL Tomatenmark
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 750 ml Wasser
     - 2 Prisen Salz
     - 130 g Hörnchennudeln ohne Ei
@@ -216,7 +216,7 @@
     - 4 Salbeiblätter
     - 3 EL Olivenöl
     - 2 Tomaten
-    - 250 g weiße Bohnen
+    - 250 g gekochte weiße Bohnen
     - 700 ml Wasser
     - 1 Lorbeerblatt
     - 2 Prisen Salz
@@ -226,7 +226,7 @@
     - Zwiebel, Karotte, Sellerie und Salbei fein hacken und in 2 EL Olivenöl 6 Minuten anschwitzen. Die Tomaten würfeln und 2 Minuten mitschmoren.
     - Die Bohnen abspülen und die Hälfte mit einer Gabel zu Mus drücken. Alle Bohnen mit Wasser, Lorbeerblatt und Salz in den Topf geben und 10 Minuten köcheln lassen.
     - Die Hörnchennudeln darin in etwa 10 Minuten gar kochen. Dabei immer wieder über den Topfboden rühren, weil die sämige Suppe leicht ansetzt.
-    - Das Lorbeerblatt herausnehmen, in tiefe Teller schöpfen und mit Pfeffer und dem letzten Löffel Öl vollenden.
+    - Das Lorbeerblatt herausnehmen, in tiefe Teller schöpfen und mit Pfeffer und dem übrigen Öl vollenden.
 - id: pappardelle-mit-waldpilzen
   title: Pappardelle mit Waldpilzen
   servings: 2

@@ -144,7 +144,7 @@
     - 3 Orangen
     - 3 EL Olivenöl
     - 1 Prise Pfeffer
-    - 250 g weiße Bohnen
+    - 250 g gekochte weiße Bohnen
     - 50 g schwarze Oliven
   steps:
     - Fenchel und Zwiebel so dünn wie möglich hobeln, mit Zitronensaft und Salz mischen und 10 Minuten mürbe werden lassen. Das Fenchelgrün aufbewahren.
@@ -224,7 +224,7 @@
   mealSlots: [lunch, dinner]
   tags: [salad]
   ingredients:
-    - 260 g Kichererbsen
+    - 260 g gekochte Kichererbsen
     - 3 EL Olivenöl
     - 1 TL geräuchertes Paprikapulver
     - 200 g Grünkohl
@@ -425,8 +425,8 @@
   ingredients:
     - 300 g grüne Bohnen
     - 2 Zweige Bohnenkraut
-    - 180 g Kidneybohnen
-    - 180 g weiße Bohnen
+    - 180 g gekochte Kidneybohnen
+    - 180 g gekochte weiße Bohnen
     - 1 rote Zwiebel
     - 3 EL Zitronensaft
     - 2 TL Ahornsirup
@@ -537,7 +537,7 @@
   tags: [middleEastern, salad]
   ingredients:
     - 450 g Süßkartoffeln
-    - 180 g Kichererbsen
+    - 180 g gekochte Kichererbsen
     - 1 rote Zwiebel
     - 1 EL Olivenöl
     - 1 TL Kreuzkümmel
@@ -754,7 +754,7 @@
     - 1 TL Senf
     - 1 TL Honig
     - 2 Prisen Salz
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 1 Prise Pfeffer
   steps:
     - Die Kartoffeln schälen, 1 cm klein würfeln und in 1 EL Rapsöl 18 Minuten rundum knusprig braten.
@@ -818,7 +818,7 @@
   mealSlots: [lunch, dinner]
   tags: [mediterranean, salad]
   ingredients:
-    - 360 g weiße Bohnen
+    - 360 g gekochte weiße Bohnen
     - 1 Knoblauchzehe
     - 1 Bio-Zitrone
     - 4 EL Olivenöl

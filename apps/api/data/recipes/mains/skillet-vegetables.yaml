@@ -378,7 +378,7 @@
     - 2 Fenchelknollen
     - 1 rote Zwiebel
     - 4 EL Olivenöl
-    - 400 g Kichererbsen
+    - 400 g gekochte Kichererbsen
     - 2 Knoblauchzehen
     - 1/2 TL Chiliflocken
     - 1 Prise Salz

@@ -196,7 +196,7 @@
     - 600 g Blumenkohl
     - 1 Zwiebel
     - 3 Knoblauchzehen
-    - 180 g Kichererbsen
+    - 180 g gekochte Kichererbsen
     - 3 EL Olivenöl
     - 1 TL Kreuzkümmel
     - 200 g mehligkochende Kartoffeln
@@ -674,7 +674,7 @@
     - 350 g Naturjoghurt
     - 1 Eigelb
     - 15 g Weizenmehl
-    - 100 g Kichererbsen
+    - 100 g gekochte Kichererbsen
     - 1/4 TL Salz
     - 20 g Butter
     - 1 EL getrocknete Minze
@@ -703,7 +703,7 @@
     - 1 Zweig Rosmarin
     - 1 TL Salz
     - 1 Zucchini
-    - 300 g weiße Bohnen
+    - 300 g gekochte weiße Bohnen
     - 160 g Hartweizennudeln
     - 1/2 Bund Basilikum
   steps:
@@ -868,7 +868,7 @@
     - 1/2 TL Fenchelsamen
     - 700 ml Wasser
     - 1/4 TL Salz
-    - 120 g weiße Bohnen
+    - 120 g gekochte weiße Bohnen
     - 1 Prise Pfeffer
   steps:
     - Den Safran zerreiben und im Orangensaft einweichen. Den Fenchel in Streifen schneiden und das Grün aufheben, die Zwiebel und die geschälten Kartoffeln würfeln.
@@ -1060,7 +1060,7 @@
     - 2 TL geräuchertes Paprikapulver
     - 400 ml Gemüsebrühe
     - 500 ml Wasser
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 4 Zweige Petersilie
   steps:
     - Den Knoblauch und das Baguette vom Vortag in dünne Scheiben schneiden.

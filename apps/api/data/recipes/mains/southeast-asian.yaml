@@ -88,7 +88,7 @@
     - 5 Knoblauchzehen
     - 3 rote Chilischoten
     - 2 EL Rapsöl
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 250 g Hähnchenhackfleisch
     - 1 EL Austernsauce
     - 2 TL Sojasauce
@@ -650,7 +650,7 @@
   mealSlots: [lunch, dinner]
   tags: [asian]
   ingredients:
-    - 300 g Rinderhüfte
+    - 300 g Hüftsteak
     - 3 Knoblauchzehen
     - 1 EL Austernsauce
     - 1 EL Sojasauce
@@ -665,7 +665,7 @@
     - 2 EL Limettensaft
     - 1/2 TL Pfeffer
   steps:
-    - Die Rinderhüfte in 2 cm große Würfel schneiden und mit dem gehackten Knoblauch, Austernsauce, Sojasauce und 1 TL Zucker 20 Minuten marinieren.
+    - Das Hüftsteak in 2 cm große Würfel schneiden und mit dem gehackten Knoblauch, Austernsauce, Sojasauce und 1 TL Zucker 20 Minuten marinieren.
     - Den Reis im Wasser zugedeckt 12 Minuten garen. Die Zwiebel in feine Ringe hobeln und mit dem Essig und dem übrigen Zucker mischen.
     - Die Brunnenkresse, die Tomaten in Scheiben und die Zwiebel samt Sud auf einer Platte ausbreiten.
     - Das Öl im Wok stark erhitzen. Das Fleisch in einer Lage 1 Minute anbraten, dann 2 Minuten rütteln und schwenken, bis es außen braun und innen rosa ist.
@@ -687,7 +687,7 @@
     - 150 g Spitzkohl
     - 3 EL Rapsöl
     - 2 EL Kecap Manis
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 1/2 Gurke
     - 1 Tomate
   steps:

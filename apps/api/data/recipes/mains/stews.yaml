@@ -130,7 +130,7 @@
     - 1200 ml Wasser
     - 5 Zweige Bohnenkraut
     - 2/3 TL Salz
-    - 240 g weiße Bohnen
+    - 240 g gekochte weiße Bohnen
     - 1 EL Zitronensaft
     - 3 Prisen Pfeffer
   steps:
@@ -254,7 +254,7 @@
     - 1300 ml Wasser
     - 4 Zweige Thymian
     - 1/2 TL Salz
-    - 500 g weiße Bohnen
+    - 500 g gekochte weiße Bohnen
     - 200 g Ciabatta
     - 3 Prisen Pfeffer
   steps:
@@ -396,7 +396,7 @@
     - 1 TL Kümmel
     - 1200 ml Wasser
     - 700 g mehligkochende Kartoffeln
-    - 500 g Borlottibohnen
+    - 500 g gekochte Borlottibohnen
     - 3 Prisen Pfeffer
   steps:
     - Zwiebel und Knoblauch schälen, hacken und in 3 EL Öl goldgelb dünsten. Paprikapulver, das kurz abgespülte Sauerkraut, Lorbeer, Kümmel und 400 ml Wasser zugeben und 25 Minuten schmoren.

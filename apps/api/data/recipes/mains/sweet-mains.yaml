@@ -321,7 +321,7 @@
     - 5 Eiweiß
     - 1 Prise Salz
     - 45 g Zucker
-    - 3 Eigelb
+    - 3 Eigelb (halbgar serviert)
     - 1/2 Vanilleschote
     - 1/2 TL Zitronenschale
     - 25 g Weizenmehl

@@ -188,7 +188,7 @@
     - 3 EL Tomatenmark
     - 2 TL Paprikapulver
     - 1 TL Pul Biber
-    - 720 g weiße Bohnen
+    - 720 g gekochte weiße Bohnen
     - 950 ml Wasser
     - 240 g Reis
     - 2 Prisen Salz
@@ -323,7 +323,7 @@
   tags: [middleEastern, salad]
   ingredients:
     - 2 Eier
-    - 360 g weiße Bohnen
+    - 360 g gekochte weiße Bohnen
     - 1 Knoblauchzehe
     - 45 g Tahin
     - 4 EL Zitronensaft
@@ -393,7 +393,7 @@
   ingredients:
     - 150 g Reis
     - 3 EL Olivenöl
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 270 ml Wasser
     - 1/4 TL Salz
     - 3 Tomaten

@@ -734,7 +734,7 @@
     - 2 Knoblauchzehen
     - 3 EL Olivenöl
     - 1 TL geräuchertes Paprikapulver
-    - 350 g weiße Bohnen
+    - 350 g gekochte weiße Bohnen
     - 150 ml Wasser
     - 300 g Kabeljaufilet
     - 1 Prise Salz
@@ -801,7 +801,7 @@
     - 250 g Lachsfilet
     - 1 Prise Salz
     - 1 EL Olivenöl
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 2 Knoblauchzehen
     - 1/2 TL Kreuzkümmel
     - 200 g Babyspinat

@@ -514,7 +514,7 @@
     - 1 Prise Salz
     - 2 Prisen Pfeffer
     - 1 EL Weizenmehl
-    - 3 Eier
+    - 3 Eier (weich serviert)
     - 40 g Semmelbrösel
     - 2 EL Rapsöl
     - 2 Scheiben Roggenmischbrot
@@ -880,7 +880,7 @@
   steps:
     - Karotten und Lauch in Scheiben schneiden und im Öl 4 Minuten andünsten, bis sie leicht Farbe nehmen. Die Hirse in einem Sieb heiß abspülen.
     - Hirse, Wasser, Salz und Lorbeerblatt zugeben und aufkochen. Die Hähnchenbrust längs halbieren, hineinlegen und zugedeckt 14 Minuten sanft köcheln lassen.
-    - Das durchgegarte Fleisch herausheben und mit 2 Gabeln zerpflücken. Solange die Erbsen 4 Minuten im Topf garen.
+    - Das durchgegarte Fleisch herausheben und mit 2 Gabeln zerpflücken. Inzwischen die Erbsen 4 Minuten im Topf garen.
     - Das Fleisch zurückgeben, das Lorbeerblatt entfernen und mit Muskat und gehackter Petersilie vollenden.
 - id: blumenkohl-mit-schinkensauce
   title: Blumenkohl mit Schinkensauce
@@ -1143,10 +1143,10 @@
     - 1 rote Zwiebel
     - 2 Spitzpaprika
     - 1 EL Olivenöl
-    - 300 g Kichererbsen
+    - 300 g gekochte Kichererbsen
     - 2 Tomaten
     - 1/2 TL geräuchertes Paprikapulver
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 4 Zweige Petersilie
   steps:
     - Die Chorizo würfeln, Zwiebel und Spitzpaprika in Streifen schneiden. Alles im Öl 5 Minuten braten, bis sich das Fett rot färbt.
@@ -1164,7 +1164,7 @@
     - 2 Knoblauchzehen
     - 1 Zweig Rosmarin
     - 3 EL Olivenöl
-    - 400 g weiße Bohnen
+    - 400 g gekochte weiße Bohnen
     - 100 ml Wasser
     - 1 EL Zitronensaft
     - 1 Prise Salz
@@ -1236,7 +1236,7 @@
     - 450 ml Wasser
     - 1 Prise Salz
     - 250 g Hähnchenbrustfilet
-    - 250 g weiße Bohnen
+    - 250 g gekochte weiße Bohnen
     - 120 g Mais
     - 1 EL Limettensaft
     - 1/2 Avocado
@@ -1512,7 +1512,7 @@
     - 2 EL Wasser
   steps:
     - Den Backofen auf 220 °C Ober-/Unterhitze vorheizen. Die Süßkartoffeln waschen, in bleistiftdicke Stifte schneiden, mit 1 EL Öl auf einem Blech mischen und 8 Minuten vorbacken.
-    - Solange Hähnchenbrust und Zucchini in 2 cm große Stücke schneiden, mit Paprikapulver, Salz und dem übrigen Öl mischen und abwechselnd auf 4 Spieße stecken.
+    - Inzwischen Hähnchenbrust und Zucchini in 2 cm große Stücke schneiden, mit Paprikapulver, Salz und dem übrigen Öl mischen und abwechselnd auf 4 Spieße stecken.
     - Die Spieße neben die Stifte legen und 16 Minuten backen, bis das Fleisch durchgegart ist. Einmal wenden.
     - Die Avocado mit Limettensaft und Wasser zu einem Dip zerdrücken und dazustellen.
 - id: putenbaellchen-in-kokos-spinat-sauce

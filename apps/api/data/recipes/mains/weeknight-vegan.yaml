@@ -60,12 +60,12 @@
     - 2 Zwiebeln
     - 3 EL Rapsöl
     - 30 g Sonnenblumenkerne
-    - 1/2 TL Räucherpaprika
+    - 1/2 TL geräuchertes Paprikapulver
     - 1 Prise Muskat
   steps:
     - Steckrübe, Möhren und Kartoffeln schälen und 1 cm groß würfeln. Mit Wasser und Salz zugedeckt 18 Minuten kochen, bis sich die Rübe leicht zerdrücken lässt.
-    - Die Zwiebeln in Streifen schneiden und in 2 EL Öl 10 Minuten braun braten. Die Sonnenblumenkerne 2 Minuten mitrösten und alles mit dem Räucherpaprika bestäuben.
-    - Das Gemüse abgießen und das Kochwasser auffangen. Mit dem letzten Löffel Öl und dem Muskat stampfen und so viel Kochwasser zugeben, dass ein saftiges Mus entsteht.
+    - Die Zwiebeln in Streifen schneiden und in 2 EL Öl 10 Minuten braun braten. Die Sonnenblumenkerne 2 Minuten mitrösten und alles mit dem Paprikapulver bestäuben.
+    - Das Gemüse abgießen und das Kochwasser auffangen. Mit dem übrigen Öl und dem Muskat stampfen und so viel Kochwasser zugeben, dass ein saftiges Mus entsteht.
     - Die rauchigen Zwiebeln auf dem Mus verteilen.
 - id: raeuchertofu-mit-imbiss-currysauce
   title: Räuchertofu mit Imbiss-Currysauce
@@ -97,7 +97,7 @@
   mealSlots: [lunch, dinner]
   tags: [german]
   ingredients:
-    - 250 g Kidneybohnen
+    - 250 g gekochte Kidneybohnen
     - 1 Zwiebel
     - 60 g zarte Haferflocken
     - 1 EL geschrotete Leinsamen
@@ -425,7 +425,7 @@
     - 90 g rote Linsen
     - 200 ml Wasser
     - 1 EL Tomatenmark
-    - 1/2 TL Räucherpaprika
+    - 1/2 TL geräuchertes Paprikapulver
     - 2 TL Zitronensaft
     - 2 Prisen Salz
     - 1 Fenchel
@@ -434,7 +434,7 @@
     - 10 g Kresse
   steps:
     - Die Schalotte würfeln und in 1 EL Öl 2 Minuten dünsten. Die abgespülten Linsen mit dem Wasser zugeben und zugedeckt 12 Minuten köcheln lassen, bis sie zerfallen und trocken sind.
-    - Mit Tomatenmark, Räucherpaprika, Zitronensaft, Salz und dem übrigen Öl pürieren. Auf einem Teller ausstreichen und 10 Minuten abkühlen lassen, dabei wird die Masse streichfest.
+    - Mit Tomatenmark, Paprikapulver, Zitronensaft, Salz und dem übrigen Öl pürieren. Auf einem Teller ausstreichen und 10 Minuten abkühlen lassen, dabei wird die Masse streichfest.
     - Den Fenchel in dünne Spalten schneiden und die Tomaten halbieren.
     - Das Brot fingerdick bestreichen, mit der Kresse bestreuen und das rohe Gemüse dazu knabbern.
 - id: tomatenbrot-mit-wachsbohnensalat
@@ -494,7 +494,7 @@
     - 3 EL Rapsöl
     - 150 ml Wasser
     - 1 Knoblauchzehe
-    - 240 g weiße Bohnen
+    - 240 g gekochte weiße Bohnen
     - 80 ml Hafersahne
     - 1 Prise Salz
     - 1 Prise Muskat
@@ -637,13 +637,13 @@
     - 3 EL Rapsöl
     - 300 g Linsen aus der Dose
     - 1/2 TL Kümmel
-    - 1/2 TL Räucherpaprika
+    - 1/2 TL geräuchertes Paprikapulver
     - 1 Birne
     - 25 g Kürbiskerne
   steps:
     - Den Spitzkohl in haarfeine Streifen schneiden und mit dem Salz 2 Minuten weich kneten. Essig, Ahornsirup und 1 EL Öl untermischen.
     - Die Linsen abspülen und auf einem Küchentuch gründlich trocknen.
-    - Im restlichen Öl bei mittlerer bis starker Hitze 9 Minuten braten, bis sie in der Pfanne rascheln. Kürbiskerne und Kümmel 2 Minuten mitrösten und neben dem Herd mit Räucherpaprika würzen.
+    - Im restlichen Öl bei mittlerer bis starker Hitze 9 Minuten braten, bis sie in der Pfanne rascheln. Kürbiskerne und Kümmel 2 Minuten mitrösten und neben dem Herd mit Paprikapulver würzen.
     - Die Birne in Stifte schneiden, unter den Kohl heben und die heißen Linsen erst beim Servieren darübergeben.
 - id: rosenkohlcremesuppe-mit-roestblaettchen
   title: Rosenkohlcremesuppe mit Röstblättchen
@@ -878,16 +878,16 @@
     - 2 Knoblauchzehen
     - 2 EL Sonnenblumenöl
     - 2 EL Tomatenmark
-    - 2 TL Räucherpaprika
+    - 2 TL geräuchertes Paprikapulver
     - 1 Prise Chiliflocken
     - 550 ml Wasser
-    - 480 g weiße Bohnen
+    - 480 g gekochte weiße Bohnen
     - 1 TL getrocknetes Bohnenkraut
     - 1 Prise Salz
     - 2 TL Rotweinessig
   steps:
     - Zwiebeln, Möhre und Paprika putzen und klein würfeln. Im Öl 6 Minuten anbraten, bis die Zwiebeln goldgelb sind.
-    - Den Knoblauch dazupressen, Tomatenmark, Räucherpaprika und Chiliflocken 30 Sekunden mitrösten und das Wasser angießen.
+    - Den Knoblauch dazupressen, Tomatenmark, Paprikapulver und Chiliflocken 30 Sekunden mitrösten und das Wasser angießen.
     - Die Bohnen abspülen und ein Viertel davon zu Mus drücken. Alle mit dem Bohnenkraut in den Topf geben und 12 Minuten köcheln lassen, bis die Suppe dick und ziegelrot ist.
     - Mit Salz und Essig abschmecken.
 - id: chili-sin-carne-mit-roten-linsen
@@ -907,7 +907,7 @@
     - 200 g rote Linsen
     - 650 ml Wasser
     - 800 g gehackte Tomaten
-    - 250 g Kidneybohnen
+    - 250 g gekochte Kidneybohnen
     - 140 g Mais
     - 2 TL Kakaopulver
     - 1/2 TL Salz
@@ -934,7 +934,7 @@
     - 200 g gehackte Tomaten
     - 250 ml Wasser
     - 1/4 TL Salz
-    - 150 g schwarze Bohnen
+    - 150 g gekochte schwarze Bohnen
     - 100 g Mais
     - 1/2 Avocado
     - 1/2 Limette
@@ -1219,7 +1219,7 @@
     - 1 EL Tomatenmark
     - 450 ml Wasser
     - 2 Prisen Salz
-    - 240 g Borlottibohnen aus der Dose
+    - 240 g gekochte Borlottibohnen
     - 1 Orange
     - 2 Prisen Pfeffer
   steps:
@@ -1287,7 +1287,7 @@
     - 3 EL Olivenöl
     - 160 ml Wasser
     - 2 Knoblauchzehen
-    - 400 g weiße Bohnen
+    - 400 g gekochte weiße Bohnen
     - 2 EL Zitronensaft
     - 1 Prise Salz
     - 20 g Haselnüsse
@@ -1306,7 +1306,7 @@
   ingredients:
     - 200 g Tofu
     - 1 EL Maisstärke
-    - 1 TL Räucherpaprika
+    - 1 TL geräuchertes Paprikapulver
     - 1/2 TL Knoblauchpulver
     - 1 Prise Salz
     - 1 EL Rapsöl
@@ -1316,7 +1316,7 @@
     - 100 g Eisbergsalat
     - 4 Weizentortillas
   steps:
-    - Den Tofu trocken pressen und in fingerlange Streifen schneiden. Stärke, Räucherpaprika, Knoblauchpulver und Salz mischen und die Streifen darin wenden.
+    - Den Tofu trocken pressen und in fingerlange Streifen schneiden. Stärke, Paprikapulver, Knoblauchpulver und Salz mischen und die Streifen darin wenden.
     - In einer beschichteten Pfanne im Öl 8 Minuten von allen Seiten kross braten.
     - Die Avocado mit dem Limettensaft zerdrücken. Die Tomaten entkernen und wie den Salat in Streifen schneiden.
     - Die Tortillas je 20 Sekunden in der Pfanne anwärmen und mit der Avocado bestreichen. Salat, Tomaten und Tofu in die Mitte legen, das untere Ende einschlagen und straff aufrollen.

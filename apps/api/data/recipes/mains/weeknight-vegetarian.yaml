@@ -157,7 +157,7 @@
     - Die Drillinge waschen und in der Schale 18 Minuten garen. Den Schnittlauch in Röllchen schneiden und mit Joghurt, Zitronensaft und der Hälfte vom Salz verrühren.
     - Die Zucchini schräg in 1 cm dicke Scheiben schneiden, mit dem restlichen Salz bestreuen und trocken tupfen.
     - Das Ei mit der Milch verschlagen. Die Scheiben im Mehl wenden, durch das Ei ziehen und in die Semmelbrösel drücken.
-    - In zwei Durchgängen in je 2 EL Öl bei mittlerer Hitze 3 Minuten pro Seite goldbraun backen. Auf Küchenpapier abtropfen lassen und sofort mit den Drillingen und der kalten Sauce servieren.
+    - In zwei Durchgängen in insgesamt 4 EL Öl bei mittlerer Hitze 3 Minuten pro Seite goldbraun backen. Auf Küchenpapier abtropfen lassen und sofort mit den Drillingen und der kalten Sauce servieren.
 - id: odenwaelder-kochkaese-mit-roggenbrot
   title: Odenwälder Kochkäse mit Roggenbrot
   servings: 4
@@ -318,7 +318,7 @@
   tags: [german, salad]
   ingredients:
     - 600 g festkochende Kartoffeln
-    - 2 Eier
+    - 2 Eier (weich serviert)
     - 1 Kopfsalat
     - 70 g Schmand
     - 80 ml Buttermilch
@@ -373,8 +373,8 @@
     - 1 EL Apfelessig
   steps:
     - Das Brot, am besten vom Vortag, in dünne, mundgerechte Scheibchen schneiden. In der Butter und 1 EL Öl bei mittlerer Hitze 5 Minuten goldgelb rösten.
-    - Derweil den Nüsslisalat waschen, den Apfel in Stifte schneiden und beides mit Essig und dem zweiten Löffel Öl mischen.
-    - Die Eier mit Milch, Muskat und Pfeffer verklopfen und über das Brot gießen. Unter Wenden 2 bis 3 Minuten braten, bis das Ei gestockt, aber noch saftig ist, und gleich mit dem Salat auftischen.
+    - Derweil den Nüsslisalat waschen, den Apfel in Stifte schneiden und beides mit Essig und dem übrigen Öl mischen.
+    - Die Eier mit Milch, Muskat und Pfeffer verklopfen und über das Brot gießen. Unter Wenden 3 bis 4 Minuten braten, bis das Ei ganz gestockt ist, und gleich mit dem Salat auftischen.
 - id: rosenkohl-in-kaesesauce
   title: Rosenkohl in Käsesauce
   servings: 2
@@ -406,7 +406,7 @@
     - 700 g mehligkochende Kartoffeln
     - 3 Zwiebeln
     - 2 EL Rapsöl
-    - 1/2 TL Räucherpaprika
+    - 1/2 TL geräuchertes Paprikapulver
     - 100 ml Milch
     - 1/4 TL Salz
     - 1 Prise Muskat
@@ -414,7 +414,7 @@
     - 1/2 Bund Schnittlauch
   steps:
     - Die Kartoffeln schälen, grob würfeln und 16 Minuten sehr weich kochen.
-    - Die Zwiebeln würfeln und im Öl bei mittlerer Hitze 12 Minuten kräftig bräunen. Vom Herd nehmen und den Räucherpaprika einrühren.
+    - Die Zwiebeln würfeln und im Öl bei mittlerer Hitze 12 Minuten kräftig bräunen. Vom Herd nehmen und das Paprikapulver einrühren.
     - Die Kartoffeln abgießen, Milch, Salz und Muskat in den heißen Topf geben und alles zu einem festen Stampf drücken.
     - Den Stampf in tiefe Teller häufen und die kalte Buttermilch rundherum gießen. Die Zwiebeln samt Öl und den klein geschnittenen Schnittlauch daraufgeben.
 - id: kuerbisstampf-mit-salbei-spiegelei
@@ -431,7 +431,7 @@
     - 1 Prise Muskat
     - 2 EL Olivenöl
     - 3 Zweige Salbei
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 1 Prise Chiliflocken
   steps:
     - Die Kartoffeln schälen, den Kürbis entkernen und beides 2 cm groß würfeln. Knapp mit Wasser bedeckt 15 Minuten kochen.
@@ -546,7 +546,7 @@
     - 1/4 TL Salz
     - 3 EL Apfelessig
     - 1 EL Zucker
-    - 4 Eier
+    - 4 Eier (weich serviert)
   steps:
     - Die Kartoffeln schälen, vierteln und 18 Minuten kochen.
     - Die Zwiebel fein würfeln und in einem weiten Topf im Öl 3 Minuten anbraten. Das Mehl darüberstäuben und 4 Minuten rühren, bis es haselnussbraun ist.
@@ -838,12 +838,12 @@
     - 140 g Halloumi
     - 2 Burgerbrötchen
     - 60 g Naturjoghurt
-    - 1/2 TL Räucherpaprika
+    - 1/2 TL geräuchertes Paprikapulver
     - 30 g Rucola
   steps:
     - Die Zwiebeln in Ringe schneiden und in der Hälfte vom Öl 10 Minuten weich schmoren. Honig und Balsamico zugeben und 2 Minuten sirupartig einkochen.
     - Nebenher die Paprika vierteln, entkernen und in einer zweiten Pfanne im übrigen Öl 7 Minuten braten. Den Halloumi in 4 Scheiben schneiden, dazulegen und 2 Minuten je Seite bräunen.
-    - Die Brötchen halbieren und auf den Schnittflächen anrösten. Den Joghurt mit dem Räucherpaprika verrühren und daraufstreichen.
+    - Die Brötchen halbieren und auf den Schnittflächen anrösten. Den Joghurt mit dem Paprikapulver verrühren und daraufstreichen.
     - Rucola, Paprika, Halloumi und Zwiebeln aufschichten, zuklappen und essen, solange der Käse weich ist.
 - id: zartweizenpfanne-mit-currygemuese
   title: Zartweizenpfanne mit Currygemüse
@@ -876,7 +876,7 @@
   ingredients:
     - 1 rote Zwiebel
     - 3 EL Zitronensaft
-    - 350 g Kichererbsen
+    - 350 g gekochte Kichererbsen
     - 1 Salatgurke
     - 1 gelbe Paprika
     - 1 Bund Petersilie
@@ -892,14 +892,14 @@
 - id: polenta-mit-blauschimmelkaese-und-birne
   title: Polenta mit Blauschimmelkäse und Birne
   servings: 2
-  durationMinutes: 20
+  durationMinutes: 25
   mealSlots: [lunch, dinner]
   tags: [italian]
   ingredients:
     - 350 ml Wasser
     - 250 ml fettarme Milch
     - 1 Prise Salz
-    - 120 g Instant-Polenta
+    - 120 g feiner Maisgrieß
     - 60 g Blauschimmelkäse
     - 2 Birnen
     - 1 EL Olivenöl
@@ -908,7 +908,7 @@
     - 40 g Rucola
   steps:
     - Die Birnen achteln und entkernen. Mit dem Thymian im Öl bei mittlerer Hitze 6 Minuten braten, bis die Kanten bräunen, und die grob zerbrochenen Walnüsse zuletzt kurz mitrösten.
-    - Wasser, Milch und Salz aufkochen. Die Polenta einrieseln lassen und bei kleiner Hitze 3 bis 5 Minuten rühren, bis sie dick vom Löffel fließt.
+    - Wasser, Milch und Salz aufkochen. Den Maisgrieß einrieseln lassen und bei kleiner Hitze 10 Minuten rühren, bis er dick vom Löffel fließt.
     - Die Hälfte vom Blauschimmelkäse darin schmelzen und die Polenta in tiefe Teller gießen.
     - Rucola, Birnen und Nüsse darauf anrichten und den restlichen Käse darüberzupfen.
 - id: brokkoli-reis-topf-mit-cheddar
@@ -963,10 +963,10 @@
   mealSlots: [lunch, dinner]
   tags: [latinAmerican, salad]
   ingredients:
-    - 240 g Kidneybohnen
+    - 240 g gekochte Kidneybohnen
     - 1 EL Rapsöl
     - 1 TL Kreuzkümmel
-    - 1 TL Räucherpaprika
+    - 1 TL geräuchertes Paprikapulver
     - 1 Prise Chiliflocken
     - 1 Römersalat
     - 2 Tomaten
@@ -976,7 +976,7 @@
     - 30 g Cheddar
     - 50 g Tortillachips
   steps:
-    - Die Bohnen abspülen, trocken tupfen und im Öl 5 Minuten braten, bis die Schalen aufplatzen. Kreuzkümmel, Räucherpaprika und Chiliflocken 30 Sekunden mitrösten.
+    - Die Bohnen abspülen, trocken tupfen und im Öl 5 Minuten braten, bis die Schalen aufplatzen. Kreuzkümmel, Paprikapulver und Chiliflocken 30 Sekunden mitrösten.
     - Den Römersalat in Streifen schneiden, die Tomaten würfeln und beides auf zwei Schalen verteilen.
     - Die Avocado mit einer Gabel fein zerdrücken und mit Joghurt und Limettensaft zu einer dicken Sauce rühren.
     - Die warmen Bohnen und die Sauce auf den Salat geben. Den Cheddar darüberreiben und die Tortillachips erst zuletzt darüber zerbrechen.
@@ -1078,13 +1078,13 @@
     - 2 Stangen Lauch
     - 1 EL Olivenöl
     - 2 Prisen Salz
-    - 1/2 TL Räucherpaprika
+    - 1/2 TL geräuchertes Paprikapulver
     - 200 g Spaghetti
-    - 2 Eier
+    - 2 Eier (halbgar serviert)
     - 40 g Bergkäse
     - 1/2 TL Pfeffer
   steps:
-    - Den Lauch längs halbieren, waschen und in feine Streifen schneiden. Mit dem Salz im Öl bei mittlerer Hitze 12 Minuten braten, bis er süß und stellenweise braun ist, dann mit Räucherpaprika würzen.
+    - Den Lauch längs halbieren, waschen und in feine Streifen schneiden. Mit dem Salz im Öl bei mittlerer Hitze 12 Minuten braten, bis er süß und stellenweise braun ist, dann mit Paprikapulver würzen.
     - Gleichzeitig die Spaghetti 9 Minuten kochen und 150 ml Kochwasser aufheben. Den Bergkäse fein reiben und mit Eiern und Pfeffer verquirlen.
     - Die tropfnassen Nudeln zum Lauch geben und die Hitze ganz klein stellen. Die Hälfte des Kochwassers in die Eier schlagen und die Mischung in die Pfanne gießen.
     - 1 bis 2 Minuten ohne Pause wenden, bis die Sauce heiß und dicklich ist, und mit dem übrigen Kochwasser geschmeidig rühren.
@@ -1143,7 +1143,7 @@
     - 1/2 Bund Petersilie
     - 1 Knoblauchzehe
     - 2 Prisen Salz
-    - 240 g schwarze Bohnen
+    - 240 g gekochte schwarze Bohnen
     - 200 g Kirschtomaten
     - 1 Schalotte
     - 1 EL Olivenöl

@@ -5,7 +5,7 @@
   mealSlots: [snack]
   tags: [middleEastern]
   ingredients:
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 1 Knoblauchzehe
     - 50 g Tahin
     - 3 EL Zitronensaft
@@ -112,7 +112,7 @@
     - 1 Zweig Rosmarin
     - 1 Knoblauchzehe
     - 2 EL Olivenöl
-    - 250 g weiße Bohnen
+    - 250 g gekochte weiße Bohnen
     - 3 EL Wasser
     - 1 EL Zitronensaft
     - 1 Prise Salz
@@ -608,7 +608,7 @@
   ingredients:
     - 150 g festkochende Kartoffeln
     - 1 TL Kreuzkümmel
-    - 240 g Kichererbsen
+    - 240 g gekochte Kichererbsen
     - 1 Tomate
     - 1/2 rote Zwiebel
     - 1 grüne Chilischote

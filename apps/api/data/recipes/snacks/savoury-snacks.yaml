@@ -5,7 +5,7 @@
   mealSlots: [snack]
   tags: [middleEastern]
   ingredients:
-    - 480 g Kichererbsen
+    - 480 g gekochte Kichererbsen
     - 2 EL Olivenöl
     - 1 TL Paprikapulver
     - 1 TL gemahlener Kreuzkümmel

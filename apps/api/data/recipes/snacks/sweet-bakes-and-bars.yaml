@@ -229,7 +229,7 @@
   mealSlots: [snack]
   tags: [american, sweet]
   ingredients:
-    - 400 g schwarze Bohnen aus der Dose
+    - 400 g gekochte schwarze Bohnen
     - 60 g glutenfreie Haferflocken
     - 40 g Kakaopulver
     - 160 g Ahornsirup

@@ -76,7 +76,7 @@ describe('the curated recipes', { timeout: 120_000 }, () => {
     expect(quickRecipes.length / recipes.length).toBeGreaterThan(0.5);
   });
 
-  it('resolve, use every ingredient, and have plausible servings', () => {
+  it('break no rule of listRecipeFaults', () => {
     const faults = recipes.flatMap((recipe) =>
       listRecipeFaults(recipe).map((fault) => `${recipe.id}: ${fault}`),
     );
