@@ -35,7 +35,7 @@ export const searchRecipesRoute = {
   method: 'GET',
   path: '/v1/recipes',
   summary: 'Search the curated recipes and the caller’s imported ones',
-  access: 'member',
+  access: 'consentingMember',
   query: recipeFiltersSchema.merge({ 'cursor?': /^\d{1,5}$/ }),
   response: type({ results: recipeResultSchema.array(), nextCursor: 'string | null' }),
 } satisfies Route;
@@ -44,7 +44,7 @@ export const getRecipeRoute = {
   method: 'GET',
   path: '/v1/recipes/:id',
   summary: 'Read a curated recipe or one that the caller imported',
-  access: 'member',
+  access: 'consentingMember',
   params: type({ id: recipeIdSchema }),
   response: recipeSchema,
 } satisfies Route;
@@ -53,7 +53,7 @@ export const saveRecipeRoute = {
   method: 'POST',
   path: '/v1/recipes',
   summary: `Create or replace an imported recipe, of which a member has at most ${MAX_IMPORTED_RECIPE_COUNT}`,
-  access: 'member',
+  access: 'consentingMember',
   body: importedRecipeSchema,
 } satisfies Route;
 
@@ -61,6 +61,6 @@ export const deleteRecipeRoute = {
   method: 'DELETE',
   path: '/v1/recipes/:id',
   summary: 'Delete an imported recipe, which also empties its slots in the weekly plan',
-  access: 'member',
+  access: 'consentingMember',
   params: idParamsSchema,
 } satisfies Route;

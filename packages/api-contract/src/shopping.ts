@@ -15,7 +15,7 @@ export const getShoppingListRoute = {
   method: 'GET',
   path: '/v1/shopping-list',
   summary: 'Read the unmerged items of the shopping list, in the order of their creation',
-  access: 'member',
+  access: 'consentingMember',
   response: shoppingListSchema,
 } satisfies Route;
 
@@ -24,7 +24,7 @@ export const updateShoppingListRoute = {
   path: '/v1/shopping-list',
   summary:
     'Save and delete items, all or none; the later version of an item wins, and a deleted id cannot be used again',
-  access: 'member',
+  access: 'consentingMember',
   body: type({
     savedItems: shoppingItemSchema.array().atMostLength(MAX_SHOPPING_ITEM_COUNT),
     deletedIds: idSchema.array().atMostLength(MAX_SHOPPING_ITEM_COUNT),
