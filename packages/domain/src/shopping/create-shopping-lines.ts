@@ -24,7 +24,7 @@ const GARLIC_CLOVES = /^Knoblauchzehen?\b/i;
 const CONTAINER = /\b(?:dosen?|glas|gläser|cans?|tins?|jars?)\b/i;
 const ITEM_SEPARATOR = /;|(?<!\d),|,(?!\d)/g;
 
-export interface RecipeServings {
+interface RecipeServings {
   recipe: Recipe;
   servings: number;
 }

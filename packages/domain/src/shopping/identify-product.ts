@@ -11,15 +11,16 @@ import type { ShoppingLine } from './shopping-line.ts';
 const KITCHEN_WORDS = new Set(
   splitWords(`fein grob klein dünn frisch in und gehackt gewürfelt geschnitten gerieben geraspelt
     gepresst zerdrückt halbiert geviertelt gewaschen geputzt abgetropft geschmolzen weich kalt
-    lauwarm zimmerwarm Würfel Würfeln Scheiben Streifen Ringe Ringen finely roughly thinly freshly
-    and chopped diced sliced minced grated halved quartered washed rinsed drained melted softened
-    beaten divided`),
+    lauwarm zimmerwarm halbgar serviert Würfel Würfeln Scheiben Streifen Ringe Ringen finely
+    roughly thinly freshly and chopped diced sliced minced grated halved quartered washed rinsed
+    drained melted softened beaten divided`),
 );
 
 /** Synonyms of a food's display name. Any other name of the food may stand for a variety. */
 const SYNONYMS = `Möhre Mohrrübe Rüebli Erdapfel Speisezwiebel Paprikaschote Gurke Salatgurke Blaubeere
   Heidelbeere Weintraube Fenchelknolle Hokkaido Mehl Sahne Schlagsahne Joghurt Naturjoghurt Hühnerei
-  Semmel Muskat Muskatnuss Maisstärke Hähnchenbrust Hähnchenbrustfilet flour`;
+  Semmel Muskat Muskatnuss Maisstärke Hähnchenbrust Hähnchenbrustfilet Porree Vogerlsalat
+  Nüsslisalat Endiviensalat Marille Backpflaume Okraschote Mungbohnensprossen Szechuanpfeffer flour`;
 
 const FROZEN_FORM = /\b(?:tk|tiefkühl\w*|tiefgekühlt\w*|(?:tief)?gefroren\w*|frozen)\b/i;
 const CANNED_FORM = /\b(?:dosen?|konserve|cans?|tins?|canned|tinned)\b/i;
@@ -60,6 +61,12 @@ function getSearchTerm(name: string, food: Food): string {
   return isEnglishName ? toFoodReference(food).name.de : name;
 }
 
+/** "Kidneybohnen" are cooked and canned without saying so, whereas "Linsen" are not. */
+function removeImpliedForm(name: string, food: Food): string {
+  const shortName = name.replace(/^gekochte | aus der Dose$/, '');
+  return food.names.de.includes(shortName) && food.aisle === 'canned' ? shortName : name;
+}
+
 function getAisle(name: string, unit: ShoppingLine['unit'], food: Food | undefined): Aisle {
   if (FROZEN_FORM.test(name)) return 'frozen';
   if (!food) return 'other';
@@ -85,10 +92,11 @@ export function identifyProduct(
   if (!food) return { key: name.toLowerCase(), name, searchTerm: name, aisle, isPackaged: null };
 
   const foodIds = textMatch.matches.map((match) => match.food.id);
+  const shortName = removeImpliedForm(name, food);
   return {
-    key: [aisle, ...foodIds, getVariety(name, food)].join('/'),
+    key: [aisle, ...foodIds, getVariety(shortName, food)].join('/'),
     name,
-    searchTerm: getSearchTerm(name, food),
+    searchTerm: getSearchTerm(shortName, food),
     aisle,
     isPackaged: food.isPackaged || aisle !== food.aisle,
   };

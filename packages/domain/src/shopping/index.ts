@@ -1,5 +1,7 @@
 export * from './create-shopping-lines.ts';
 export * from './merge-shopping-lines.ts';
+export { listProductAllergens } from './packaged-product.ts';
+export * from './planned-shopping-lines.ts';
 export {
   parseShoppingAmounts,
   replaceShoppingAmounts,

@@ -7,9 +7,11 @@ import {
 import { roundToDigits } from '../nutrients/nutrients.ts';
 import { MAX_SHOPPING_QUANTITY, type ShoppingLine } from './shopping-line.ts';
 
-const DIVISIBLE_UNITS: IngredientUnit[] = ['gram', 'milliliter', 'teaspoon', 'tablespoon', 'cup'];
+const METRIC_UNITS: IngredientUnit[] = ['gram', 'milliliter'];
+const DIVISIBLE_UNITS: IngredientUnit[] = [...METRIC_UNITS, 'teaspoon', 'tablespoon', 'cup'];
 const MAX_FRACTIONAL_QUANTITY = 10;
 const FRACTION_STEP = 0.25;
+const METRIC_STEP = 5;
 const EXACT_FRACTION_DIGITS = 6;
 /** The ingredient parser reads some units only before a name, and "cloves" only before this one. */
 const PLACEHOLDER_NAME = 'garlic';
@@ -32,12 +34,17 @@ export function toShoppingAmount({
   return { quantity, unit, size: size === 'small' || size === 'large' ? size : null };
 }
 
+function getRoundingStep(quantity: number, unit: IngredientUnit): number {
+  if (DIVISIBLE_UNITS.includes(unit) && quantity < MAX_FRACTIONAL_QUANTITY) return FRACTION_STEP;
+  // A whole number stays, because it may be the size of a pack that the member typed.
+  return METRIC_UNITS.includes(unit) && !Number.isInteger(quantity) ? METRIC_STEP : 1;
+}
+
 function roundUpQuantity(quantity: number, unit: IngredientUnit): number {
-  const step =
-    DIVISIBLE_UNITS.includes(unit) && quantity < MAX_FRACTIONAL_QUANTITY ? FRACTION_STEP : 1;
   // Floating-point noise must not turn 3 onions into 4.
-  const stepCount = Math.ceil(roundToDigits(quantity / step, EXACT_FRACTION_DIGITS));
-  return Math.max(stepCount, 1) * step;
+  const exactQuantity = roundToDigits(quantity, EXACT_FRACTION_DIGITS);
+  const step = getRoundingStep(exactQuantity, unit);
+  return Math.max(Math.ceil(exactQuantity / step), 1) * step;
 }
 
 /** Sums each unit separately, then rounds up to what one can buy or measure. */

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { INGREDIENT_UNITS } from '../ingredients/ingredient.ts';
+import { planPositionSchema } from '../meal-plans/planned-meal.ts';
 import { recipeSchema } from '../recipes/recipe.ts';
 
 export const MAX_SHOPPING_NAME_LENGTH = 300;
@@ -14,6 +15,8 @@ export const shoppingLineSchema = type({
   size: "'small' | 'large' | null",
   isChecked: 'boolean',
   recipe: recipeSchema.pick('id', 'title').or('null'),
+  /** The slot of the planned meal, if the line was added with its week. */
+  'planPosition?': planPositionSchema,
 });
 
 export type ShoppingLine = typeof shoppingLineSchema.infer;

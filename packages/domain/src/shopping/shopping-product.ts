@@ -1,4 +1,4 @@
-import type { CheckResult } from '../checks/check-result.ts';
+import type { CheckResult, Doubt } from '../checks/check-result.ts';
 import { evaluateChecks } from '../checks/evaluate-checks.ts';
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { createParsedItems } from '../ingredients/create-items.ts';
@@ -8,9 +8,14 @@ import type { Meal } from '../meals/meal.ts';
 import { mapNutrients } from '../nutrients/nutrients.ts';
 import type { HealthProfile } from '../profiles/profile.ts';
 import { identifyProduct, type ProductIdentity } from './identify-product.ts';
+import { findPackagedProduct, type PackagedProduct } from './packaged-product.ts';
 import type { ShoppingLine } from './shopping-line.ts';
 
-export interface ShoppingProduct extends ProductIdentity {
+interface UnratedProduct extends ProductIdentity {
+  packagedProduct: PackagedProduct | null;
+}
+
+export interface ShoppingProduct extends UnratedProduct {
   /** Null for an unpackaged food with nothing to report. */
   allergyResult: CheckResult | null;
 }
@@ -18,8 +23,7 @@ export interface ShoppingProduct extends ProductIdentity {
 export type ProductResolver = (line: ShoppingLine) => ShoppingProduct;
 
 /** The allergy check reads neither the weight nor the nutrients. */
-function createProductMeal(text: string): Meal {
-  const name = tidyPunctuation(removeVagueAmounts(text)) || text;
+function createProductMeal(name: string): Meal {
   return {
     name,
     source: 'text',
@@ -31,12 +35,32 @@ function createProductMeal(text: string): Meal {
   };
 }
 
-function createUnknownResult(name: string): CheckResult {
-  return {
-    check: 'allergy',
+function createNotRatedResult(doubt: Doubt): CheckResult {
+  return { check: 'allergy', level: 'notRated', reasons: [doubt] };
+}
+
+/** Only a product of the packaged-allergen dataset is shown as Unremarkable. */
+function rateProduct(
+  name: string,
+  { isPackaged, packagedProduct }: UnratedProduct,
+  profile: HealthProfile | null,
+  catalog: FoodCatalog,
+): CheckResult | null {
+  const [result = null] = evaluateChecks(createProductMeal(name), profile, catalog);
+  const isUnremarkable = result?.level === 'unremarkable';
+  if (isPackaged === false) return isUnremarkable || !profile ? null : result;
+  if (!isUnremarkable || packagedProduct) return result;
+
+  // The catalog's cucumber says nothing about the mustard in a jar of them.
+  if (isPackaged) {
+    return createNotRatedResult({ code: 'variableRecipe', level: 'notRated', subject: name });
+  }
+  return createNotRatedResult({
+    code: 'unrecognizedWords',
     level: 'notRated',
-    reasons: [{ code: 'unrecognizedWords', level: 'notRated', subject: name, words: [name] }],
-  };
+    subject: name,
+    words: [name],
+  });
 }
 
 function resolveProduct(
@@ -44,15 +68,12 @@ function resolveProduct(
   profile: HealthProfile | null,
   catalog: FoodCatalog,
 ): ShoppingProduct {
-  const identity = identifyProduct(line, catalog);
-  const [result = null] = evaluateChecks(createProductMeal(line.name), profile, catalog);
-  const isUnremarkable = result?.level === 'unremarkable';
-
-  if (identity.isPackaged === null && isUnremarkable) {
-    return { ...identity, allergyResult: createUnknownResult(line.name) };
-  }
-  const isHidden = identity.isPackaged === false && (isUnremarkable || !profile);
-  return { ...identity, allergyResult: isHidden ? null : result };
+  const name = tidyPunctuation(removeVagueAmounts(line.name)) || line.name;
+  const product = {
+    ...identifyProduct(line, catalog),
+    packagedProduct: findPackagedProduct(name, catalog),
+  };
+  return { ...product, allergyResult: rateProduct(name, product, profile, catalog) };
 }
 
 /** Returns a function that matches and rates each combination of name and unit once. */

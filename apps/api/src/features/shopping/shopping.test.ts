@@ -48,6 +48,14 @@ describe('shopping items', () => {
     expect(await listItems(api, member)).toEqual([laterItem]);
   });
 
+  it('keep the slot of their planned meal', async ({ api, member }) => {
+    const item = buildShoppingItem({ planPosition: { date: '2027-07-10', slot: 'lunch' } });
+
+    await updateList(api, member, { savedItems: [item] });
+
+    expect(await listItems(api, member)).toEqual([item]);
+  });
+
   it('stay deleted after a later write', async ({ api, member }) => {
     const item = buildShoppingItem();
     await updateList(api, member, { savedItems: [item] });
@@ -104,6 +112,7 @@ describe('a full shopping list', () => {
       ...item,
       name: 'a'.repeat(300),
       recipe,
+      planPosition: { date: '2027-07-10', slot: 'afternoonSnack' },
     }));
 
     await updateList(api, member, { savedItems });
