@@ -6,6 +6,7 @@ import { rateRecipeMeal } from './exclusions.ts';
 import { createPortionMeal } from './portion-meal.ts';
 import { createRecipeIndex } from './recipe-index.ts';
 import { scaleIngredientLines } from './scale-ingredient-lines.ts';
+import { scaleStep } from './scale-step.ts';
 import { searchRecipes } from './search-recipes.ts';
 import { listSourceDoubts } from './source-doubts.ts';
 import { applySubstitutions, findSubstitutions } from './substitutions.ts';
@@ -153,12 +154,36 @@ describe('scaled ingredient lines', () => {
         [6, 'Eigelb'],
       ],
     ],
+    ['1 Prise Salz', [[2, 'Salz']]],
     ['Für den Teig:', [[undefined, 'Für den Teig:']]],
     ['Salz nach Geschmack', [[undefined, 'Salz nach Geschmack']]],
   ])('take "%s" from 4 to 6 servings', (line, expected) => {
     const lines = scaleIngredientLines(buildRecipe({ ingredients: [line] }), 6, catalog);
 
     expect(lines.map(({ amount, text }) => [amount?.quantity, text])).toEqual(expected);
+  });
+});
+
+describe('a doubled step', () => {
+  const formatAmount = ({ quantity, unit }) => `${quantity} ${unit}`;
+
+  it.each([
+    ['In 1 EL Öl 3 Minuten braten.', 'In 2 tablespoon Öl 3 Minuten braten.'],
+    ['80 g Mehl und 1/4 TL Salz mischen.', '160 gram Mehl und 0.5 teaspoon Salz mischen.'],
+    ['1,5 l Wasser aufkochen.', '3000 milliliter Wasser aufkochen.'],
+    ['Mit 1 1/2 TL Zimt und 1 Prise Salz würzen.', 'Mit 3 teaspoon Zimt und 2 pinch Salz würzen.'],
+    ['Je Seite 2 Minuten in 1 EL Öl braten.', 'Je Seite 2 Minuten in 2 tablespoon Öl braten.'],
+  ])('turns "%s" into "%s"', (step, expected) => {
+    expect(scaleStep(step, 2, formatAmount)).toBe(expected);
+  });
+
+  it.each([
+    'In 4 gleiche, 2 cm dicke Stücke teilen und bei 200 °C 20 Minuten backen.',
+    'Je 1 TL Füllung daraufsetzen.',
+    'Auf jedes Blatt Teig 1 TL Füllung setzen.',
+    'Für eine Portion 85 g Müsli abwiegen.',
+  ])('leaves "%s" unchanged', (step) => {
+    expect(scaleStep(step, 2, formatAmount)).toBe(step);
   });
 });
 

@@ -1,5 +1,4 @@
-import type { DiaryEntry, MealPlan } from '@photo-calorie/api-contract';
-import { type RatedPlannedMeal, toMealSlot } from '@photo-calorie/domain';
+import type { MealPlan } from '@photo-calorie/api-contract';
 import { useNavigation } from '@react-navigation/native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Search from 'lucide-react-native/icons/search';
@@ -15,23 +14,13 @@ import { useDiaryDay } from '../diary/diary-queries.ts';
 import { GermanRecipesNotice } from '../recipes/german-recipes-notice.tsx';
 import { EditablePlanDay } from './editable-plan-day.tsx';
 import { GeneratePlanButton } from './generate-plan-button.tsx';
+import { isMealLogged } from './is-meal-logged.ts';
 import { useMealPlanQuery, useRatedMeals } from './meal-plan-queries.ts';
 import { PlanNotices } from './plan-notices.tsx';
 import { PlanWeekGrid } from './plan-week-grid.tsx';
 import { ShopWeekSheet } from './shop-week-sheet.tsx';
 import { usePlanDate } from './use-plan-date.ts';
 import { WeekControl } from './week-control.tsx';
-
-/** Read from the diary, so that it also holds for a meal that was logged or deleted elsewhere. */
-function isLogged({ date, slot, meal }: RatedPlannedMeal, diaryEntries: DiaryEntry[]): boolean {
-  return diaryEntries.some(
-    (entry) =>
-      entry.type === 'meal' &&
-      entry.date === date &&
-      entry.slot === toMealSlot(slot) &&
-      entry.meal.name === meal.name,
-  );
-}
 
 export function MealPlanScreen(): ReactNode {
   const { t } = useTranslation(['mealPlans', 'recipes', 'shopping']);
@@ -42,12 +31,12 @@ export function MealPlanScreen(): ReactNode {
   const ratedMeals = useRatedMeals(query.data?.meals);
   const todayDiary = useDiaryDay(today);
   const selectedDiary = useDiaryDay(date < today ? date : today);
-  const [isShopping, setIsShopping] = useState(false);
+  const [isShopSheetOpen, setIsShopSheetOpen] = useState(false);
 
   const diaryEntries = [...todayDiary.day.entries, ...selectedDiary.day.entries];
   const entries = (ratedMeals ?? []).map((meal) => ({
     ...meal,
-    isLogged: isLogged(meal, diaryEntries),
+    isLogged: isMealLogged(meal, diaryEntries),
   }));
   const remainingEntries = entries.filter((entry) => entry.date >= today && !entry.isLogged);
   const keptSlots = entries
@@ -56,7 +45,7 @@ export function MealPlanScreen(): ReactNode {
 
   function renderMainAction(plan: MealPlan): ReactNode {
     if (!plan.isGenerated) return <GeneratePlanButton plan={plan} keptSlots={keptSlots} />;
-    return <Button label={t('shop.label')} onPress={() => setIsShopping(true)} />;
+    return <Button label={t('shop.label')} onPress={() => setIsShopSheetOpen(true)} />;
   }
 
   function renderWeek(plan: MealPlan): ReactNode {
@@ -65,9 +54,9 @@ export function MealPlanScreen(): ReactNode {
     }
     if (!ratedMeals) return <LoadingView />;
 
-    // A past meal cannot be swapped, so its day carries no flag.
+    // A past or logged meal cannot be swapped, so its day carries no flag.
     const gridEntries = entries.map((entry) =>
-      entry.date < today ? { ...entry, exclusion: null } : entry,
+      entry.date < today || entry.isLogged ? { ...entry, exclusion: null } : entry,
     );
     return (
       <>
@@ -112,8 +101,8 @@ export function MealPlanScreen(): ReactNode {
       <WeekControl state={dateState} />
       {query.data ? renderWeek(query.data) : <QueryFallback query={query} />}
       <GermanRecipesNotice />
-      {isShopping && (
-        <ShopWeekSheet meals={remainingEntries} onClose={() => setIsShopping(false)} />
+      {isShopSheetOpen && (
+        <ShopWeekSheet meals={remainingEntries} onClose={() => setIsShopSheetOpen(false)} />
       )}
     </Screen>
   );

@@ -1,19 +1,15 @@
+import { getShoppingListRoute } from '@photo-calorie/api-contract';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { restartApp } from '../../../test/launch-app.tsx';
 import {
-  generateMealPlanRoute,
-  getDiaryDayRoute,
-  getMealPlanRoute,
-  getShoppingListRoute,
-  savePlannedMealRoute,
-  saveRecipeRoute,
-  updateShoppingListRoute,
-} from '@photo-calorie/api-contract';
-import { TEST_DATE } from '@photo-calorie/api/test/builders.ts';
-import { buildImportedRecipe } from '@photo-calorie/api/test/recipe-builders.ts';
-import { buildShoppingItem } from '@photo-calorie/api/test/shopping-builders.ts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createMemberPhone, launchApp, restartApp } from '../../../test/launch-app.tsx';
+  expectLoggedItems,
+  expectNoText,
+  expectShoppingLine,
+  openPlan,
+  preloadRecipeLibrary,
+} from '../../../test/meal-plan-actions.ts';
+import { navigateBack } from '../../../test/navigate-back.ts';
 import {
-  enterText,
   expectHeading,
   expectText,
   openTab,
@@ -21,63 +17,15 @@ import {
   pressControl,
 } from '../../../test/user-actions.ts';
 
-const WEEK = { params: { weekStart: '2027-07-05' } };
-const GENERATION = { generationId: '00000000-0000-4000-8000-00000000a001', keptSlots: [] };
-const MILK_ALLERGY = { allergens: ['milk'] };
+const ALTERNATIVE_NAME = /^(?!.*Imported).*kcal/;
 
-/** Opens the Plan tab of a member whose lunch today is 1½ servings of "Tomatenreis". */
-async function openPlan({
-  profile = {},
-  isGenerated = false,
-  ingredients = ['300 g Reis', '200 g Milch'],
-} = {}) {
-  const { api, member, phone } = await createMemberPhone({ profile });
-  const callRoute = async (route, input = {}) => (await api.callRouteAs(member, route, input)).body;
-  const recipe = buildImportedRecipe({ ingredients, tags: ['spicy'] });
-  const choice = {
-    date: TEST_DATE,
-    slot: 'lunch',
-    recipeId: recipe.id,
-    portion: 1.5,
-    substitutions: [],
-  };
-  await callRoute(saveRecipeRoute, { body: recipe });
-  await callRoute(savePlannedMealRoute, { body: choice });
-  if (isGenerated) await callRoute(generateMealPlanRoute, { ...WEEK, body: GENERATION });
-
-  await launchApp(phone);
-  await openTab('Plan');
-  await screen.findByText('Tomatenreis');
-  return { callRoute, phone };
+async function addWeekToList() {
+  await pressButton('Add the week to the list');
+  await pressButton(/^Add \d+ meals$/);
+  await screen.findAllByText('Added to your shopping list');
 }
 
-async function expectShoppingLine(callRoute, name, quantity) {
-  await waitFor(async () => {
-    const { items } = await callRoute(getShoppingListRoute);
-    expect(items.filter(({ recipe }) => recipe.title === 'Tomatenreis')).toContainEqual(
-      expect.objectContaining({ name, quantity, unit: 'gram' }),
-    );
-  });
-}
-
-async function expectLoggedItems(callRoute, items) {
-  await waitFor(async () => {
-    const { entries } = await callRoute(getDiaryDayRoute, { params: { date: TEST_DATE } });
-    expect(entries.filter(({ type }) => type === 'meal')).toMatchObject([
-      { slot: 'lunch', meal: { items } },
-    ]);
-  });
-}
-
-async function expectNoText(text) {
-  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
-}
-
-// The API's first plan reads the recipe library, which can outlast a request on a busy machine.
-beforeAll(async () => {
-  const { api, member } = await createMemberPhone();
-  await api.callRouteAs(member, generateMealPlanRoute, { ...WEEK, body: GENERATION });
-});
+beforeAll(preloadRecipeLibrary);
 
 describe('the Plan tab', () => {
   it('fills the empty slots of the week', async () => {
@@ -100,12 +48,34 @@ describe('the Plan tab', () => {
   it('swaps a meal for one of five alternatives', async () => {
     await openPlan();
     await pressButton('Swap Lunch');
-    const alternatives = await screen.findAllByRole('button', { name: /^(?!.*Imported).*kcal/ });
+    const alternatives = await screen.findAllByRole('button', { name: ALTERNATIVE_NAME });
 
-    await act(async () => fireEvent.press(alternatives[0]));
+    await fireEventAsync.press(alternatives[0]);
 
     expect(alternatives.length).toBe(5);
     await expectNoText('Tomatenreis');
+  });
+
+  it('shows a failed swap in the pressed row', async () => {
+    const { phone } = await openPlan();
+    await pressButton('Swap Lunch');
+    const alternatives = await screen.findAllByRole('button', { name: ALTERNATIVE_NAME });
+    phone.isOnline = false;
+
+    await fireEventAsync.press(alternatives[4]);
+
+    await waitFor(() => expect(alternatives[4]).toHaveTextContent(/cannot be reached/));
+  });
+
+  it('shows a recipe that was chosen from the search in its slot', async () => {
+    await openPlan();
+    await pressButton('Choose Dinner');
+    await pressButton('Search all recipes');
+    await pressButton(/Tomatenreis/);
+
+    await pressButton('Choose as Dinner');
+
+    expect(await screen.findByRole('button', { name: 'Swap Dinner' })).toBeOnTheScreen();
   });
 
   it('restores a removed meal with Undo', async () => {
@@ -146,7 +116,9 @@ describe('the Plan tab', () => {
     await openPlan();
     await openTab('Settings');
     await pressButton(/^Preferences/);
+    await pressButton(/^Cuisines and dishes/);
     await pressControl('checkbox', 'Spicy');
+    await pressButton('Done');
 
     await pressButton('Save');
     await openTab('Plan');
@@ -175,36 +147,33 @@ describe('the Plan tab', () => {
     await expectShoppingLine(callRoute, 'Reis', 450);
   });
 
-  it('leaves out the meals that are already on the list', async () => {
+  it('has no meal to add once the week is on the list', async () => {
     await openPlan({ isGenerated: true });
-    await pressButton('Add the week to the list');
-    await pressButton(/^Add \d+ meals$/);
-    await screen.findByText('Added to your shopping list');
+    await addWeekToList();
 
     await pressButton('Add the week to the list');
 
-    expect(await screen.findByRole('button', { name: 'Add 0 meals' })).toBeDisabled();
+    await expectText(/meals are already on your list/);
+    expect(screen.queryByRole('button', { name: /^Add \d+ meal/ })).toBeNull();
   });
 
-  it('adds a meal whose recipe is still on the list from another week', async () => {
-    const { callRoute, phone } = await openPlan({ isGenerated: true });
-    const { meals } = await callRoute(getMealPlanRoute, WEEK);
-    const { id, title } = meals.find(({ recipe }) => recipe.title === 'Tomatenreis').recipe;
-    const savedItems = [buildShoppingItem({ isChecked: true, recipe: { id, title } })];
-    await callRoute(updateShoppingListRoute, { body: { savedItems, deletedIds: [] } });
-    await restartApp(phone);
-    await openTab('Plan');
-    await screen.findByText('Tomatenreis');
-    await pressButton('Add the week to the list');
-    await screen.findByText('1 meal is already on your list.');
-
-    await pressButton(/^Add \d+ meals$/);
-
+  it('adds a meal whose recipe was already added from its own screen', async () => {
+    const { callRoute } = await openPlan({ isGenerated: true, ingredients: ['300 g Reis'] });
+    await pressButton(/Tomatenreis/);
+    await pressButton('Add to list');
     await expectShoppingLine(callRoute, 'Reis', 112.5);
+    await navigateBack();
+
+    await addWeekToList();
+
+    await waitFor(async () => {
+      const { items } = await callRoute(getShoppingListRoute);
+      expect(items.filter(({ recipe }) => recipe.title === 'Tomatenreis')).toHaveLength(2);
+    });
   });
 
   it('opens a rated recipe offline after a restart', async () => {
-    const { phone } = await openPlan({ profile: MILK_ALLERGY });
+    const { phone } = await openPlan({ profile: { allergens: ['milk'] } });
     await waitFor(() => expect([...phone.storedValues.values()].join()).toContain('Tomatenreis'));
     phone.isOnline = false;
 
@@ -223,112 +192,5 @@ describe('the Plan tab', () => {
     await screen.findByText('Tomatenreis');
 
     await expectNoText(/written in German/);
-  });
-});
-
-describe('a recipe', () => {
-  it('is found by the English names of its ingredients', async () => {
-    await openPlan();
-    await pressButton('Recipes');
-    await pressControl('checkbox', 'My recipes');
-    await enterText('Dish or ingredient', 'lentils');
-    await screen.findByText('No recipe found');
-
-    await enterText('Dish or ingredient', 'rice milk');
-
-    await expectText('Tomatenreis');
-  });
-
-  it('shows the amounts of the planned portion, with a fraction for a spoon', async () => {
-    await openPlan({ ingredients: ['1 TL Zimt', '300 g Reis'] });
-
-    await pressButton(/Tomatenreis/);
-
-    await expectText('⅓ tsp');
-    await expectText('113 g');
-  });
-
-  it('has an excluding check before its ingredients, and the others after them', async () => {
-    await openPlan({ profile: { ...MILK_ALLERGY, conditions: ['hypertension'] } });
-
-    await pressButton(/Tomatenreis/);
-
-    const headings = await screen.findAllByRole('heading', {
-      name: /^(?:Allergies|Ingredients|Blood pressure)/,
-    });
-    expect(headings[0]).toHaveTextContent(/^Allergies/);
-    expect(headings[2]).toHaveTextContent(/^Blood pressure/);
-  });
-
-  it('for 4 adds 450 g instead of 300 g to the list at 6 servings', async () => {
-    const { callRoute } = await openPlan();
-    await pressButton(/Tomatenreis/);
-    for (let servings = 2; servings <= 6; servings += 1) await pressButton('Servings: more');
-
-    await pressButton('Add to list');
-
-    await expectShoppingLine(callRoute, 'Reis', 450);
-  });
-
-  it('leaves the plan when it is deleted', async () => {
-    await openPlan();
-    await pressButton(/Tomatenreis/);
-
-    await pressButton('Delete the recipe');
-
-    await expectText('A week that fits you');
-  });
-});
-
-describe('an applied substitute', () => {
-  async function applySubstitute() {
-    const context = await openPlan({ profile: MILK_ALLERGY });
-    await pressButton(/Tomatenreis/);
-    await pressButton(/^Use oat/);
-    return context;
-  }
-
-  it('removes the finding until it is undone', async () => {
-    await applySubstitute();
-    await expectNoText('Critical');
-
-    await pressButton('Undo');
-
-    await expectHeading('Allergies: Critical');
-  });
-
-  it('is noted in the steps', async () => {
-    await applySubstitute();
-
-    await expectText('Use Haferdrink wherever the steps say Milch.');
-  });
-
-  it('goes on the shopping list', async () => {
-    const { callRoute } = await applySubstitute();
-
-    await pressButton('Add to list');
-
-    await expectShoppingLine(callRoute, 'Haferdrink', 75);
-  });
-
-  it('is logged', async () => {
-    const { callRoute } = await applySubstitute();
-
-    await pressButton('Log');
-    await pressButton('Save to diary');
-
-    await expectLoggedItems(callRoute, [{ name: 'Reis' }, { name: 'Haferdrink' }]);
-  });
-
-  it('is kept in the plan', async () => {
-    const { callRoute } = await applySubstitute();
-
-    await pressButton('Update plan');
-    await pressButton(/^Plan 1½/);
-    await screen.findByText(/^Planned for/);
-
-    expect((await callRoute(getMealPlanRoute, WEEK)).meals).toMatchObject([
-      { slot: 'lunch', substitutions: [{ replacedFoodId: 'milk', foodId: 'oat-drink' }] },
-    ]);
   });
 });

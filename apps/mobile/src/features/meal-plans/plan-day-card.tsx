@@ -2,15 +2,31 @@ import { type CalendarDate, PLAN_SLOTS, type PlanSlot, toMealSlot } from '@photo
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { ListCard } from '../../components/card.tsx';
 import { Icon } from '../../components/icon.tsx';
-import { Row } from '../../components/layout.tsx';
-import { ListRow } from '../../components/list-row.tsx';
+import { Column, Row } from '../../components/layout.tsx';
 import { Section } from '../../components/section.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { SPACING } from '../../theme/theme.ts';
 import { RecipeRow } from '../recipes/recipe-row.tsx';
 import type { PlanEntry } from './plan-entry.ts';
+
+function EmptySlotRow({ slotName, actions }: { slotName: string; actions: ReactNode }): ReactNode {
+  const { t } = useTranslation('mealPlans');
+  return (
+    <Row justify="space-between" wraps style={styles.emptySlot}>
+      <Column accessible style={styles.emptySlotTexts}>
+        <AppText variant="captionStrong" color="accent">
+          {slotName}
+        </AppText>
+        <AppText color="textMuted">{t('emptySlot')}</AppText>
+      </Column>
+      {actions}
+    </Row>
+  );
+}
 
 interface PlanDayCardProps<Entry extends PlanEntry> {
   date: CalendarDate;
@@ -42,7 +58,7 @@ export function PlanDayCard<Entry extends PlanEntry>(props: PlanDayCardProps<Ent
     const slotName = t(`slots.${slot}`);
     const actions = renderActions?.(slot, entry);
     if (!entry) {
-      return <ListRow key={slot} title={slotName} subtitle={t('emptySlot')} action={actions} />;
+      return <EmptySlotRow key={slot} slotName={slotName} actions={actions} />;
     }
     return (
       <RecipeRow
@@ -86,3 +102,8 @@ export function PlanDayCard<Entry extends PlanEntry>(props: PlanDayCardProps<Ent
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  emptySlot: { rowGap: 0, paddingRight: SPACING.xs },
+  emptySlotTexts: { padding: SPACING.md },
+});

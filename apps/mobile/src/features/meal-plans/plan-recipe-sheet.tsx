@@ -1,18 +1,18 @@
 import {
   isSamePosition,
   MAIN_SLOTS,
-  PLAN_SLOTS,
   type PlanPosition,
   type PlanSlot,
   type Recipe,
-  toMealSlot,
 } from '@photo-calorie/domain';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Button } from '../../components/button.tsx';
 import { ErrorNotice } from '../../components/error-notice.tsx';
 import { Field } from '../../components/field.tsx';
+import { Notice } from '../../components/notice.tsx';
 import { SegmentedControl } from '../../components/segmented-control.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -23,7 +23,7 @@ import { PlanWeekGrid } from './plan-week-grid.tsx';
 import { usePlanDate } from './use-plan-date.ts';
 import { WeekControl } from './week-control.tsx';
 
-const SNACK_SLOTS = PLAN_SLOTS.filter((slot) => toMealSlot(slot) === 'snack');
+const SNACK_SLOTS = ['morningSnack', 'afternoonSnack', 'eveningSnack'] as const;
 
 function getDefaultSlot({ mealSlots }: Recipe): PlanSlot {
   const [slot = 'dinner'] = mealSlots;
@@ -65,22 +65,32 @@ export function PlanRecipeSheet({ choice, position, onClose }: PlanRecipeSheetPr
         minDate={today}
         onSelect={selectDate}
       />
-      <Field
-        label={t('slot')}
-        hint={replacedRecipe && t('add.replaces', { title: replacedRecipe.title })}
-      >
-        {[MAIN_SLOTS, SNACK_SLOTS].map((slots) => (
-          <SegmentedControl
-            key={slots.join()}
-            isCompact
-            label={t('slot')}
-            values={slots}
-            selectedValue={slot}
-            getLabel={(value) => t(`slots.${value}`)}
-            onSelect={setSlot}
-          />
-        ))}
+      <Field label={t('slot')}>
+        <SegmentedControl
+          isCompact
+          label={t('slot')}
+          values={MAIN_SLOTS}
+          selectedValue={MAIN_SLOTS.find((value) => value === slot)}
+          getLabel={(value) => t(`slots.${value}`)}
+          onSelect={setSlot}
+        />
       </Field>
+      <Field label={t('snack')}>
+        <SegmentedControl
+          isCompact
+          label={t('snack')}
+          values={SNACK_SLOTS}
+          selectedValue={SNACK_SLOTS.find((value) => value === slot)}
+          getLabel={(value) => t(`snackTimes.${value}`)}
+          onSelect={setSlot}
+        />
+      </Field>
+      {replacedRecipe && (
+        <Notice
+          icon={ArrowRightLeft}
+          message={t('add.replaces', { title: replacedRecipe.title })}
+        />
+      )}
       <ErrorNotice error={saveMutation.error} />
       <Button
         label={t('add.submit', { portion: formatPortion(choice.portion) })}

@@ -1,4 +1,10 @@
-import { applySubstitutions, type NumberRange, type RatedPlannedMeal } from '@photo-calorie/domain';
+import {
+  createPlannedShoppingLines,
+  isMealListed,
+  type NumberRange,
+  type RatedPlannedMeal,
+} from '@photo-calorie/domain';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
@@ -8,7 +14,7 @@ import { SwitchRow } from '../../components/list-row.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { QuantityStepper } from '../recipes/quantity-stepper.tsx';
-import { useAddToShoppingListMutation, useListedRecipeIds } from '../shopping/shopping-queries.ts';
+import { useAddToShoppingListMutation, useShoppingItems } from '../shopping/shopping-queries.ts';
 
 const PERSON_COUNT_RANGE: NumberRange = { min: 1, max: 12 };
 
@@ -20,30 +26,31 @@ interface ShopWeekSheetProps {
 
 export function ShopWeekSheet({ meals, onClose }: ShopWeekSheetProps): ReactNode {
   const { t } = useTranslation('mealPlans');
+  const navigation = useNavigation();
   const catalog = useFoodCatalog();
   const addMutation = useAddToShoppingListMutation();
-  const listedRecipeIds = useListedRecipeIds();
+  const { items, query } = useShoppingItems();
   const [personCount, setPersonCount] = useState(1);
   const [includesFlagged, setIncludesFlagged] = useState(false);
-  const [listedChoice, setListedChoice] = useState<boolean | null>(null);
-  const listedCount = meals.filter(({ recipe }) => listedRecipeIds.has(recipe.id)).length;
-  // Items name their recipe but not their week. A few matches are recipes that another week
-  // also has, and leaving them out would leave this week without their ingredients.
-  const isWeekListed = listedCount > meals.length / 2;
-  const includesListed = listedChoice ?? !isWeekListed;
+  const [includesListed, setIncludesListed] = useState(false);
   const flaggedCount = meals.filter(({ exclusion }) => exclusion).length;
-  const includedMeals = meals
-    .filter(({ exclusion }) => includesFlagged || !exclusion)
-    .filter(({ recipe }) => includesListed || !listedRecipeIds.has(recipe.id));
+  const candidateMeals = meals.filter(({ exclusion }) => includesFlagged || !exclusion);
+  const unlistedMeals = candidateMeals.filter((meal) => !isMealListed(meal, items));
+  const listedCount = candidateMeals.length - unlistedMeals.length;
+  const includedMeals = includesListed ? candidateMeals : unlistedMeals;
 
   function addMeals(): void {
     if (!catalog) return;
-    const recipes = includedMeals.map(({ recipe, portion, substitutions }) => ({
-      recipe: applySubstitutions(recipe, substitutions, catalog),
-      servings: portion * personCount,
-    }));
     // The mutation reports its outcome in a toast, which the sheet would cover.
-    addMutation.mutate(recipes, { onSettled: onClose });
+    onClose();
+    addMutation.mutate(
+      includedMeals.flatMap((meal) => createPlannedShoppingLines(meal, personCount, catalog)),
+    );
+  }
+
+  function openList(): void {
+    onClose();
+    navigation.navigate('ShoppingList');
   }
 
   return (
@@ -59,32 +66,35 @@ export function ShopWeekSheet({ meals, onClose }: ShopWeekSheetProps): ReactNode
           {t('shop.hint')}
         </AppText>
       </Card>
-      {flaggedCount > 0 && (
+      {(flaggedCount > 0 || listedCount > 0) && (
         <ListCard>
-          <SwitchRow
-            title={t('shop.includeFlagged')}
-            subtitle={t('flagged', { count: flaggedCount })}
-            isOn={includesFlagged}
-            onChange={setIncludesFlagged}
-          />
+          {flaggedCount > 0 && (
+            <SwitchRow
+              title={t('shop.includeFlagged')}
+              subtitle={t('flagged', { count: flaggedCount })}
+              isOn={includesFlagged}
+              onChange={setIncludesFlagged}
+            />
+          )}
+          {listedCount > 0 && (
+            <SwitchRow
+              title={t('shop.includeListed')}
+              subtitle={t('shop.listed', { count: listedCount })}
+              isOn={includesListed}
+              onChange={setIncludesListed}
+            />
+          )}
         </ListCard>
       )}
-      {listedCount > 0 && (
-        <ListCard>
-          <SwitchRow
-            title={t('shop.includeListed')}
-            subtitle={t('shop.listed', { count: listedCount })}
-            isOn={includesListed}
-            onChange={setListedChoice}
-          />
-        </ListCard>
+      {includedMeals.length > 0 ? (
+        <Button
+          label={t('shop.submit', { count: includedMeals.length })}
+          isLoading={query.isLoading}
+          onPress={addMeals}
+        />
+      ) : (
+        <Button label={t('shop.openList')} onPress={openList} />
       )}
-      <Button
-        label={t('shop.submit', { count: includedMeals.length })}
-        isDisabled={includedMeals.length === 0}
-        isLoading={addMutation.isPending}
-        onPress={addMeals}
-      />
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import { Column } from '../../components/layout.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { useUndoToast } from '../../components/use-undo-toast.tsx';
+import { useErrorMessage } from '../../i18n/use-error-message.ts';
 import { RecipeRow } from '../recipes/recipe-row.tsx';
 import {
   useAlternativesQuery,
@@ -19,6 +20,17 @@ import {
   useRatedMeals,
   useSavePlannedMealMutation,
 } from './meal-plan-queries.ts';
+
+/** Shown in the pressed row, because the top and the bottom of the sheet can be out of view. */
+function SaveStatus({ error }: { error: Error | null }): ReactNode {
+  const { t } = useTranslation('mealPlans');
+  const getErrorMessage = useErrorMessage();
+  return (
+    <AppText variant="captionStrong" color={error ? 'critical' : 'accent'} aria-live="polite">
+      {error ? getErrorMessage(error) : t('swap.saving')}
+    </AppText>
+  );
+}
 
 interface SwapMealSheetProps {
   position: PlanPosition;
@@ -44,6 +56,10 @@ export function SwapMealSheet({ position, currentMeal, onClose }: SwapMealSheetP
     });
   }
 
+  function chooseMeal(meal: PlannedMeal): void {
+    if (!saveMutation.isPending) saveMutation.mutate(meal, { onSuccess: finishChange });
+  }
+
   function openSearch(): void {
     onClose();
     navigation.navigate('RecipeSearch', { position });
@@ -54,7 +70,6 @@ export function SwapMealSheet({ position, currentMeal, onClose }: SwapMealSheetP
       title={currentMeal ? t('swap.label', { slot }) : t('swap.choose', { slot })}
       onClose={onClose}
     >
-      <ErrorNotice error={saveMutation.error} />
       {alternatives ? (
         <>
           <AppText variant="caption" color="textMuted">
@@ -62,15 +77,11 @@ export function SwapMealSheet({ position, currentMeal, onClose }: SwapMealSheetP
           </AppText>
           <ListCard>
             {alternatives.map((meal) => (
-              <RecipeRow
-                key={meal.recipe.id}
-                entry={meal}
-                onPress={() => {
-                  if (!saveMutation.isPending) {
-                    saveMutation.mutate(meal, { onSuccess: finishChange });
-                  }
-                }}
-              />
+              <RecipeRow key={meal.recipe.id} entry={meal} onPress={() => chooseMeal(meal)}>
+                {meal.recipe.id === saveMutation.variables?.recipe.id && (
+                  <SaveStatus error={saveMutation.error} />
+                )}
+              </RecipeRow>
             ))}
           </ListCard>
           <ErrorNotice error={query.error} />

@@ -1,4 +1,4 @@
-import { type Meal, type PlannedMeal, type PlanPosition, toMealSlot } from '@photo-calorie/domain';
+import { type Meal, type PlannedMeal, toMealSlot } from '@photo-calorie/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,25 +15,19 @@ interface PortionActionsProps {
   choice: RecipeChoice;
   meal: Meal;
   /** Preselects the slot in the plan and in the diary. */
-  position?: PlanPosition;
   plannedMeal?: PlannedMeal;
 }
 
 /** The buttons that log a portion of a recipe or put it into the plan, with their sheets. */
-export function PortionActions({
-  choice,
-  meal,
-  plannedMeal,
-  position = plannedMeal,
-}: PortionActionsProps): ReactNode {
+export function PortionActions({ choice, meal, plannedMeal }: PortionActionsProps): ReactNode {
   const { t } = useTranslation('recipes');
   const { formatPortion } = useRecipeTexts();
   const today = useToday();
   const [openSheet, setOpenSheet] = useState<'log' | 'plan' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const diaryPosition = position && {
-    date: position.date < today ? position.date : today,
-    slot: toMealSlot(position.slot),
+  const diaryPosition = plannedMeal && {
+    date: plannedMeal.date < today ? plannedMeal.date : today,
+    slot: toMealSlot(plannedMeal.slot),
   };
 
   return (
@@ -60,7 +54,7 @@ export function PortionActions({
         </Sheet>
       )}
       {openSheet === 'plan' && (
-        <PlanRecipeSheet choice={choice} position={position} onClose={closeSheet} />
+        <PlanRecipeSheet choice={choice} position={plannedMeal} onClose={closeSheet} />
       )}
     </Row>
   );

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useHasLargeText } from '../../theme/theme.ts';
 
 const MACRONUTRIENTS = ['protein', 'carbs', 'fat'] as const;
 
 export function PortionFigures({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation('meals');
   const { formatNumber, formatTotal } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const totals = sumNutrients(meal.items);
   return (
     <Row accessible justify="space-between" wraps>
@@ -18,7 +20,7 @@ export function PortionFigures({ meal }: { meal: Meal }): ReactNode {
         <AppText variant="numeral">{formatNumber(totals.kcal.amount)}</AppText>
         <AppText color="textMuted">kcal</AppText>
       </Row>
-      <Column align="flex-end">
+      <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
         {MACRONUTRIENTS.map((key) => (
           <AppText key={key} variant="caption" color="textMuted">
             {t(`nutrients.${key}`)}{' '}

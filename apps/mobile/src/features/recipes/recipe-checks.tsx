@@ -1,8 +1,9 @@
 import type { CheckResult, Finding, FoodCatalog, Substitution } from '@photo-calorie/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/button.tsx';
+import { Button, IconButton } from '../../components/button.tsx';
 import { ListCard } from '../../components/card.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -77,8 +78,8 @@ export function AppliedSubstitutions({
           })}
           subtitle={t('substitution.sameWeight')}
           action={
-            <Button
-              variant="text"
+            <IconButton
+              icon={Undo2}
               label={t('common:undo')}
               onPress={() => onChange(substitutions.filter((other) => other !== substitution))}
             />

@@ -10,15 +10,10 @@ const DURATION_LIMITS_MINUTES = [15, 30, 45];
 
 interface RecipeFilterBarProps {
   filters: RecipeFilters;
-  hasProfile: boolean;
   onChange: (filters: RecipeFilters) => void;
 }
 
-export function RecipeFilterBar({
-  filters,
-  hasProfile,
-  onChange,
-}: RecipeFilterBarProps): ReactNode {
+export function RecipeFilterBar({ filters, onChange }: RecipeFilterBarProps): ReactNode {
   const { t } = useTranslation(['recipes', 'meals']);
 
   function renderChip<Name extends keyof RecipeFilters>(
@@ -45,7 +40,7 @@ export function RecipeFilterBar({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {hasProfile && renderChip('fitsProfile', 'true', t('search.fitsProfile'))}
+        {renderChip('fitsProfile', 'true', t('search.fitsProfile'))}
         {renderChip('isImported', 'true', t('search.isImported'))}
         {DURATION_LIMITS_MINUTES.map((count) =>
           renderChip('maxMinutes', String(count), t('search.maxMinutes', { count })),

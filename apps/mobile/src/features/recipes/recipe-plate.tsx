@@ -32,7 +32,7 @@ const ICON_RULES: { icon: IconSource; tags?: RecipeTag[]; pattern?: RegExp }[] =
   { icon: Pizza, pattern: /pizza|flammkuchen|quiche/i },
   { icon: Hamburger, pattern: /burger(?: mit|$)/i },
   { icon: Sandwich, tags: ['sandwich'] },
-  { icon: Cherry, pattern: /müsli|granola|kompott|grütze/i },
+  { icon: Cherry, pattern: /müe?sli|granola|kompott|grütze|obst|melone|skyr|chia/i },
   { icon: CakeSlice, tags: ['sweet'] },
   { icon: Fish, pattern: /fisch|lachs|forelle|kabeljau|zander|barsch|dorade|hering|matjes/i },
   { icon: Drumstick, pattern: /hähnchen|huhn|hühner|chicken|pute/i },

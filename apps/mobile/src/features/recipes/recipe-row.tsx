@@ -5,7 +5,7 @@ import { AppText } from '../../components/app-text.tsx';
 import { Column } from '../../components/layout.tsx';
 import { Touchable } from '../../components/touchable.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { SPACING } from '../../theme/theme.ts';
+import { SPACING, useHasLargeText } from '../../theme/theme.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
 import { RecipePlate } from './recipe-plate.tsx';
 import { useRecipeTexts } from './use-recipe-texts.ts';
@@ -30,11 +30,12 @@ export function RecipeRow({
   const { recipe, kcal, portion, checks } = entry;
   const { formatTotal } = useFormatters();
   const { formatPortion, describeRecipe } = useRecipeTexts();
+  const hasLargeText = useHasLargeText();
   const details = [formatTotal(kcal, 'kcal'), ...(portion ? [formatPortion(portion)] : [])];
 
   const cells = (
     <>
-      <RecipePlate recipe={recipe} />
+      {!hasLargeText && <RecipePlate recipe={recipe} />}
       <Column fills style={styles.texts}>
         {!!caption && (
           <AppText variant="captionStrong" color="accent">
@@ -61,7 +62,9 @@ export function RecipeRow({
           {cells}
         </View>
       )}
-      {actions && <View style={styles.actions}>{actions}</View>}
+      {actions && (
+        <View style={[styles.actions, hasLargeText && styles.leadingActions]}>{actions}</View>
+      )}
     </View>
   );
 }
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     marginTop: -SPACING.md,
-    paddingHorizontal: SPACING.xs,
+    paddingRight: SPACING.xs,
   },
+  leadingActions: { justifyContent: 'flex-start' },
 });

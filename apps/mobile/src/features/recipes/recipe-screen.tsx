@@ -1,5 +1,6 @@
 import {
   type CheckResult,
+  createRecipeShoppingLines,
   type FoodCatalog,
   isExcludingResult,
   isImportedRecipe,
@@ -19,8 +20,8 @@ import { QueryFallback } from '../../components/query-fallback.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { LoadingView } from '../../components/state-view.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
-import { useAccount } from '../accounts/account-queries.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
+import { ChooseRecipeButton } from '../meal-plans/choose-recipe-button.tsx';
 import { NutrientTable } from '../meals/nutrient-table.tsx';
 import { useAddToShoppingListMutation } from '../shopping/shopping-queries.ts';
 import { ImportedRecipeActions } from './imported-recipe-actions.tsx';
@@ -30,8 +31,8 @@ import { QuantityStepper } from './quantity-stepper.tsx';
 import { AppliedSubstitutions, RecipeChecks } from './recipe-checks.tsx';
 import type { RecipeParams } from './recipe-params.ts';
 import { useRecipeQuery } from './recipe-queries.ts';
-import { IngredientsSection, RecipeHeader, StepsSection } from './recipe-sections.tsx';
-import { getSubstitutionNames } from './substitution-names.ts';
+import { IngredientsSection, RecipeHeader } from './recipe-sections.tsx';
+import { RecipeSteps } from './recipe-steps.tsx';
 import { useRecipeVariant } from './use-recipe-variant.ts';
 
 /** These results come before the ingredients, and the others after the steps. */
@@ -53,7 +54,6 @@ function RecipeDetail({
   onDeleted,
 }: RecipeDetailProps): ReactNode {
   const { t } = useTranslation('recipes');
-  const { consents } = useAccount();
   const addMutation = useAddToShoppingListMutation();
   // The week's shopping list holds the planned portion, so the amounts start there.
   const [servings, setServings] = useState(plannedMeal?.portion ?? Math.round(recipe.servings));
@@ -65,14 +65,18 @@ function RecipeDetail({
   const lowPriorityResults = checks.filter((result) => !isHighPriority(result));
   const substitutionProps = { substitutions, catalog, onChange: setSubstitutions };
 
+  function addToList(): void {
+    addMutation.mutate(createRecipeShoppingLines({ recipe: variant.recipe, servings }, catalog));
+  }
+
   return (
     <Screen
       footer={
-        <Button
-          label={t('addToList')}
-          isLoading={addMutation.isPending}
-          onPress={() => addMutation.mutate([{ recipe: variant.recipe, servings }])}
-        />
+        position ? (
+          <ChooseRecipeButton choice={choice} position={position} />
+        ) : (
+          <Button label={t('addToList')} isLoading={addMutation.isPending} onPress={addToList} />
+        )
       }
     >
       <RecipeHeader recipe={recipe} checks={checks} />
@@ -86,13 +90,8 @@ function RecipeDetail({
             step={PORTION_STEP}
             onChange={setPortion}
           />
-          {consents.health && (
-            <PortionActions
-              choice={choice}
-              meal={variant.meal}
-              plannedMeal={plannedMeal}
-              position={position}
-            />
+          {!position && (
+            <PortionActions choice={choice} meal={variant.meal} plannedMeal={plannedMeal} />
           )}
         </Card>
         {exclusion && exclusion !== 'check' && <Notice message={t(`exclusions.${exclusion}`)} />}
@@ -108,11 +107,11 @@ function RecipeDetail({
         servings={servings}
         onChangeServings={setServings}
       />
-      <StepsSection
-        steps={recipe.steps}
-        substitutionNames={substitutions.map((substitution) =>
-          getSubstitutionNames(substitution, 'de', catalog),
-        )}
+      <RecipeSteps
+        recipe={recipe}
+        servings={servings}
+        substitutions={substitutions}
+        catalog={catalog}
       />
       {lowPriorityResults.length > 0 && (
         <Column gap="md">

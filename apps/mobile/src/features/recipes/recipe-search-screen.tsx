@@ -1,7 +1,11 @@
-import { MAX_RECIPE_QUERY_LENGTH, type RecipeFilters } from '@photo-calorie/api-contract';
+import {
+  MAX_RECIPE_QUERY_LENGTH,
+  type RecipeFilters,
+  type RecipeResult,
+} from '@photo-calorie/api-contract';
 import Link from 'lucide-react-native/icons/link';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button.tsx';
@@ -11,8 +15,7 @@ import { ScreenFrame } from '../../components/screen.tsx';
 import { StateView } from '../../components/state-view.tsx';
 import { TextField } from '../../components/text-field.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
-import { SPACING } from '../../theme/theme.ts';
-import { useAccount } from '../accounts/account-queries.ts';
+import { SPACING, useHasLargeText } from '../../theme/theme.ts';
 import { useAppConfig } from '../app-config/use-app-config.ts';
 import { GermanRecipesNotice } from './german-recipes-notice.tsx';
 import { RecipeFilterBar } from './recipe-filter-bar.tsx';
@@ -50,7 +53,6 @@ function SearchField({ onSearch }: { onSearch: (text: string) => void }): ReactN
 export function RecipeSearchScreen({ route, navigation }: ScreenProps<'RecipeSearch'>): ReactNode {
   const position = route.params?.position;
   const { t } = useTranslation('recipes');
-  const { profile } = useAccount();
   const canImport = useAppConfig()?.flags.recipe_import_enabled;
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<RecipeFilters>(position ? { fitsProfile: 'true' } : {});
@@ -58,14 +60,20 @@ export function RecipeSearchScreen({ route, navigation }: ScreenProps<'RecipeSea
   // Offline, the previous results would stay under a query that they do not answer.
   const results = query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const emptyMessage = filters.isImported && text === '' ? 'emptyImportedMessage' : 'emptyMessage';
+  const hasLargeText = useHasLargeText();
+  const listRef = useRef<FlatList<RecipeResult>>(null);
+  const filterBar = <RecipeFilterBar filters={filters} onChange={setFilters} />;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text, filters]);
 
   return (
     <ScreenFrame>
       <SearchField onSearch={setText} />
-      <RecipeFilterBar filters={filters} hasProfile={profile !== null} onChange={setFilters} />
+      {!hasLargeText && filterBar}
       <FlatList
-        // A new search starts at the top.
-        key={JSON.stringify([text, filters])}
+        ref={listRef}
         data={results}
         keyExtractor={({ recipe }) => recipe.id}
         keyboardShouldPersistTaps="handled"
@@ -77,6 +85,7 @@ export function RecipeSearchScreen({ route, navigation }: ScreenProps<'RecipeSea
         }}
         ListHeaderComponent={
           <>
+            {hasLargeText && <View style={styles.fullWidth}>{filterBar}</View>}
             <GermanRecipesNotice />
             {canImport && text === '' && (
               <Button
@@ -121,5 +130,6 @@ export function RecipeSearchScreen({ route, navigation }: ScreenProps<'RecipeSea
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  fullWidth: { marginHorizontal: -SPACING.lg },
   list: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg, paddingTop: 0 },
 });

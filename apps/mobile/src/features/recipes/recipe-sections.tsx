@@ -13,7 +13,7 @@ import { Card } from '../../components/card.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { Section } from '../../components/section.tsx';
-import { SPACING, TEXT_STYLES } from '../../theme/theme.ts';
+import { SPACING, TEXT_STYLES, useHasLargeText } from '../../theme/theme.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
 import { QuantityStepper } from './quantity-stepper.tsx';
 import { RecipePlate } from './recipe-plate.tsx';
@@ -45,6 +45,29 @@ export function RecipeHeader({ recipe, checks }: RecipeHeaderProps): ReactNode {
   );
 }
 
+function IngredientRow({ line: { amount, text } }: { line: ScaledLine }): ReactNode {
+  const formatAmount = useAmountText();
+  const hasLargeText = useHasLargeText();
+
+  // Beside a column of amounts, long German words would break in the middle.
+  if (hasLargeText) {
+    return (
+      <AppText>
+        {amount && <AppText variant="label">{formatAmount(amount)} </AppText>}
+        {text}
+      </AppText>
+    );
+  }
+  return (
+    <Row accessible align="flex-start" gap="md">
+      <AppText variant="label" style={styles.amount}>
+        {amount && formatAmount(amount)}
+      </AppText>
+      <AppText style={styles.text}>{text}</AppText>
+    </Row>
+  );
+}
+
 interface IngredientsSectionProps {
   lines: readonly ScaledLine[];
   servings: number;
@@ -57,7 +80,6 @@ export function IngredientsSection({
   onChangeServings,
 }: IngredientsSectionProps): ReactNode {
   const { t } = useTranslation('recipes');
-  const formatAmount = useAmountText();
   return (
     <Section title={t('ingredients')}>
       <Card>
@@ -67,13 +89,8 @@ export function IngredientsSection({
           range={SERVINGS_RANGE}
           onChange={onChangeServings}
         />
-        {lines.map(({ amount, text }, index) => (
-          <Row key={index} accessible align="flex-start" gap="md">
-            <AppText variant="label" style={styles.amount}>
-              {amount && formatAmount(amount)}
-            </AppText>
-            <AppText style={styles.text}>{text}</AppText>
-          </Row>
+        {lines.map((line, index) => (
+          <IngredientRow key={index} line={line} />
         ))}
       </Card>
     </Section>
@@ -82,16 +99,21 @@ export function IngredientsSection({
 
 interface StepsSectionProps {
   steps: readonly string[];
+  description?: string;
   substitutionNames: readonly SubstitutionNames[];
 }
 
-export function StepsSection({ steps, substitutionNames }: StepsSectionProps): ReactNode {
+export function StepsSection({
+  steps,
+  description,
+  substitutionNames,
+}: StepsSectionProps): ReactNode {
   const { t } = useTranslation('recipes');
   if (steps.length === 0) return null;
 
   const notes = substitutionNames.map((names) => t('substitution.stepNote', { ...names }));
   return (
-    <Section title={t('steps')}>
+    <Section title={t('steps')} description={description}>
       {notes.length > 0 && <Notice icon={ArrowRightLeft} message={notes.join('\n')} />}
       <Card style={styles.steps}>
         {steps.map((step, index) => (

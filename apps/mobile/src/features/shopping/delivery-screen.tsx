@@ -64,13 +64,13 @@ export function DeliveryScreen({ navigation }: ScreenProps<'Delivery'>): ReactNo
       }
       renderItem={({ item: entry }) => {
         const isSearched = searchedKeys.includes(entry.key);
-        const details = [formatAmounts(entry.amounts), isSearched && t('delivery.searched')];
         return (
           <ListCard>
             <ListRow
               icon={isSearched ? Check : Search}
               title={entry.name}
-              subtitle={details.filter(Boolean).join(' · ')}
+              subtitle={isSearched ? t('delivery.searched') : undefined}
+              value={formatAmounts(entry.amounts)}
               onPress={() => void openSearch(entry).catch(showError)}
             >
               {entry.allergyResult && <LevelSummary results={[entry.allergyResult]} />}

@@ -1,4 +1,5 @@
 import {
+  listProductAllergens,
   MAX_SHOPPING_NAME_LENGTH,
   parseShoppingAmounts,
   replaceShoppingAmounts,
@@ -29,7 +30,7 @@ export function ShoppingEntrySheet({
   onDelete,
   onClose,
 }: ShoppingEntrySheetProps): ReactNode {
-  const { t } = useTranslation(['shopping', 'common']);
+  const { t } = useTranslation(['shopping', 'common', 'checks']);
   const initialAmountText = useAmountsText({ isEditable: true })(entry.amounts);
   const saveMutation = useMutation({ mutationFn: useSaveShoppingLines(), onSuccess: onClose });
   const [name, setName] = useState(entry.name);
@@ -40,6 +41,7 @@ export function ShoppingEntrySheet({
   const isAmountChanged = amountText !== initialAmountText;
   const isNameMissing = name.trim() === '';
   const isAmountInvalid = isAmountChanged && !amounts;
+  const allergens = entry.packagedProduct ? listProductAllergens(entry.packagedProduct) : [];
 
   function saveEntry(): void {
     setShowsErrors(true);
@@ -78,6 +80,13 @@ export function ShoppingEntrySheet({
       {entry.recipeTitles.length > 0 && (
         <Field label={t('edit.recipes')}>
           <AppText>{entry.recipeTitles.join('\n')}</AppText>
+        </Field>
+      )}
+      {allergens.length > 0 && (
+        <Field label={t('edit.allergens')}>
+          <AppText>
+            {allergens.map((allergen) => t(`checks:allergens.${allergen}`)).join(', ')}
+          </AppText>
         </Field>
       )}
       {entry.allergyResult && <CheckCard result={entry.allergyResult} />}

@@ -10,6 +10,7 @@ import {
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { createMemberPhone, launchApp, restartApp } from '../../../test/launch-app.tsx';
+import { waitForOutboxSize } from '../../../test/sync-controls.ts';
 import {
   enterText,
   expectText,
@@ -58,6 +59,21 @@ function waitUntilSynced() {
   return waitFor(() => expect(screen.queryAllByText('Not synced yet').length).toBe(0));
 }
 
+/** The API answers each list request at once. The returned array gains a function that delivers it. */
+function holdListResponses(phone) {
+  const { sendRequest } = phone;
+  const responseReleases = [];
+  phone.sendRequest = async (url, init) => {
+    const response = await sendRequest(url, init);
+    if (init.method !== 'GET' || !url.endsWith('/shopping-list')) return response;
+
+    const body = await response.text();
+    await new Promise((resolve) => responseReleases.push(resolve));
+    return { ok: response.ok, status: response.status, text: async () => body };
+  };
+  return responseReleases;
+}
+
 describe('adding to the list', () => {
   it('refuses an item that does not fit', async () => {
     await launchList(buildShoppingItems(MAX_SHOPPING_ITEM_COUNT));
@@ -68,8 +84,10 @@ describe('adding to the list', () => {
     await expectText(/no room for more/);
   });
 
-  it('merges a typed item with a stored one', async () => {
-    await launchList([buildShoppingItem({ name: 'Zwiebel', quantity: 1 })]);
+  it('shows "1 Zwiebel" and then "3 Zwiebeln" as one row with 4', async () => {
+    await launchList();
+    await addText('1 Zwiebel');
+    await expectRow('Zwiebel');
 
     await addText('3 Zwiebeln');
 
@@ -108,30 +126,23 @@ describe('adding to the list', () => {
 });
 
 describe('checking items', () => {
-  it('keeps checks that were made while a list response was delayed', async () => {
+  it('keeps five checks when a list response from before them arrives afterwards', async () => {
     const items = buildShoppingItems(5);
     const context = await launchList(items);
-    await addText('Milch');
-    await waitFor(async () => expect(await listServerItems(context)).toHaveLength(6));
-    await waitUntilSynced();
-    const { sendRequest } = context.phone;
-    const releaseResponses = [];
-    context.phone.sendRequest = async (url, init) => {
-      const response = await sendRequest(url, init);
-      if (init.method === 'GET' && url.endsWith('/shopping-list')) {
-        await new Promise((resolve) => releaseResponses.push(resolve));
-      }
-      return response;
-    };
-    await restartApp(context.phone);
+    const { phone } = context;
+    await waitFor(() => expect([...phone.storedValues.values()].join()).toContain(items[0].id));
+    const responseReleases = holdListResponses(phone);
+    await restartApp(phone);
     await openList();
-    await waitFor(() => expect(releaseResponses).toHaveLength(1));
-
+    await waitFor(() => expect(responseReleases).toHaveLength(1));
     for (const { name } of items) await pressControl('checkbox', name);
-    context.phone.sendRequest = sendRequest;
-    for (const releaseResponse of releaseResponses.reverse()) releaseResponse();
-    await waitUntilSynced();
+    await waitForOutboxSize(phone, 0);
 
+    // Later responses stay held, so that none can repair the list.
+    await act(async () => responseReleases[0]());
+    await addText('Milch');
+
+    await expectText('1 item to buy');
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(5);
     expect((await listServerItems(context)).filter(({ isChecked }) => isChecked)).toHaveLength(5);
   });
@@ -191,6 +202,14 @@ describe('editing the list', () => {
     await expectRow('Critical');
   });
 
+  it("names a packaged product's allergens, also those that the profile lacks", async () => {
+    await launchList([buildShoppingItem({ name: 'Tamari' })]);
+
+    await pressButton('Edit Tamari');
+
+    await expectText(/^soy$/i);
+  });
+
   it('clears only the checked items', async () => {
     const context = await launchList([
       buildShoppingItem({ isChecked: true }),
@@ -213,6 +232,18 @@ describe('editing the list', () => {
     await pressButton('Undo');
 
     await expectRow('Zwiebel');
+  });
+
+  it("restores an item's planned meal on undo", async () => {
+    const planPosition = { date: '2027-07-10', slot: 'lunch' };
+    const context = await launchList([buildShoppingItem({ isChecked: true, planPosition })]);
+    await pressButton('Clear checked');
+
+    await pressButton('Undo');
+    await expectRow('Zwiebel', { checked: true });
+    await waitUntilSynced();
+
+    expect(await listServerItems(context)).toMatchObject([{ planPosition }]);
   });
 
   it('clears the whole list after a confirmation', async () => {

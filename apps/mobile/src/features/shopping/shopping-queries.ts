@@ -6,9 +6,7 @@ import {
 } from '@photo-calorie/api-contract';
 import {
   createProductResolver,
-  createRecipeShoppingLines,
   mergeShoppingLines,
-  type RecipeServings,
   type ShoppingEntry,
   type ShoppingLine,
 } from '@photo-calorie/domain';
@@ -35,7 +33,7 @@ import { SHOPPING_LIST_QUERY_KEY, shoppingCollection } from './shopping-collecti
 export type ListEntry = ShoppingEntry<ShoppingItem>;
 
 interface ShoppingListState {
-  /** The server's list with the unsent writes on top. Undefined while there is nothing to show. */
+  /** Undefined while there is nothing to show. */
   entries: ListEntry[] | undefined;
   query: UseQueryResult<ShoppingList>;
 }
@@ -49,28 +47,27 @@ function useShoppingListQuery(): UseQueryResult<ShoppingList> {
   });
 }
 
+/** The server's items with the unsent writes on top. */
+export function useShoppingItems(): { items: ShoppingItem[]; query: UseQueryResult<ShoppingList> } {
+  const query = useShoppingListQuery();
+  const writes = useOutboxWrites(shoppingCollection);
+  const items = useMemo(() => applyChanges(query.data?.items ?? [], writes), [query.data, writes]);
+  return { items, query };
+}
+
 export function useShoppingList(): ShoppingListState {
   const { profile } = useAccount();
   const catalog = useFoodCatalog();
-  const query = useShoppingListQuery();
-  const writes = useOutboxWrites(shoppingCollection);
+  const { items, query } = useShoppingItems();
   const resolveProduct = useMemo(
     () => catalog && createProductResolver(profile, catalog),
     [profile, catalog],
   );
   const entries = useMemo(() => {
-    const items = applyChanges(query.data?.items ?? [], writes);
     if (!resolveProduct || (!query.data && items.length === 0)) return undefined;
     return mergeShoppingLines(items, resolveProduct);
-  }, [query.data, writes, resolveProduct]);
+  }, [query.data, items, resolveProduct]);
   return { entries, query };
-}
-
-/** Returns the ids of the recipes that have an item on the list, checked or not. */
-export function useListedRecipeIds(): Set<string> {
-  const { data } = useShoppingListQuery();
-  const items = applyChanges(data?.items ?? [], useOutboxWrites(shoppingCollection));
-  return new Set(items.flatMap(({ recipe }) => recipe?.id ?? []));
 }
 
 /**
@@ -110,16 +107,14 @@ export function useSaveShoppingLines(): (
   );
 }
 
-/** Adds the recipes' ingredients, scaled to `servings`, and shows the outcome in a toast. */
+/** Adds lines from another screen, and shows the outcome in a toast. */
 export function useAddToShoppingListMutation(): UseMutationResult<
   void,
   Error,
-  readonly RecipeServings[]
+  readonly ShoppingLine[]
 > {
   const { t } = useTranslation('shopping');
   const navigation = useNavigation();
-  const { loadFoodCatalog } = useServices();
-  const loadedCatalog = useFoodCatalog();
   const saveLines = useSaveShoppingLines();
   const showError = useErrorToast();
   const action = {
@@ -131,10 +126,7 @@ export function useAddToShoppingListMutation(): UseMutationResult<
   };
 
   return useMutation({
-    mutationFn: async (recipes) => {
-      const catalog = loadedCatalog ?? (await loadFoodCatalog());
-      await saveLines(recipes.flatMap((recipe) => createRecipeShoppingLines(recipe, catalog)));
-    },
+    mutationFn: saveLines,
     onSuccess: () => void toast.success(t('added'), { action }),
     onError: (error) => {
       if (getErrorCode(error) === 'limitReached') toast.error(t('listFull'), { action });

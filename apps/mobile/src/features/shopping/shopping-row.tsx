@@ -9,7 +9,7 @@ import { AppText } from '../../components/app-text.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { Column, Row } from '../../components/layout.tsx';
 import { Touchable } from '../../components/touchable.tsx';
-import { SPACING } from '../../theme/theme.ts';
+import { SPACING, useHasLargeText } from '../../theme/theme.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
 import type { ListEntry } from './shopping-queries.ts';
 import { useAmountsText } from './use-amounts-text.ts';
@@ -33,6 +33,7 @@ export const ShoppingRow = memo(function ShoppingRow({
   const { name, amounts, isChecked, recipeTitles, allergyResult } = entry;
   const { t } = useTranslation('shopping');
   const formatAmounts = useAmountsText();
+  const hasLargeText = useHasLargeText();
   const color = isChecked ? 'textMuted' : 'text';
   // A warning stays visible in the basket, where the product can still be put back.
   const showsLevel = !isChecked || allergyResult?.level !== 'unremarkable';
@@ -47,12 +48,12 @@ export const ShoppingRow = memo(function ShoppingRow({
       >
         <Icon source={isChecked ? SquareCheck : Square} color={isChecked ? 'accent' : 'outline'} />
         <Column fills>
-          <Row justify="space-between" wraps style={styles.title}>
+          <Row justify="space-between" align="flex-start" wraps={hasLargeText} style={styles.title}>
             <AppText color={color} style={isChecked && styles.checkedName}>
               {name}
             </AppText>
             {amounts.length > 0 && (
-              <AppText variant="label" color={color}>
+              <AppText variant="label" color={color} style={!hasLargeText && styles.amounts}>
                 {formatAmounts(amounts)}
               </AppText>
             )}
@@ -86,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   title: { rowGap: 0 },
+  amounts: { flexShrink: 0, maxWidth: '50%', textAlign: 'right' },
   checkedName: { textDecorationLine: 'line-through' },
   editButton: { alignItems: 'center', paddingTop: 14 },
 });

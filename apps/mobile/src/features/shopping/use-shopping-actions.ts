@@ -21,8 +21,9 @@ interface ShoppingActions {
 }
 
 /** A deleted id cannot be used again, so undo stores the content as a new item. */
-function toLine({ name, quantity, unit, size, isChecked, recipe }: ShoppingItem): ShoppingLine {
-  return { name, quantity, unit, size, isChecked, recipe };
+function toLine(item: ShoppingItem): ShoppingLine {
+  const { name, quantity, unit, size, isChecked, recipe, planPosition } = item;
+  return { name, quantity, unit, size, isChecked, recipe, planPosition };
 }
 
 export function useShoppingActions(): ShoppingActions {

@@ -13,7 +13,7 @@ export const recipes: typeof english = {
   search: {
     title: 'Rezepte',
     label: 'Gericht oder Zutat',
-    placeholder: 'Linsen, Curry, Spätzle',
+    placeholder: 'Linsen, Curry',
     fitsProfile: 'Passt zu mir',
     isImported: 'Meine Rezepte',
     maxMinutes: 'Bis {{count}}\u00a0Min.',
@@ -31,16 +31,19 @@ export const recipes: typeof english = {
   ingredients: 'Zutaten',
   servingCount: 'Portionen',
   steps: 'Zubereitung',
+  scaledSteps:
+    'Mengen sind umgerechnet. Stückzahlen, Formgrößen und Zeiten gelten für {{servings}}.',
+  unscaledSteps: 'Die Mengen in den Schritten gelten für {{servings}}.',
   exclusions: {
     check: 'Passt nicht zu deinen Checks',
     diet: 'Passt nicht zu deiner Ernährungsweise',
     dislike: 'Enthält etwas, das du nicht magst',
   },
   substitution: {
-    apply: '{{food}} verwenden',
+    apply: 'Übernehmen: {{food}}',
     applied: '{{food}} statt {{replacedFood}}',
     sameWeight: 'Bei gleichem Gewicht. Pass die Menge beim Kochen an.',
-    stepNote: 'Nimm {{food}}, wo in den Schritten {{replacedFood}} steht.',
+    stepNote: 'In allen Schritten: {{food}} statt {{replacedFood}}.',
   },
   disclaimer:
     'Dieses Rezept hat ein KI-Modell geschrieben, probegekocht wurde es nicht. Nährwerte und Checks sind aus den Zutaten für deine Portion berechnet.',

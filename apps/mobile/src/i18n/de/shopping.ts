@@ -16,7 +16,7 @@ export const shopping: typeof english = {
   empty: {
     title: 'Deine Liste ist leer',
     message:
-      'Tippe unten einen Artikel ein, füge eine ganze Liste ein oder übernimm ein Rezept oder deinen Wochenplan.',
+      'Schreib unten auf, was du brauchst, oder übernimm die Zutaten aus einem Rezept oder deinem Wochenplan.',
   },
   input: { label: 'Artikel hinzufügen', placeholder: '500 g Tomaten, Milch', submit: 'Hinzufügen' },
   checked: 'Im Korb',
@@ -38,6 +38,7 @@ export const shopping: typeof english = {
     amountHint: 'Zum Beispiel 3, 500 g oder 2 Dosen',
     amountInvalid: 'Gib eine Menge wie 3, 500 g oder 2 Dosen ein oder lass das Feld leer.',
     recipes: 'Brauchst du für',
+    allergens: 'Häufige Allergene in solchen Produkten',
   },
   delivery: {
     label: 'Liefern lassen',
@@ -45,7 +46,7 @@ export const shopping: typeof english = {
     explanation:
       'Deine Liste wird nicht an myTime übertragen. Tippe auf einen Artikel, um ihn dort zu suchen, und lege ihn selbst in den Warenkorb. Prüfe die Allergene auf jeder Produktseite.',
     searched: 'Suche geöffnet',
-    openCart: 'myTime-Warenkorb öffnen',
+    openCart: 'Zum Warenkorb',
     unavailable: {
       title: 'Die Lieferung ist gerade nicht verfügbar',
       message:

@@ -12,6 +12,8 @@ export const mealPlans = {
     dinner: 'Dinner',
     eveningSnack: 'Evening snack',
   },
+  snack: 'Or as a snack',
+  snackTimes: { morningSnack: 'Morning', afternoonSnack: 'Afternoon', eveningSnack: 'Evening' },
   empty: {
     title: 'A week that fits you',
     message: 'Seven days of recipes for your calorie target, your taste and all of your checks.',
@@ -29,8 +31,7 @@ export const mealPlans = {
   flagged_one: '{{count}} planned meal does not fit your profile.',
   flagged_other: '{{count}} planned meals do not fit your profile.',
   showDay: 'Show {{date}}',
-  repeats:
-    'Some recipes repeat this week. The plan repeats a recipe when too few fit your profile.',
+  repeats: 'Some recipes repeat this week. The plan does this when too few fit your profile.',
   gaps: 'Some meals are not planned. The plan leaves a meal empty when no recipe fits your profile.',
   actions: { log: 'Log', swap: 'Swap', choose: 'Choose' },
   log: 'Log {{slot}}',
@@ -38,8 +39,9 @@ export const mealPlans = {
   swap: {
     label: 'Swap {{slot}}',
     choose: 'Choose {{slot}}',
-    hint: 'The portions keep your day as close to your target as your checks allow.',
+    hint: 'The portions are sized for your daily target and your checks.',
     none: 'No other recipe fits your profile. In a recipe, a substitute can often help.',
+    saving: 'Saving…',
     more: 'Show others',
     search: 'Search all recipes',
     remove: 'Remove from the plan',
@@ -47,8 +49,9 @@ export const mealPlans = {
   },
   add: {
     title: 'Add to your plan',
-    replaces: 'Replaces {{title}}',
+    replaces: 'Replaces “{{title}}”',
     submit: 'Plan {{portion}}',
+    choose: 'Choose as {{slot}}',
     saved: 'Planned for {{date}}',
   },
   shop: {
@@ -56,10 +59,11 @@ export const mealPlans = {
     title: 'Shop for the week',
     people: 'People',
     hint: 'Everyone gets your portions. Past days and logged meals are left out.',
-    includeFlagged: 'Include meals that do not fit',
+    includeFlagged: 'Add anyway',
     includeListed: 'Add again',
     listed_one: '{{count}} meal is already on your list.',
     listed_other: '{{count}} meals are already on your list.',
+    openList: 'Go to the shopping list',
     submit_one: 'Add {{count}} meal',
     submit_other: 'Add {{count}} meals',
   },

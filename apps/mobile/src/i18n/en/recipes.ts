@@ -11,7 +11,7 @@ export const recipes = {
   search: {
     title: 'Recipes',
     label: 'Dish or ingredient',
-    placeholder: 'Lentils, curry, Spätzle',
+    placeholder: 'Lentils, curry',
     fitsProfile: 'Fits me',
     isImported: 'My recipes',
     maxMinutes: 'Up to {{count}}\u00a0min',
@@ -29,6 +29,8 @@ export const recipes = {
   ingredients: 'Ingredients',
   servingCount: 'Servings',
   steps: 'Steps',
+  scaledSteps: 'Amounts are adjusted. Piece counts, pan sizes and times are for {{servings}}.',
+  unscaledSteps: 'The amounts in the steps are for {{servings}}.',
   exclusions: {
     check: 'Does not fit your checks',
     diet: 'Does not fit your diet',

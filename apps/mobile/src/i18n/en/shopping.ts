@@ -34,6 +34,7 @@ export const shopping = {
     amountHint: 'For example 3, 500 g or 2 cans',
     amountInvalid: 'Enter an amount such as 3, 500 g or 2 cans, or leave it empty.',
     recipes: 'Needed for',
+    allergens: 'Common allergens in such products',
   },
   delivery: {
     label: 'Deliver',
