@@ -10,6 +10,7 @@ import * as shopping from './migrations/006-shopping.ts';
 import * as labs from './migrations/007-labs.ts';
 import * as subscriptions from './migrations/008-subscriptions.ts';
 import * as coaches from './migrations/009-coaches.ts';
+import * as scanCorrections from './migrations/010-scan-corrections.ts';
 
 /** Applied in the order of their keys. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-labs': labs,
   '008-subscriptions': subscriptions,
   '009-coaches': coaches,
+  '010-scan-corrections': scanCorrections,
 };
 
 async function assertConnection(database: Database): Promise<void> {

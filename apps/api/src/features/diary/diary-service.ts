@@ -7,6 +7,7 @@ import type { User } from '../accounts/user-tables.ts';
 import { runWithHealthConsent } from '../consents/consent-lock.ts';
 import { getTargetKcalByDate } from '../profiles/profile-repository.ts';
 import { applyDiaryWeight } from '../profiles/profile-service.ts';
+import { copyCorrectionsToScan } from '../scans/scan-corrections.ts';
 import { deleteEntry, upsertEntry } from './diary-repository.ts';
 import { findNewestWeight, listDailyIntakes } from './trend-repository.ts';
 
@@ -23,14 +24,12 @@ function runWeightWrite(
   });
 }
 
-export async function saveDiaryEntry(
+async function saveWeightEntry(
   dependencies: Dependencies,
   user: User,
   entry: DiaryEntry,
 ): Promise<void> {
-  const { database, clock } = dependencies;
-  if (entry.type !== 'weight') return upsertEntry(database, user.id, entry);
-
+  const { clock } = dependencies;
   // A future weight would outrank every real one. One day allows for a phone's fast clock.
   const maxDate = addCalendarDays(getCalendarDate(clock.getTime(), user.timeZone), 1);
   if (entry.date > maxDate) {
@@ -39,6 +38,19 @@ export async function saveDiaryEntry(
   return runWeightWrite(dependencies, user, (transaction) =>
     upsertEntry(transaction, user.id, entry),
   );
+}
+
+export async function saveDiaryEntry(
+  dependencies: Dependencies,
+  user: User,
+  entry: DiaryEntry,
+): Promise<void> {
+  if (entry.type === 'weight') return saveWeightEntry(dependencies, user, entry);
+
+  await upsertEntry(dependencies.database, user.id, entry);
+  if (entry.type === 'meal' && entry.scanId) {
+    await copyCorrectionsToScan(dependencies.database, user.id, entry.id);
+  }
 }
 
 export function deleteDiaryEntry(

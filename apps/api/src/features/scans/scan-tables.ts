@@ -16,6 +16,8 @@ export interface ScanTables {
     clarifications: ColumnType<Clarification[], undefined, string>;
     question: ScanQuestion | null;
     meal: Meal | null;
+    /** The diary entry whose corrections `meal` has. */
+    entryId: string | null;
     remark: Generated<string>;
     failure: ScanFailure | null;
     /** When an unfinished scan counts as abandoned. */

@@ -12,6 +12,7 @@ import {
   type SyncedCollection,
 } from '../../services/outbox/synced-collection.ts';
 import { ACCOUNT_QUERY_KEY } from '../../services/session/stored-account.ts';
+import { SCAN_HISTORY_QUERY_KEY } from '../scans/scan-queries.ts';
 
 export const DIARY_DAY_QUERY_KEY = ['diary', 'day'];
 export const WEIGHTS_QUERY_KEY = ['diary', 'weights'];
@@ -20,7 +21,7 @@ export const RECENT_MEALS_QUERY_KEY = ['diary', 'recentMeals'];
 
 /** What a change makes stale besides the days. A deletion does not tell the entry's type. */
 const STALE_QUERY_KEYS: Record<DiaryEntry['type'] | 'deletion', QueryKey[]> = {
-  meal: [INTAKES_QUERY_KEY, RECENT_MEALS_QUERY_KEY],
+  meal: [INTAKES_QUERY_KEY, RECENT_MEALS_QUERY_KEY, SCAN_HISTORY_QUERY_KEY],
   quickAdd: [INTAKES_QUERY_KEY],
   water: [],
   exercise: [],

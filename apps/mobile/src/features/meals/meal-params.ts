@@ -13,8 +13,6 @@ export interface MealParams {
   /** Of a scan that has just finished. The photo exists only in memory. */
   photoUri?: string;
   remark?: string;
-  /** A scan from the history for which no diary entry with corrections was found. */
-  isOriginalScan?: boolean;
 }
 
 export type MealParamList = {

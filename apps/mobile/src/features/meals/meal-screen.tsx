@@ -5,8 +5,8 @@ import { ActionScreen } from '../../components/action-screen.tsx';
 import { AppText } from '../../components/app-text.tsx';
 import { Card } from '../../components/card.tsx';
 import { Column } from '../../components/layout.tsx';
-import { Notice } from '../../components/notice.tsx';
 import { LoadingView } from '../../components/state-view.tsx';
+import { TextSheet } from '../../components/text-sheet.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import { useDiscardGuard } from '../../navigation/use-discard-guard.ts';
 import { useHasLargeText } from '../../theme/theme.ts';
@@ -24,15 +24,14 @@ import { NutrientTable } from './nutrient-table.tsx';
 import { PortionControl } from './portion-control.tsx';
 import { SaveMealButton } from './save-meal-button.tsx';
 import { SlotControl } from './slot-control.tsx';
-import { TextSheet } from './text-sheet.tsx';
 import { useMealEditor } from './use-meal-editor.ts';
 import { useMealSlot } from './use-meal-slot.ts';
 import { UsualPortions } from './usual-portions.tsx';
 
 /** The result of a scan or a typed meal, and the editor of a logged one. Each edit re-rates it. */
 export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNode {
-  const { meal: initialMeal, scanId, photoUri, remark, isOriginalScan } = route.params;
-  const { t } = useTranslation(['meals', 'scans']);
+  const { meal: initialMeal, scanId, photoUri, remark } = route.params;
+  const { t } = useTranslation('meals');
   const hasLargeText = useHasLargeText();
   const { consents, profile } = useAccount();
   const catalog = useFoodCatalog();
@@ -68,7 +67,6 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
       <Column gap="md">
         {profile && results && <CheckSummary meal={meal} profile={profile} results={results} />}
         {scanId && <UpgradeScanButton meal={meal} scanId={scanId} onUpgraded={enableAllChecks} />}
-        {canSave && isOriginalScan && <Notice message={t('scans:history.asScannedMessage')} />}
         <Card>
           <MealHeader meal={meal} photoUri={photoUri} onRename={() => setIsRenaming(true)} />
           {!hasLargeText && <MacroFigures meal={meal} />}

@@ -3,8 +3,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button.tsx';
+import { TextSheet } from '../../components/text-sheet.tsx';
 import { truncateQuote } from '../checks/quoted-text.ts';
-import { TextSheet } from '../meals/text-sheet.tsx';
 
 interface NoteControlProps {
   note: string;

@@ -18,6 +18,7 @@ import { useSession } from '../../services/session/session.ts';
 import { useToday } from '../accounts/use-today.ts';
 
 export const SCANS_QUERY_KEY = ['scans'];
+export const SCAN_HISTORY_QUERY_KEY = [...SCANS_QUERY_KEY, 'history'];
 
 export function useScanQuotaQuery(): UseQueryResult<ScanQuota> {
   const { callApi } = useSession();
@@ -31,7 +32,9 @@ export function useScanQuotaQuery(): UseQueryResult<ScanQuota> {
 export function useScanHistoryQuery(): UseInfiniteQueryResult<ScanHistoryEntry[]> {
   const { callApi } = useSession();
   return useInfiniteQuery({
-    queryKey: [...SCANS_QUERY_KEY, 'history'],
+    queryKey: SCAN_HISTORY_QUERY_KEY,
+    // A page from an earlier visit could lack a correction, and with it a warning.
+    gcTime: 0,
     queryFn: ({ pageParam }) => callApi(listScansRoute, { query: { cursor: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,

@@ -53,10 +53,6 @@ export const scans: typeof english = {
   upgrade: 'Alles prüfen (1\u00a0Vollscan)',
   history: {
     title: 'Scan-Verlauf',
-    asLogged: 'Wie im Tagebuch',
-    asScanned: 'Wie gescannt',
-    asScannedMessage:
-      'Das haben wir auf dem Foto erkannt. Spätere Korrekturen fehlen hier, auch in den Checks.',
     emptyTitle: 'Noch keine Scans',
     emptyMessage: 'Hier erscheinen deine Ergebnisse. Die Fotos bewahren wir nicht auf.',
     delete: 'Scan {{name}} löschen',

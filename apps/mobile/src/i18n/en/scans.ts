@@ -51,10 +51,6 @@ export const scans = {
   upgrade: 'Run all checks (1\u00a0full\u00a0scan)',
   history: {
     title: 'Scan history',
-    asLogged: 'As in your diary',
-    asScanned: 'As scanned',
-    asScannedMessage:
-      'This is what we saw in the photo. Neither the items nor the checks include later corrections.',
     emptyTitle: 'No scans yet',
     emptyMessage: 'Your results appear here. The photos are never kept.',
     delete: 'Delete the scan {{name}}',

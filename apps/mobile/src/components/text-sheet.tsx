@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/button.tsx';
-import { Sheet } from '../../components/sheet.tsx';
-import { TextField } from '../../components/text-field.tsx';
+import { Button } from './button.tsx';
+import { Sheet } from './sheet.tsx';
+import { TextField } from './text-field.tsx';
 
 interface TextSheetProps {
   title: string;
