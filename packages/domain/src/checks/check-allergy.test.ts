@@ -43,6 +43,7 @@ describe('allergy check', () => {
 
   it.each([
     ['an unknown food', { name: 'Xylqz' }],
+    ['an unknown dressing at high confidence', { name: 'Hausdressing', confidence: 0.95 }],
     ['an unknown word beside a known food', { name: 'Reis mit Xylqz' }],
     ['an emoji beside a known food', { name: 'Reis 🥜' }],
     ['a name without a food', { name: 'hausgemacht' }],
@@ -87,14 +88,19 @@ describe('allergy check', () => {
 });
 
 describe('qualifiers', () => {
-  it.each([
+  describe.each([
     ['glutenfreie Nudeln', 'gluten'],
     ['laktosefreie Milch', 'lactose'],
     ['Spätzle ohne Ei', 'eggs'],
     ['Sojadrink', 'milk'],
-  ])('accepts %j for %s from the user, but not from the model', (name, allergen) => {
-    expect(getAllergyLevel({ name, nameSource: 'user' }, [allergen])).toBe('unremarkable');
-    expect(getAllergyLevel({ name, nameSource: 'model' }, [allergen])).toBe('noteworthy');
+  ])('%s for %s', (name, allergen) => {
+    it('is unremarkable from the user', () => {
+      expect(getAllergyLevel({ name, nameSource: 'user' }, [allergen])).toBe('unremarkable');
+    });
+
+    it('is noteworthy from the model', () => {
+      expect(getAllergyLevel({ name, nameSource: 'model' }, [allergen])).toBe('noteworthy');
+    });
   });
 
   it.each([
@@ -232,6 +238,8 @@ describe('a plain food in a photo', () => {
     ['Feldsalat', 'mustard'],
     ['Linsen', 'celery'],
     ['Scholle', 'gluten'],
+    ['Kaffee', 'milk'],
+    ['Haferflocken', 'milk'],
   ])('warns that %s may be served with %s', (name, allergen) => {
     expect(getAllergyLevel({ name, nameSource: 'model' }, [allergen], { source: 'photo' })).toBe(
       'noteworthy',
@@ -240,6 +248,10 @@ describe('a plain food in a photo', () => {
 
   it.each([
     ['roher Spinat', 'photo'],
+    ['Coffee, black', 'photo'],
+    ['Kaffee, schwarz', 'photo'],
+    ['Hähnchen', 'photo'],
+    ['Kaffee', 'text'],
     ['Spinat', 'text'],
     ['Spinat', 'recipe'],
   ])('takes %s from the source %s literally', (name, source) => {

@@ -25,12 +25,15 @@ export function findRecognitionDoubts({ mentions }: MatchedMeal): Doubt[] {
   }));
 }
 
-/** The figures of an item that the user named come from the catalog, and omit its unknown words. */
+/**
+ * The figures for the user's own words come from the catalog, and omit the unknown ones. Only a
+ * photo's note was read by the model, whose figures cover it.
+ */
 export function findCompositionDoubts({ meal, mentions }: MatchedMeal): Doubt[] {
-  const userItemMentions = mentions.filter(
-    ({ origin, isFromModel }) => origin === 'item' && !isFromModel,
+  const userMentions = mentions.filter(
+    ({ origin, isFromModel }) => !isFromModel && (origin === 'item' || meal.source !== 'photo'),
   );
-  return findRecognitionDoubts({ meal, mentions: userItemMentions });
+  return findRecognitionDoubts({ meal, mentions: userMentions });
 }
 
 export function findConfidenceDoubts({ meal }: MatchedMeal): Doubt[] {

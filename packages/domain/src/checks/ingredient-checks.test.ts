@@ -113,6 +113,18 @@ describe('pregnancy check', () => {
   ])('rates %j as %s', (item, expected) => {
     expect(getConditionLevel('pregnancy', 'pregnancy', item)).toBe(expected);
   });
+
+  it.each([
+    ['Lachs', 'noteworthy'],
+    ['Beef, sliced', 'noteworthy'],
+    ['Ei', 'noteworthy'],
+    ['gegrillter Lachs', 'unremarkable'],
+    ['Hähnchen', 'unremarkable'],
+  ])("rates a photo's %s as %s", (name, expected) => {
+    const meal = buildMeal([{ name }], { source: 'photo' });
+
+    expect(runCheck('pregnancy', meal, { conditions: ['pregnancy'] }).level).toBe(expected);
+  });
 });
 
 describe('medication check', () => {

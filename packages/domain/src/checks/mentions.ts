@@ -1,7 +1,8 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
-import { applyAddition } from '../matching/apply-addition.ts';
-import { type FoodMatch, matchFoods, type TextMatch } from '../matching/match-foods.ts';
+import { listUnexplainedMarks } from '../ingredients/footnote-marks.ts';
+import { matchFoods, type TextMatch } from '../matching/match-foods.ts';
 import type { Meal, MealItem } from '../meals/meal.ts';
+import { addLookalikeTriggers, applyKitchenAdditions } from './photo-matches.ts';
 
 const MIN_CERTAIN_CONFIDENCE = 0.8;
 
@@ -26,22 +27,6 @@ export function hasLowConfidence({ confidence }: MealItem): boolean {
   return confidence === null || confidence < MIN_CERTAIN_CONFIDENCE;
 }
 
-/** A model that says "oat drink" may have seen milk: treats that name like a qualifier on milk. */
-function addLookalikeTriggers(match: FoodMatch, catalog: FoodCatalog): FoodMatch {
-  if (match.food.lookalikeId === undefined) return match;
-
-  const lookalikeSources = [...catalog.getContents(match.food.lookalikeId).triggerSources].filter(
-    ([trigger, source]) =>
-      !match.triggerSources.has(trigger) &&
-      (source.isCertain || match.food.absentTriggers?.includes(trigger)),
-  );
-  return {
-    ...match,
-    triggerSources: new Map([...match.triggerSources, ...lookalikeSources]),
-    clearedTriggers: [...match.clearedTriggers, ...lookalikeSources.map(([trigger]) => trigger)],
-  };
-}
-
 function createMention(fields: Omit<Mention, 'textMatch'>, catalog: FoodCatalog): Mention {
   const textMatch = matchFoods(fields.text, catalog);
   if (!fields.isFromModel) return { ...fields, textMatch };
@@ -50,20 +35,15 @@ function createMention(fields: Omit<Mention, 'textMatch'>, catalog: FoodCatalog)
   return { ...fields, textMatch: { ...textMatch, matches } };
 }
 
-/** A photo's "Rotkohl" is braised and its "Feldsalat" dressed, unless the name says "roh". */
-function addKitchenIngredients(mention: Mention, catalog: FoodCatalog): Mention {
-  const { textMatch } = mention;
-  const matches = textMatch.matches.map((match) => {
-    const { servedWithIds } = match.food;
-    const isPrepared = textMatch.components?.some(
-      ({ headFood, state }) => headFood === match.food && state !== 'bought',
-    );
-    if (!servedWithIds || !isPrepared) return match;
+function addUnexplainedMarks(mentions: readonly Mention[]): Mention[] {
+  const mealTexts = mentions.map(({ text }) => text);
+  return mentions.map((mention) => {
+    const marks = listUnexplainedMarks(mention.text, mealTexts);
+    if (marks.length === 0) return mention;
 
-    const addition = { possibleIngredientIds: servedWithIds, hasVariableRecipe: true };
-    return { ...applyAddition(match, addition, catalog), clearedTriggers: match.clearedTriggers };
+    const unrecognizedWords = [...mention.textMatch.unrecognizedWords, ...marks];
+    return { ...mention, textMatch: { ...mention.textMatch, unrecognizedWords } };
   });
-  return { ...mention, textMatch: { ...textMatch, matches } };
 }
 
 function listItemMentions(item: MealItem, meal: Meal, catalog: FoodCatalog): Mention[] {
@@ -74,7 +54,9 @@ function listItemMentions(item: MealItem, meal: Meal, catalog: FoodCatalog): Men
     catalog,
   );
   return [
-    meal.source === 'photo' ? addKitchenIngredients(mention, catalog) : mention,
+    meal.source === 'photo'
+      ? { ...mention, textMatch: applyKitchenAdditions(mention.textMatch, catalog) }
+      : mention,
     ...item.likelyIngredients.map((text) =>
       createMention(
         { origin: 'likelyIngredient', subject, text, isFromModel: true, item },
@@ -95,5 +77,6 @@ export function matchMeal(meal: Meal, catalog: FoodCatalog): MatchedMeal {
   // The items of a typed meal or a recipe are complete; a photo's dish name can reveal more.
   if (meal.source === 'photo') mentions.push(createMealMention('dishName', meal.name, true));
   mentions.push(...meal.notes.map((note) => createMealMention('note', note, false)));
-  return { meal, mentions };
+  // In a recipe, an asterisk marks a tip or an advertising link.
+  return { meal, mentions: meal.source === 'text' ? addUnexplainedMarks(mentions) : mentions };
 }

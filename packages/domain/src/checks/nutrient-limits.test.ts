@@ -133,9 +133,30 @@ describe('an item whose name is partly unknown', () => {
     expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe('critical');
   });
 
+  it.each([
+    ['Salami mit Xylqz', 'critical'],
+    ['Reis mit Xylqz', 'notRated'],
+  ])('rates %s as %s by its known part if the model omitted the figure', (name, expected) => {
+    const meal = buildMeal([{ name, nameSource: 'model', nutrientsPer100g: { sodiumMg: null } }]);
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe(expected);
+  });
+
   it("is rated by the model's own figure", () => {
     const meal = buildMeal([{ name: 'Reis mit Xylqz', nameSource: 'model' }]);
 
     expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe('unremarkable');
+  });
+});
+
+describe('an unknown word in a heading or note', () => {
+  it.each([
+    ['text', 'notRated'],
+    ['recipe', 'notRated'],
+    ['photo', 'unremarkable'],
+  ])('leaves the blood pressure check of a %s %s', (source, expected) => {
+    const meal = buildMeal([{}], { source, notes: ['Xylqz'] });
+
+    expect(runCheck('bloodPressure', meal, HYPERTENSION).level).toBe(expected);
   });
 });

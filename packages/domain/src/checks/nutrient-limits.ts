@@ -1,5 +1,6 @@
+import { estimateComposition } from '../foods/estimate-composition.ts';
 import type { Composition } from '../foods/food.ts';
-import { PORTION_ERROR_FACTORS } from '../meals/meal.ts';
+import { type MealItem, PORTION_ERROR_FACTORS } from '../meals/meal.ts';
 import {
   getFractionDigits,
   type NutrientTotal,
@@ -41,12 +42,30 @@ export function getAmountPer100g(
     : composition.nutrientsPer100g[nutrient];
 }
 
+/** Where the model omitted the figure of "Salami mit Xylqz", the salami alone can reach a limit. */
+function estimateKnownAmount(
+  item: MealItem,
+  { mentions }: MatchedMeal,
+  nutrient: LimitedNutrient,
+): number | null {
+  const mention = mentions.find((other) => other.item === item && other.origin === 'item');
+  if (!mention?.isFromModel || mention.textMatch.unrecognizedWords.length === 0) return null;
+
+  const composition = estimateComposition(mention.textMatch, 'served');
+  return scaleAmount(getAmountPer100g(composition, nutrient), item.grams);
+}
+
 function listItemAmounts(matchedMeal: MatchedMeal, nutrient: LimitedNutrient): ItemAmount[] {
   if (nutrient === 'vitaminKUg') return listVitaminKAmounts(matchedMeal);
-  return matchedMeal.meal.items.map(({ name, nutrientsPer100g, grams }) => ({
-    subject: name,
-    amount: scaleAmount(nutrientsPer100g[nutrient], grams),
-  }));
+
+  const amounts: ItemAmount[] = [];
+  for (const item of matchedMeal.meal.items) {
+    const amount = scaleAmount(item.nutrientsPer100g[nutrient], item.grams);
+    const knownAmount = amount === null ? estimateKnownAmount(item, matchedMeal, nutrient) : null;
+    if (knownAmount !== null) amounts.push({ subject: item.name, amount: knownAmount });
+    amounts.push({ subject: item.name, amount });
+  }
+  return amounts;
 }
 
 function sumItemAmounts(

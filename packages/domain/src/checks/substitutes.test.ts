@@ -37,6 +37,28 @@ describe('substitutes', () => {
     expect(food.id).toBe('gluten-free-bread');
   });
 
+  it("offers no varying recipe that could keep the replaced food's other allergen", () => {
+    const { reasons } = runCheck('allergy', buildMeal([{ name: 'Spätzle' }]), {
+      allergens: ['gluten', 'eggs'],
+    });
+
+    expect(reasons.map(({ substitute }) => substitute?.food?.id)).not.toContain(
+      'gluten-free-pasta',
+    );
+  });
+
+  it('offers none for a statement on traces', () => {
+    const meal = buildMeal([{}], { notes: ['Kann Spuren von Erdnüssen enthalten'] });
+
+    expect(runCheck('allergy', meal, { allergens: ['peanuts'] }).reasons[0].substitute).toBeNull();
+  });
+
+  it('offers vegan flatbread for flatbread with a milk allergy', () => {
+    const { food } = getSubstitute('allergy', 'Fladenbrot', { allergens: ['milk'] });
+
+    expect(food.id).toBe('vegan-flatbread');
+  });
+
   it('offers none for vitamin K', () => {
     expect(getSubstitute('medication', 'Natto', { medications: ['anticoagulant'] })).toBeNull();
   });

@@ -43,18 +43,8 @@ function raisesNutrientLevel(
   );
 }
 
-/**
- * A varying recipe can hide an allergen. It may only replace another varying recipe, and only if it
- * lacks the allergen of the finding by definition, as gluten-free bread does.
- */
-function allowsVariableRecipe(
-  { replacedFood, food }: Replacement,
-  concern: Concern,
-  catalog: FoodCatalog,
-): boolean {
-  if (concern.kind !== 'trigger' || !catalog.getContents(replacedFood.id).hasVariableRecipe) {
-    return false;
-  }
+function rulesOutConcern(food: Food, concern: Concern): boolean {
+  if (concern.kind !== 'trigger') return false;
   return !isAllergen(concern.trigger) || !!food.absentTriggers?.includes(concern.trigger);
 }
 
@@ -82,10 +72,23 @@ export function createSubstituteFinder(
     );
   });
 
+  /**
+   * A varying recipe can hide an allergen. It may only replace another varying recipe, and only if
+   * it lacks by definition each allergen found in that one, as gluten-free bread lacks gluten.
+   */
+  function allowsVariableRecipe({ replacedFood, food }: Replacement, concern: Concern): boolean {
+    if (!catalog.getContents(replacedFood.id).hasVariableRecipe) return false;
+
+    const mentions = [createFoodMention(replacedFood, catalog)];
+    const findings = ingredientChecks.flatMap((check) => check.listFindings(mentions));
+    const concerns = [concern, ...findings.map((finding) => finding.concern)];
+    return concerns.every((foundConcern) => rulesOutConcern(food, foundConcern));
+  }
+
   function raisesAnyCheck(replacement: Replacement, concern: Concern): boolean {
     return (
       hasFinding(replacement.food) ||
-      (hasRecipeDoubt(replacement.food) && !allowsVariableRecipe(replacement, concern, catalog)) ||
+      (hasRecipeDoubt(replacement.food) && !allowsVariableRecipe(replacement, concern)) ||
       nutrients.some((nutrient) => raisesNutrientLevel(replacement, nutrient, getAmount(nutrient)))
     );
   }
@@ -93,6 +96,8 @@ export function createSubstituteFinder(
   return ({ concern, evidence, subject, foodPath }) => {
     // The advice on vitamin K is a steady intake, not avoidance.
     if (concern.kind === 'trigger' && concern.trigger === 'highVitaminK') return null;
+    // A note, such as a label's statement on traces, is no item that could be replaced.
+    if (evidence === 'note') return null;
 
     const item = matchedMeal.meal.items.find(({ name }) => name === subject);
     for (const [pathIndex, reference] of foodPath.entries()) {

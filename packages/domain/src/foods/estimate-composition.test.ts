@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { catalog } from '../../test/builders.ts';
 import { matchFoods } from '../matching/match-foods.ts';
+import { nutrientsPer100gSchema } from '../nutrients/nutrients.ts';
 import { estimateComposition } from './estimate-composition.ts';
 import { createFoodCatalog } from './food-catalog.ts';
 
@@ -64,4 +65,22 @@ it('yields null for a nutrient that a weighted food lacks', () => {
 
 it('yields only null when no food is known', () => {
   expect(new Set(Object.values(estimateNutrients('Blörg')))).toEqual(new Set([null]));
+});
+
+it.each(['dried kiwi', 'Kiwipulver'])('concentrates the sugar of the fresh fruit in %s', (text) => {
+  const { nutrientsPer100g } = estimateComposition(matchFoods(text, catalog), 'served');
+
+  expect(nutrientsPer100g.sugar).toBeGreaterThan(40);
+});
+
+it('keeps every dried fruit and vegetable within the ranges of the schema', () => {
+  const invalidTexts = catalog.foods
+    .filter(({ aisle }) => aisle === 'produce')
+    .map(({ names }) => `dried ${names.en[0]}`)
+    .filter((text) => {
+      const { nutrientsPer100g } = estimateComposition(matchFoods(text, catalog), 'served');
+      return !nutrientsPer100gSchema.allows(nutrientsPer100g);
+    });
+
+  expect(invalidTexts).toEqual([]);
 });

@@ -70,6 +70,8 @@ const IMPLIED_NOUNS: ImpliedNoun[] = [
     suffix: '-Joghurt',
   },
   { units: ['slice'], unitPattern: /scheibe/i, appliesTo: isNutOrSeed, suffix: '-Brot' },
+  { units: ['slice'], appliesTo: (_, name) => /^lachs$/i.test(name), suffix: ', geräuchert' },
+  { units: ['slice'], appliesTo: (_, name) => /^salmon$/i.test(name), suffix: ', smoked' },
   { units: ['piece'], appliesTo: (_, name) => SEED_PASTRY_NAME.test(name), suffix: '-Gebäck' },
   {
     units: ['piece'],

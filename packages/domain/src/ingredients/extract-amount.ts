@@ -13,7 +13,10 @@ const PLURAL_MARKER = /(?<=\p{L})(?:\((?:e?[nrs]|s?e)\)|\/(?:e?[nr]|e)(?!\p{L}))
 const EGG_GRADE = /\b(?:[Gg]rö(?:ß|ss)e|Gr\.|Kl\.|Klasse|size) ?(?:S|M|X?L)(?![\p{L}&])/gu;
 const FRUIT_PART =
   /^((?:(?:finely|grated|abgeriebene|saft|schale|abrieb|mark|juice|zest|und|and) ){1,5})(?:von |of |from )?/i;
-const TRAILING_COUNT = /(?:: ?| [x×] ?)(\d{1,2})$|,? (\d{1,2}) ?[x×]$/i;
+const TRAILING_COUNT =
+  /(?:(?<!allergen[es]?|enthält|contains): ?| [x×] ?)(\d{1,2})$|,? (\d{1,2}) ?[x×]$/i;
+// A menu's "Reis 2 G" or "Reis 1c" has allergen codes, not grams or cups.
+const MENU_CODE = /^\d\d? ?[CGc]$/;
 
 const NUMBER = '(?:(?:\\d )?(?:\\d/\\d|[¼-¾⅐-⅞])|\\d[\\d.,¼-¾⅐-⅞]{0,8})';
 const EACH_WORDS = 'à|á|a|je|jeweils|each';
@@ -93,7 +96,7 @@ function extractEmbeddedAmounts({ amount, description }: DescribedAmount): Descr
     (phrase: string, amountText: string, index: number) => {
       const embeddedAmount = readAmount(amountText);
       const isOfOtherFood = otherFoodIndex >= 0 && index > otherFoodIndex;
-      if (embeddedAmount?.rest !== '' || isOfOtherFood) return phrase;
+      if (embeddedAmount?.rest !== '' || isOfOtherFood || MENU_CODE.test(amountText)) return phrase;
 
       combinedAmount = combineAmounts(combinedAmount, embeddedAmount.value, phrase);
       return '';

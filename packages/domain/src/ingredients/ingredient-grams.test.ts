@@ -42,6 +42,12 @@ describe('getIngredientGrams', () => {
     expect(weighLine(line)).toBeCloseTo(expected);
   });
 
+  it('weighs a large egg yolk by the trade class of its egg', () => {
+    expect(
+      weighLine('1 large egg yolk', { id: 'egg-yolk', gramsPerUnit: { piece: 20 } }),
+    ).toBeCloseTo(22);
+  });
+
   it('weighs a stick of butter as 113 g', () => {
     expect(weighLine('1 stick butter', { nutrientsPer100g: { fat: 82 } })).toBe(113);
   });

@@ -15,6 +15,7 @@ const SIZE_FACTORS: Record<IngredientSize, number> = {
 
 // Egg sizes are trade classes, which differ much less than vegetables do.
 const EGG_SIZE_FACTORS = { ...SIZE_FACTORS, small: 0.85, large: 1.1 };
+const EGG_IDS = ['egg', 'egg-yolk', 'egg-white', 'boiled-egg', 'hard-boiled-egg'];
 
 const MILLILITERS_PER_FOOD_UNIT = { milliliter: 1, cup: 240, tablespoon: 15, teaspoon: 5 };
 const DENSITY_UNITS = ['milliliter', 'cup', 'tablespoon', 'teaspoon'] as const;
@@ -151,7 +152,7 @@ export function getIngredientGrams(ingredient: Ingredient, food: Food | undefine
   const getMeasureGrams = isMeasuringSpoon ? getMeasuringSpoonGrams : getUnitGrams;
   const unitGrams =
     unit === 'piece' ? getPieceGrams(name, quantity, food) : getMeasureGrams(unit, food);
-  const sizeFactors = food.id === 'egg' ? EGG_SIZE_FACTORS : SIZE_FACTORS;
+  const sizeFactors = EGG_IDS.includes(food.id) ? EGG_SIZE_FACTORS : SIZE_FACTORS;
   const sizeFactor = sizeFactors[size ?? readSizeNote(note) ?? 'medium'];
   return unitGrams === undefined ? null : quantity * unitGrams * sizeFactor;
 }

@@ -1,8 +1,10 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
+import { getMainFood } from '../matching/main-food.ts';
 import { matchFoods } from '../matching/match-foods.ts';
 import { extractAmount } from './extract-amount.ts';
 import { findPrintedPercentage } from './label-grams.ts';
 import { namesNoFood } from './match-ingredient.ts';
+import { removeNutritionTable } from './nutrition-table.ts';
 import {
   collapseWhitespace,
   hasContent,
@@ -16,6 +18,8 @@ import { extractTraces } from './traces.ts';
 const MIN_UNTITLED_LABEL_ITEM_COUNT = 4;
 
 const HYPHENATED_LINE_END = /(?<=\p{L})-\n(?!(?:und|oder|and|or) )(?=\p{Ll}|\p{Lu}{2})/gu;
+// Two asterisks without a partner are a footnote mark.
+const BOLD_TEXT = /\*\*([\p{L}\d][^*\n]*)\*\*/gu;
 const HEADER_WORD = '(?:zutaten(?:liste)?|inhaltsstoffe|ingr[eé]dients)';
 const LABEL_HEADER = new RegExp(`\\b${HEADER_WORD} ?:|^${HEADER_WORD}(?= |$)`, 'gim');
 const LABEL_WORDING =
@@ -46,12 +50,14 @@ function joinHyphenatedLines(text: string): string {
     .replace(/(?<=\p{L}-)\n(?=\p{Ll})/gu, ' ');
 }
 
-/** Removes invisible characters and Markdown emphasis, and unifies spaces and line breaks. */
+/** Removes invisible characters and Markdown emphasis, and unifies spaces, line breaks and ellipses. */
 function cleanText(text: string): string {
   return removeInvisibleCharacters(text.replace(/\u00AD\r?\n/g, ''))
     .split(/\r\n|[\n\r\u2028\u2029]/)
-    .map((line) => collapseWhitespace(line.replace(/\p{Cc}/gu, ' ').replace(/_|\*\*/g, '')))
+    .map((line) => collapseWhitespace(line.replace(/\p{Cc}/gu, ' ').replaceAll('_', '')))
     .join('\n')
+    .replace(BOLD_TEXT, '$1')
+    .replace(/\.{3,}/g, '…')
     .trim();
 }
 
@@ -97,9 +103,17 @@ function isRemark(text: string, catalog: FoodCatalog): boolean {
   return extractAmount(text).amount === null && namesNoFood(matchFoods(text, catalog));
 }
 
+/** Below "Pizza:", a list without amounts may be only the toppings, so the dish is an item too. */
+function isDishTitle(title: string, entries: readonly string[], catalog: FoodCatalog): boolean {
+  return (
+    getMainFood(matchFoods(title, catalog)) !== undefined &&
+    entries.every((entry) => extractAmount(entry).amount === null)
+  );
+}
+
 /** Divides a typed meal or a pasted ingredient label into its title, items and notes. */
 export function parseMealText(typedText: string, catalog: FoodCatalog): MealText {
-  const text = joinHyphenatedLines(cleanText(typedText));
+  const text = removeNutritionTable(joinHyphenatedLines(cleanText(typedText)));
   const [mealTitleMatch] = text.matchAll(MEAL_TITLE);
   const { title, body, hasHeader } = splitTitle(text.replace(MEAL_TITLE, '').trim());
   const isLabel = isLabelText(body, hasHeader);
@@ -109,10 +123,13 @@ export function parseMealText(typedText: string, catalog: FoodCatalog): MealText
   const entries = isLabel ? splitLabelItems(foodText, catalog) : splitMealItems(foodText, catalog);
   // In a typed meal, a remark stays an item, so that the checks ask what food it describes.
   const remarks = new Set(entries.filter((entry) => isLabel && isRemark(entry, catalog)));
+  const itemTexts = entries.filter((entry) => !remarks.has(entry));
+  const isTitleAnItem = !hasHeader && !isLabel && isDishTitle(title, entries, catalog);
+  const notes = [...(isTitleAnItem ? [] : [title]), ...remarks, ...statements];
   return {
     title: hasContent(title) ? title : (mealTitleMatch?.[1] ?? null),
     isLabel,
-    itemTexts: entries.filter((entry) => !remarks.has(entry)),
-    notes: [title, ...remarks, ...statements].filter(hasContent).map(collapseWhitespace),
+    itemTexts: isTitleAnItem ? [title, ...itemTexts] : itemTexts,
+    notes: notes.filter(hasContent).map(collapseWhitespace),
   };
 }

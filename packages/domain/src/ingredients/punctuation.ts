@@ -13,9 +13,9 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** An emoji counts as content, because it can stand for a food. */
+/** An emoji or an ellipsis counts as content, because it can stand for a food. */
 export function hasContent(text: string): boolean {
-  return /[\p{L}\p{N}\p{Emoji_Presentation}]/u.test(text);
+  return /[\p{L}\p{N}\p{Emoji_Presentation}…]/u.test(text);
 }
 
 export function removeBullet(line: string): string {

@@ -26,7 +26,11 @@ const CONTAINER_UNITS: IngredientUnit[] = ['can', 'jar', 'tub', 'package', 'bott
 // "gr." stands for "Gramm" in "200 gr. Mehl", and for "große" in "1 gr. Zwiebel".
 const ABBREVIATED_LARGE = /^([1-3]) gr\. /i;
 const NAME_WITH_NUMBER =
-  /^(?:half (?:and|&) half|quarter pounder|\S+ (?:spice|gewürze?|jahreszeiten|islands?|up)\b)/i;
+  /^(?:half (?:and|&) half|quarter pounder|\S+ (?:spice|gewürze?|jahreszeiten|islands?|up|minute)\b)/i;
+// In "half vegan pizza", unlike "half a vegan pizza", the word limits an adjective.
+const HALF_AS_ADVERB =
+  /^hal[bf] (?:vegan|vegetari|\p{L}+[ -]?fre[ei]|decaf|cooked|raw|roh|gar |durch|gekocht|gegart)/iu;
+const WHOLE = /^(?:(?:ganz|voll)e[mnrs]?|whole|entire|full) /i;
 
 function readSize(text: string): Prefix<IngredientSize | null> {
   for (const [size, pattern] of SIZE_PATTERNS) {
@@ -55,7 +59,7 @@ function convertQuantity(quantity: number, factor: number): number {
 
 /** Reads a unit with a size before or after it. */
 function readMeasure(quantity: number, text: string): Prefix<Amount> | null {
-  const leadingSize = readSize(text);
+  const leadingSize = readSize(text.replace(WHOLE, ''));
   const conversion = readUnit(leadingSize.rest);
   if (!conversion) return null;
 
@@ -108,7 +112,7 @@ function readUncountedUnit(text: string): Prefix<Amount> | null {
 /** Reads quantity, unit and size from the start of `text`, whose words have single spaces. */
 export function readAmount(text: string): Prefix<Amount> | null {
   const exactText = text.replace(APPROXIMATION, '').replace(ABBREVIATED_LARGE, '$1 große ');
-  if (NAME_WITH_NUMBER.test(exactText)) return null;
+  if (NAME_WITH_NUMBER.test(exactText) || HALF_AS_ADVERB.test(exactText)) return null;
 
   const quantity = readQuantity(exactText);
   if (!quantity) return readUncountedUnit(exactText);

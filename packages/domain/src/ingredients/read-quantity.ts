@@ -7,7 +7,7 @@ const NUMBER_WORDS: [number, string][] = [
   [0.75, 'dreiviertel'],
   [1, 'ein eine einem einen einer eines a an one'],
   [1.5, 'anderthalb eineinhalb'],
-  [2, 'zwei two'],
+  [2, 'zwei doppelte two'],
   [2.5, 'zweieinhalb'],
   [3, 'drei three'],
   [4, 'vier four'],

@@ -27,7 +27,7 @@ const UNIT_SPELLINGS: [IngredientUnit, number, string][] = [
   ['teaspoon', 1, 'tl teel teeloeffel kaffeeloeffel'],
   ['tablespoon', 1, 'el essl essloeffel loeffel spoonful'],
   ['cup', 1, 'tasse tassen c cup cups mug mugs'],
-  ['piece', 1, 'stueck stuecke stueckchen st stk stck piece pieces pc pcs'],
+  ['piece', 1, 'stueck stuecke stueckchen st stk stck piece pieces pc pcs ear ears'],
   ['piece', 2, 'paar'],
   ['slice', 1, 'scheibe scheiben sch spalte spalten slice slices rasher rashers strip strips'],
   ['clove', 1, 'zehe zehen clove cloves'],

@@ -57,12 +57,19 @@ function listFoods(segments: readonly Segment[], catalog: FoodCatalog): Food[] {
   return matchFoods(extractAmount(text).description, catalog).matches.map(({ food }) => food);
 }
 
+/** A name with a comma ends in a connected noun, "Birnen, Bohnen und Speck", or an adjective, "Bohnen, grün". */
+function canEndName({ separator, textMatch }: Segment): boolean {
+  const { matches, unrecognizedWords } = textMatch;
+  if (separator === ', ') return matches.length === 0 && unrecognizedWords.length > 0;
+  return !/[,;|•·\n]/.test(separator);
+}
+
 /** True if one food's name spans all of `segments`. */
 function isOnePhrase(segments: readonly Segment[], catalog: FoodCatalog): boolean {
   const laterSegments = segments.slice(1);
-  // A name can hold a comma, but ends with a connecting word: "Birnen, Bohnen und Speck".
-  const endsWithPunctuation = /[,;|•·\n]/.test(segments.at(-1)?.separator ?? '');
-  if (endsWithPunctuation || laterSegments.some(({ hasAmount }) => hasAmount)) return false;
+  if (!segments.slice(-1).every(canEndName) || laterSegments.some(({ hasAmount }) => hasAmount)) {
+    return false;
+  }
 
   const partFoods = [
     ...listFoods(segments.slice(0, -1), catalog),

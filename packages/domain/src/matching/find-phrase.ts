@@ -17,6 +17,12 @@ const E_NUMBER = /^e\d{3}/;
 export interface Phrase {
   tokens: readonly Token[];
   meanings: Meaning[];
+  /** True if the words form a name only without their space, as "Salz Erdnüsse" does. */
+  canBeList?: boolean;
+}
+
+export function hasQualifierInName(key: string): boolean {
+  return QUALIFIER_IN_NAME.test(key);
 }
 
 export function joinKeys(tokens: readonly Token[]): string {
@@ -110,12 +116,13 @@ export function findLongestPhrase(
     if (meaning.kind !== 'food' || E_NUMBER.test(joinKeys(tokens))) {
       return { tokens, meanings: [meaning] };
     }
-    if (!trustsQualifiers && QUALIFIER_IN_NAME.test(joinKeys(tokens))) continue;
+    if (!trustsQualifiers && hasQualifierInName(joinKeys(tokens))) continue;
 
     const joinedTokens = listExtraBreaks(tokens, meaning.food).flat();
     // A single letter or digit is a unit, a count or a code: "100 g oat milk" is not goat milk.
     if (joinedTokens.some(({ key }) => key.length === 1)) continue;
-    return { tokens, meanings: [meaning, ...listHiddenFoods(joinedTokens, meaning.food, catalog)] };
+    const meanings = [meaning, ...listHiddenFoods(joinedTokens, meaning.food, catalog)];
+    return { tokens, meanings, canBeList: joinedTokens.length > 0 };
   }
   return undefined;
 }

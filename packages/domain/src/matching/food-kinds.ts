@@ -32,6 +32,8 @@ const FOOD_TESTS = {
   redMeat: hasRedMeat,
   redMeatCut: (food, contents) => food.aisle === 'meat' && hasRedMeat(food, contents),
   fish: (_, { animalSources }) => animalSources.has('fish') || animalSources.has('shellfish'),
+  unseasonedMeatOrFish: ({ aisle, hasVariableRecipe }) =>
+    (aisle === 'meat' || aisle === 'fish') && !hasVariableRecipe,
   // "Raw" on egg pasta means dry, not raw egg.
   egg: (food, { animalSources }) => animalSources.has('egg') && food.aisle !== 'grains',
   plainEgg: (food, { animalSources }) => animalSources.has('egg') && food.aisle === 'dairy',

@@ -1,10 +1,8 @@
+import { hasCondition } from './has-condition.ts';
+import { markUndercooking } from './mark-undercooking.ts';
 import { hasTermOfKind, type Term } from './read-terms.ts';
 import type { Link, Preparation } from './vocabulary/meaning.ts';
 
-const ORDINARY_VERSION =
-  /^(?:normal|klassi|original|tradition|herkoemmlich|regul|classic|standard|plain)/;
-
-const PARTIAL_AMOUNT = /^(?:halb|half|einige|some|\d\d?)$/;
 const UNKNOWN_RECIPE: Preparation = {
   kind: 'preparation',
   additions: [{ hasVariableRecipe: true }],
@@ -75,12 +73,7 @@ function toRecipeHint(term: Term): Term {
   return term.meaning.kind === 'qualifier' ? { ...term, meaning: UNKNOWN_RECIPE } : term;
 }
 
-/** Whether a qualifier covers only a part of the food: "Pizza halb vegan", "Kekse, davon 2 vegan". */
-function isPartlyQualified({ terms }: Group): boolean {
-  return terms.at(-1)?.meaning.kind === 'qualifier' && PARTIAL_AMOUNT.test(terms.at(-2)?.key ?? '');
-}
-
-/** Drops the qualifiers of "vegan oder klassisch", of a heading, of a part and of traces. */
+/** Drops the qualifiers of "vegan oder klassisch", of a heading and of traces. */
 function removeUnreliableQualifiers(groups: readonly Group[]): void {
   for (const [index, group] of groups.entries()) {
     if (!hasTermOfKind(group.terms, 'qualifier')) continue;
@@ -91,26 +84,16 @@ function removeUnreliableQualifiers(groups: readonly Group[]): void {
 
     // "glutenfrei: nein", or the heading of the next list.
     const isHeading = groups[index + 1]?.link === 'colon' && !hasNoun(group);
-    if (isAlternative || isHeading || isPartlyQualified(group) || group.presence === 'uncertain') {
+    if (isAlternative || isHeading || group.presence === 'uncertain') {
       group.terms = group.terms.filter(({ meaning }) => meaning.kind !== 'qualifier');
     }
   }
 }
 
-/** Whether the text denies a qualifier or offers it as a choice: "normal oder vegan". */
-export function hasCondition(terms: readonly Term[]): boolean {
-  return terms.some(({ meaning, key }, index) => {
-    const nextMeaning = terms[index + 1]?.meaning;
-    const precedesAlternative =
-      nextMeaning?.kind === 'link' && ['and', 'or'].includes(nextMeaning.link);
-    return meaning.kind === 'condition' || (precedesAlternative && ORDINARY_VERSION.test(key));
-  });
-}
-
 /** Splits `terms` at their links, and marks each group as present, uncertain or excluded. */
 export function groupTerms(terms: readonly Term[]): Group[] {
   const isConditional = hasCondition(terms);
-  const groups = splitAtLinks(isConditional ? terms.map(toRecipeHint) : terms);
+  const groups = splitAtLinks(markUndercooking(isConditional ? terms.map(toRecipeHint) : terms));
   markTraces(groups);
   markExclusions(groups, isConditional);
   removeUnreliableQualifiers(groups);

@@ -7,6 +7,10 @@ const AISLES_OF_CUT_FOODS: Aisle[] = ['produce', 'meat', 'fish', 'chilled', 'can
 /** Bakeries name a pastry by its filling and one of these shapes: "Kirschstreifen", "almond slice". */
 const PASTRY_SHAPE = /(?:^slice|streifen|stueck|stueckchen)$/;
 
+const SERVING_CONTAINER = /^(?:becher|teller|cup|plate|box)$/;
+const MAX_FLAVOURING_PORTION_GRAMS = 10;
+const PROTEIN = /(?:protein|eiweiss)$/;
+
 function canBeCut({ aisle, gramsPerUnit }: Food): boolean {
   if (aisle === 'dairy') return 'slice' in gramsPerUnit || 'piece' in gramsPerUnit;
   return AISLES_OF_CUT_FOODS.includes(aisle);
@@ -19,6 +23,13 @@ function canNameDish({ meaning, text, wordIndex }: Term, nextTerm: Term): boolea
   if (meaning.kind !== 'food') return false;
 
   const nextKind = nextTerm.meaning.kind;
+  if (nextKind === 'filler' && SERVING_CONTAINER.test(nextTerm.key)) return true;
+  // "Vanille Protein" is a flavoured shake, whereas "Erbsen Protein" is made from peas.
+  if (nextKind === 'form' && PROTEIN.test(nextTerm.key)) {
+    return (
+      isFruit(meaning.food) || meaning.food.defaultPortionGrams <= MAX_FLAVOURING_PORTION_GRAMS
+    );
+  }
   if (nextKind !== 'shape') return isCompound && ['filler', 'descriptor'].includes(nextKind);
   if (PASTRY_SHAPE.test(nextTerm.key)) return isFruit(meaning.food) || !canBeCut(meaning.food);
   return isCompound && !canBeCut(meaning.food);

@@ -44,6 +44,8 @@ export function listBaseForms(key: string): string[] {
 export function listStems(key: string): string[] {
   if (!/(?:[es]|[elr]n)$/.test(key)) return [];
 
-  const stems = key.endsWith('en') ? [key.slice(0, -1), key.slice(0, -2)] : [key.slice(0, -1)];
+  const stems = [key.slice(0, -1)];
+  if (/(?:en|oes|aches)$/.test(key)) stems.push(key.slice(0, -2));
+  if (key.endsWith('rries')) stems.push(key.replace(/ies$/, 'y'));
   return stems.filter((stem) => stem.length >= MIN_STEM_LENGTH && !UNRELATED_STEMS.has(stem));
 }

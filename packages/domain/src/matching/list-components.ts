@@ -1,9 +1,13 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import type { Food } from '../foods/food.ts';
+import { isFoodOfKind } from './food-kinds.ts';
 import type { Group } from './group-terms.ts';
 import { listNamedFoods, type NamedFood } from './list-named-foods.ts';
 import { listPreparations } from './read-terms.ts';
 import type { FoodState } from './vocabulary/meaning.ts';
+
+const DRIED_FORM =
+  /getrocknet|doerr|kandiert|dried|dehydrated|candied|(?:pulver|powder|konzentrat|concentrate)$/;
 
 /** A part of a dish that has a weight of its own: the "Tomatensalat" of "Tomatensalat mit Brot". */
 export interface Component {
@@ -12,6 +16,8 @@ export interface Component {
   minorFoods: Food[];
   /** Set if the text says "roh", "gekocht" or the like. */
   state: FoodState | undefined;
+  /** True if a word beside the food's name says "getrocknet", "Pulver" or the like. */
+  isDried?: boolean;
 }
 
 /** The head comes last, except in German menu style: "Pizza Spinat", "Joghurt Kirsche". */
@@ -38,11 +44,19 @@ function createComponent(group: Group, catalog: FoodCatalog): Component | undefi
   const minorFoods = namedFoods.filter((namedFood) => namedFood !== head).map(({ food }) => food);
   let state: FoodState | undefined;
   for (const preparation of listPreparations(group.terms)) {
-    const coatingIds = preparation.additions.flatMap(({ ingredientIds = [] }) => ingredientIds);
+    const coatingIds = preparation.additions
+      .filter(
+        ({ foodKind }) =>
+          !foodKind || isFoodOfKind(head.food, catalog.getContents(head.food.id), foodKind),
+      )
+      .flatMap(({ ingredientIds = [] }) => ingredientIds);
     minorFoods.push(...coatingIds.map(catalog.getFood));
     state = preparation.state ?? state;
   }
-  return { headFood: head.food, minorFoods, state };
+  const isDried = group.terms.some(
+    ({ meaning, key }) => meaning.kind !== 'food' && DRIED_FORM.test(key),
+  );
+  return { headFood: head.food, minorFoods, state, isDried };
 }
 
 /** In a food table's name, the second part is a variety, "Fish, salmon", or an ingredient, "Chips, kale". */

@@ -1,7 +1,8 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { attachGroups } from './attach-groups.ts';
 import { createMatch, type FoodMatch, toUncertainMatch } from './food-match.ts';
-import { groupTerms, hasCondition } from './group-terms.ts';
+import { groupTerms } from './group-terms.ts';
+import { hasCondition } from './has-condition.ts';
 import { type Component, listComponents } from './list-components.ts';
 import { listUnrecognizedWords } from './list-unrecognized-words.ts';
 import { matchGroup } from './match-group.ts';

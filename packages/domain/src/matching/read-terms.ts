@@ -2,6 +2,7 @@ import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { findMeaning } from './find-meaning.ts';
 import { findLongestPhrase, joinKeys, type Phrase } from './find-phrase.ts';
 import { guessFoods } from './guess-foods.ts';
+import { isMenuCode } from './is-menu-code.ts';
 import { isFormOfFood, splitCompound } from './split-compound.ts';
 import type { Token } from './tokenize-text.ts';
 import { ADDITIVE_CLASS_WORDS } from './vocabulary/dependent-words.ts';
@@ -9,8 +10,6 @@ import type { Meaning, Preparation } from './vocabulary/meaning.ts';
 import { PUNCTUATION_LINKS } from './vocabulary/structure-words.ts';
 
 const MAX_PHRASE_TOKEN_COUNT = 7;
-const SUPERSCRIPT_DIGIT = /[¹²³⁴-⁹]/;
-const MENU_CODE = /^(?:[a-z]|\d\d?(?:,\d\d?)*)$/i;
 
 /** A phrase, a word or a part of a compound, with its meaning. */
 export interface Term {
@@ -22,19 +21,8 @@ export interface Term {
   wordIndex: number;
 }
 
-/** Menus mark allergens with letters or numbers, "G" or "(1, 7)", whose legend is unknown. */
-function isMenuCode({ text }: Token, previousToken?: Token, nextToken?: Token): boolean {
-  if (!previousToken) return false;
-  if (SUPERSCRIPT_DIGIT.test(text)) return true;
-  if (/^[A-Z]$/.test(text) && previousToken.kind === 'word') return true;
-
-  const isAlone =
-    previousToken.kind === 'punctuation' && (!nextToken || nextToken.kind === 'punctuation');
-  return isAlone && MENU_CODE.test(text);
-}
-
 interface TokenContext {
-  previousToken: Token | undefined;
+  isMenuCode: boolean;
   nextToken: Token | undefined;
   previousTerm: Term | undefined;
 }
@@ -52,7 +40,7 @@ function isFormInContext(
 
 function listTokenMeanings(token: Token, context: TokenContext, catalog: FoodCatalog): Meaning[] {
   const { kind, key } = token;
-  if (isMenuCode(token, context.previousToken, context.nextToken)) return [{ kind: 'unknown' }];
+  if (context.isMenuCode) return [{ kind: 'unknown' }];
   if (kind === 'number') return [{ kind: 'filler' }];
   if (key === '?') return [{ kind: 'condition' }, { kind: 'link', link: 'sentence' }];
   if (kind === 'punctuation') return [{ kind: 'link', link: PUNCTUATION_LINKS[key] ?? 'comma' }];
@@ -61,6 +49,13 @@ function listTokenMeanings(token: Token, context: TokenContext, catalog: FoodCat
   const meaning = findMeaning(key, catalog);
   if (meaning) return [meaning];
   return splitCompound(key, catalog) ?? [{ kind: 'unknown' }, ...guessFoods(key, catalog)];
+}
+
+/** "Ohne Salz Erdnüsse" leaves out the salt, and not "Salzerdnüsse". */
+function widensExclusion({ canBeList = false }: Phrase, { previousTerm }: TokenContext): boolean {
+  return (
+    canBeList && previousTerm?.meaning.kind === 'link' && previousTerm.meaning.link === 'without'
+  );
 }
 
 /**
@@ -79,14 +74,15 @@ export function readTerms(
 
     const nextTokens = tokens.slice(index, index + MAX_PHRASE_TOKEN_COUNT);
     const context = {
-      previousToken: tokens[index - 1],
+      isMenuCode: isMenuCode(tokens, index),
       nextToken: nextTokens[1],
       previousTerm: terms.at(-1),
     };
-    const phrase: Phrase = findLongestPhrase(nextTokens, catalog, trustsQualifiers) ?? {
-      tokens: [token],
-      meanings: listTokenMeanings(token, context, catalog),
-    };
+    const longestPhrase = findLongestPhrase(nextTokens, catalog, trustsQualifiers);
+    const phrase: Phrase =
+      longestPhrase && !widensExclusion(longestPhrase, context)
+        ? longestPhrase
+        : { tokens: [token], meanings: listTokenMeanings(token, context, catalog) };
     const text = phrase.tokens.map((phraseToken) => phraseToken.text).join(' ');
     const key = joinKeys(phrase.tokens);
     for (const meaning of phrase.meanings) {

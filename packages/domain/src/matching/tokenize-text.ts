@@ -12,9 +12,9 @@ export interface Token {
 const ABBREVIATION = /(?:[zZ]\. ?[bB]|u\. ?a)\.|(?:g\. ?g\. ?A|g\. ?U|i\. ?Tr)\b\.?/u;
 const WORD = /\p{L}[\p{L}\p{M}\d\u00ad]*(?:['’`´]\p{L}+)*/u;
 // A footnote's asterisk counts as a number, since it names no food either.
-const NUMBER = /\p{N}+(?:[.,/]\p{N}+)*(?: ?%)?|\*+/u;
+const NUMBER = /\p{N}+(?:[.,/]\p{N}+)*(?: ?[%€])?|\*+/u;
 const PUNCTUATION = /[,;:.!?()[\]{}/|+\n•·–—]|\s-(?=\s)/u;
-const SYMBOL = /&|(?![®™©°])\p{So}/u;
+const SYMBOL = /[&≠]|(?![®™©°])\p{So}/u;
 const TOKEN = new RegExp(
   `${ABBREVIATION.source}|${WORD.source}|(${NUMBER.source})|(${PUNCTUATION.source})|${SYMBOL.source}`,
   'gu',

@@ -40,6 +40,11 @@ describe('createTypedMeal', () => {
     ['100 g oat milk, port wine', ['oat milk', 'port wine']],
     ['1 Teller Birnen, Bohnen und Speck', ['Birnen, Bohnen und Speck']],
     ['Mr. Tom', ['Mr. Tom']],
+    ['Kaffee, schwarz, Bohnen, grün', ['Kaffee, schwarz', 'Bohnen, grün']],
+    ['Pizza:\nTomaten', ['Pizza', 'Tomaten']],
+    ['Salat:\n200 g Tomaten', ['Tomaten']],
+    ['half vegan pizza', ['half vegan pizza']],
+    ['half a vegan pizza', ['vegan pizza']],
     ['half an apple', ['apple']],
     ['Macaroni and cheese with peas', ['Macaroni and cheese', 'peas']],
     ['Salat (Gurke, Tomate und Feta), Brot', ['Salat (Gurke, Tomate und Feta)', 'Brot']],
@@ -169,6 +174,19 @@ describe('createTypedMeal with an ingredient label', () => {
     expect(listItemNames('Zutaten: Reis*. *aus biologischem Anbau')).toEqual(['Reis*']);
   });
 
+  it.each([
+    'Zutaten: Reis, Salz. Nährwerte pro 100 g: Energie 350 kcal, Eiweiß 7 g',
+    'Nährwerte\nEnergie 1465 kJ / 350 kcal\nFett 1,2 g\n- davon Zucker <0,5 g\nZutaten: Reis, Salz',
+  ])('skips the nutrition table of %j', (text) => {
+    expect(listItemNames(text)).toEqual(['Reis', 'Salz']);
+  });
+
+  it('reads the text after a nutrition table', () => {
+    const text = 'Zutaten: Reis. Nährwerte: Eiweiß 7 g. Kann Spuren von Sesam enthalten.';
+
+    expect(getAllergyLevel(text, 'sesame')).toBe('noteworthy');
+  });
+
   it('joins wrapped lines', () => {
     expect(listItemNames('Zutaten: Zucker, geröstete\nMandeln,\nSalz')).toEqual([
       'Zucker',
@@ -195,6 +213,48 @@ describe('createTypedMeal with an ingredient label', () => {
   });
 });
 
+describe("a menu's allergen codes and marks", () => {
+  it.each([
+    'Reis 7',
+    'Reis 1,3,7',
+    'Reis 1 3 7',
+    'Reis 1/3/7',
+    'Reis (1.3.7)',
+    'Reis 7 mit Brokkoli',
+    'Reis A,C,G',
+    'Reis g',
+    'Reis 2 G',
+    'Reis 1c',
+    'Reis (So)',
+    'Reis⁷',
+    'Reis ⑦',
+    'Reis, Allergene: 7',
+    'Reis*',
+    'Reis**',
+    'Reis†',
+    'Reis mit ...',
+    'Zutaten: Reis, Salz, …',
+    'Zutaten: Reis*, Salz**. *aus biologischem Anbau',
+  ])('gives no all-clear for %j', (text) => {
+    expect(getAllergyLevel(text, 'milk')).toBe('notRated');
+  });
+
+  it.each([
+    '2 Äpfel',
+    'Äpfel: 2',
+    'Reis 200 g',
+    '* Reis\n* Apfel',
+    '**Zutaten:** Reis',
+    'Zutaten: Reis*. *aus biologischem Anbau',
+  ])('finds none in %j', (text) => {
+    expect(getAllergyLevel(text, 'milk')).toBe('unremarkable');
+  });
+
+  it('reports them as unrecognized', () => {
+    expect(createTypedMeal('Reis 7, Apfel*', catalog).unrecognizedWords).toEqual(['7', '*']);
+  });
+});
+
 describe('a unit that implies the food', () => {
   it.each([
     ['1 Kugel Vanille', 'Vanille-Eis'],
@@ -204,6 +264,7 @@ describe('a unit that implies the food', () => {
     ['1 Becher Erdbeere', 'Erdbeere-Joghurt'],
     ['2 Scheiben Kürbiskern', 'Kürbiskern-Brot'],
     ['1 Stück Mohn', 'Mohn-Gebäck'],
+    ['2 Scheiben Lachs', 'Lachs, geräuchert'],
     ['1 Stück Kirsch', 'Kirschkuchen'],
     ['4 cl Marille', 'Marille-Schnaps'],
     ['1 Glas Orange', 'Orange-Saft'],
@@ -234,6 +295,9 @@ describe('added salt and sugar', () => {
     ['200 g Cashews, gesalzen', 'bloodPressure', 'noteworthy'],
     ['150 g gepökeltes Schweinefleisch', 'bloodPressure', 'noteworthy'],
     ['500 ml gesüßter Tee', 'diabetes', 'critical'],
+    ['150 g mariniertes Hähnchen', 'bloodPressure', 'noteworthy'],
+    ['150 g marinierte Erdbeeren', 'bloodPressure', 'unremarkable'],
+    ['100 g kandierte Ananas', 'diabetes', 'critical'],
   ])('rates %s for %s as %s', (text, checkKind, expected) => {
     const profile = { conditions: ['hypertension', 'diabetes2'] };
 

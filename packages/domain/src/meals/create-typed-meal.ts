@@ -2,6 +2,7 @@ import { estimateComposition } from '../foods/estimate-composition.ts';
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { addImpliedNoun } from '../ingredients/add-implied-noun.ts';
 import { createParsedItems } from '../ingredients/create-items.ts';
+import { listUnexplainedMarks } from '../ingredients/footnote-marks.ts';
 import { getIngredientGrams, getPortionGrams } from '../ingredients/ingredient-grams.ts';
 import { estimateLabelGrams } from '../ingredients/label-grams.ts';
 import { matchIngredient } from '../ingredients/match-ingredient.ts';
@@ -83,9 +84,10 @@ export function createTypedMeal(text: string, catalog: FoodCatalog): TypedMealRe
   if (Math.max(items.length, notes.length) > MAX_MEAL_ITEM_COUNT) return { status: 'tooManyItems' };
 
   const name = mealText.title ?? (items.length > 0 ? itemNames : notes).join(', ');
-  const unrecognizedWords = checkedTexts.flatMap(
-    (checkedText) => matchFoods(checkedText, catalog).unrecognizedWords,
-  );
+  const unrecognizedWords = checkedTexts.flatMap((checkedText) => [
+    ...matchFoods(checkedText, catalog).unrecognizedWords,
+    ...listUnexplainedMarks(checkedText, checkedTexts),
+  ]);
   return {
     status: 'parsed',
     meal: {

@@ -26,6 +26,14 @@ describe('updateMealItem', () => {
     expect(sumNutrients(meal.items).kcal.amount).toBe(468);
   });
 
+  it('restores the kcal when the weight is changed back', () => {
+    const largerMeal = updateMealItem(estimatedRice, 0, { name: 'Reis', grams: 360 }, catalog);
+
+    const meal = updateMealItem(largerMeal, 0, { name: 'Reis', grams: 240 }, catalog);
+
+    expect(sumNutrients(meal.items).kcal.amount).toBe(312);
+  });
+
   it('takes the figures of a renamed item from the catalog', () => {
     const meal = updateMealItem(estimatedRice, 0, { name: 'Sojasauce', grams: 240 }, catalog);
 

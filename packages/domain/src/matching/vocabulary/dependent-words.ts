@@ -17,6 +17,9 @@ const DERIVATIVE_WORDS = `pulver granulat extrakt konzentrat isolat hydrolysat e
   powder granule extract concentrate isolate fibre fiber flake germ kernel seed root blossom pulp flesh
   extractive oleoresin product solids derivative based`;
 
+// "Weitere Zutaten" and "enthält Allergene" leave open which.
+const PLACEHOLDER_WORDS = 'zutat ingredient allergen';
+
 /** A label names the additive after its class, "Emulgator: Lecithin", so the class adds nothing. */
 export const ADDITIVE_CLASS_WORDS: ReadonlySet<string> = new Set(
   `emulgator stabilisator verdickungsmittel geliermittel saeuerungsmittel saeureregulator
@@ -35,5 +38,6 @@ export const DEPENDENT_WORDS: VocabularyEntry[] = [
   { kind: 'descriptor', words: COLOUR_AND_TASTE_WORDS },
   { kind: 'descriptor', words: ORIGIN_WORDS },
   { kind: 'form', words: DERIVATIVE_WORDS },
+  { kind: 'form', words: PLACEHOLDER_WORDS },
   { kind: 'cut', words: CUT_WORDS },
 ];

@@ -57,7 +57,6 @@ type PlainKind =
   | 'form'
   /** Needs meat or fish beside it: "Filet". */
   | 'cut'
-
   /** "Nicht" or "auf Wunsch". Its reach is unknown, so no qualifier of the text clears. */
   | 'condition'
   | 'traces'

@@ -3,6 +3,11 @@ import type { Addition, Preparation, VocabularyEntry } from './meaning.ts';
 const UNNAMED_INGREDIENTS: Addition = { hasVariableRecipe: true };
 const SALT: Addition = { ingredientIds: ['salt'] };
 const SUGAR: Addition = { ingredientIds: ['sugar'] };
+const SWEET_DRINK: Addition = { foodKind: 'drink', possibleTriggers: ['sugaryDrink'] };
+const SEASONING: Addition[] = [
+  { ...SALT, foodKind: 'unseasonedMeatOrFish' },
+  { possibleIngredientIds: ['garlic', 'onion'], hasVariableRecipe: true },
+];
 const RAW_MEAT: Addition = { foodKind: 'meat', triggers: ['rawMeat'] };
 const RAW_FISH: Addition = { foodKind: 'fish', triggers: ['rawFish'] };
 const SOFT_EGG: Addition = { foodKind: 'egg', possibleTriggers: ['rawEgg'] };
@@ -28,6 +33,7 @@ const COOKING_METHODS: PreparationEntry[] = [
     words: 'kurzgebraten kurz_angebraten seared pan_seared',
     additions: [
       { possibleIngredientIds: ['butter'] },
+      { foodKind: 'redMeatCut', possibleTriggers: ['rawMeat'] },
       { foodKind: 'fish', possibleTriggers: ['rawFish'] },
       UNNAMED_INGREDIENTS,
     ],
@@ -40,7 +46,7 @@ const COOKING_METHODS: PreparationEntry[] = [
   },
   {
     words: 'stir_fried wok_fried aus_dem_wok',
-    additions: [{ possibleIngredientIds: ['soy-sauce', 'sesame-oil'] }, UNNAMED_INGREDIENTS],
+    additions: [{ possibleIngredientIds: ['soy-sauce', 'sesame-oil'] }, ...SEASONING],
     state: 'served',
   },
   {
@@ -112,9 +118,14 @@ const COATINGS: PreparationEntry[] = [
     additions: [SUGAR, { possibleIngredientIds: ['butter'] }, UNNAMED_INGREDIENTS],
   },
   { words: 'angemacht dressed', additions: [{ ingredientIds: ['dressing'] }, UNNAMED_INGREDIENTS] },
-  { words: 'gezuckert sugared', additions: [SUGAR] },
-  { words: 'gesuesst sweetened', additions: [SUGAR, UNNAMED_INGREDIENTS] },
+  { words: 'gezuckert sugared', additions: [SUGAR, SWEET_DRINK] },
+  { words: 'gesuesst sweetened', additions: [SUGAR, SWEET_DRINK, UNNAMED_INGREDIENTS] },
   { words: 'gesalzen salted', additions: [SALT] },
+  { words: 'salzig salty', additions: [SALT, UNNAMED_INGREDIENTS] },
+  {
+    words: 'angereichert fortified',
+    additions: [{ foodKind: 'drink', possibleTriggers: ['highCalcium'] }],
+  },
 ];
 
 const RAW_STATES: PreparationEntry[] = [
@@ -144,7 +155,13 @@ const RAW_STATES: PreparationEntry[] = [
     state: 'served',
   },
   {
-    words: 'kaltgepresst cold_pressed',
+    words: 'unbehandelt naturbelassen',
+    additions: [{ foodKind: 'dairy', possibleTriggers: ['rawMilk'] }],
+  },
+  { words: 'keime', additions: [{ possibleTriggers: ['rawProduce'] }, UNNAMED_INGREDIENTS] },
+  {
+    words:
+      'kaltgepresst frisch_gepresst cold_pressed freshly_pressed freshly_squeezed fresh_squeezed',
     additions: [{ foodKind: 'drink', possibleTriggers: ['rawProduce'] }],
   },
   // "Medium" is also a size, and "englisch" an origin.
@@ -189,7 +206,8 @@ const PRESERVATION_METHODS: PreparationEntry[] = [
     words: 'eingelegt fermentiert pickled fermented',
     additions: [{ possibleTriggers: ['histamine'] }, CURED_FISH, UNNAMED_INGREDIENTS],
   },
-  { words: 'mariniert marinated', additions: [CURED_FISH, UNNAMED_INGREDIENTS] },
+  { words: 'mariniert marinated', additions: [CURED_FISH, ...SEASONING] },
+  { words: 'gereift aged', additions: [{ foodKind: 'meat', possibleTriggers: ['histamine'] }] },
   {
     words: 'zuckerfrei zuckerreduziert diaet zero sugar_free diet',
     additions: [{ possibleTriggers: ['sorbitol'] }, UNNAMED_INGREDIENTS],
@@ -210,34 +228,44 @@ const RECIPE_HINTS: PreparationEntry[] = [
     additions: [{ possibleIngredientIds: ['bacon'] }, UNNAMED_INGREDIENTS],
   },
   {
-    words: `fertigprodukt rezept grundrezept exotisch salzig getraenkt betraeufelt gestreckt geschichtet eingemacht
+    words: `fertigprodukt rezept grundrezept exotisch getraenkt betraeufelt gestreckt geschichtet eingemacht
       rohkost fruehstueck mittagessen abendessen breakfast lunch dinner imitation blended
       allem aehnlich eingedickt kuenstlich everything similar artificial
-      recipe salty frosted scrambled rotisserie barbecued deli bakery cafeteria substitute gewuerzt wuerzig pikant scharf feurig herzhaft deftig fruchtig garniert belegt bestreut getoppt
+      und_mehr und_so und_andere und_weitere und_more und_other oder_so oma tages
+      recipe frosted scrambled deli bakery cafeteria substitute scharf fruchtig garniert belegt bestreut getoppt
       ueberzogen aromatisiert zubereitet zubereitung fertig instant mischung mix allerlei variation auswahl
       beilage einlage garnitur topping geschmack spezial art hausfrauen bauern gaertnerin foerster mus masse
-      seasoned spiced spicy savory savoury hearty tangy smoky fruity garnished garnish topped loaded
-      covered wrapped tossed blackened flavored flavoured flavor flavour prepared ready mixture blend medley
+      spiced hearty tangy smoky fruity garnished garnish topped loaded
+      covered wrapped tossed flavored flavoured flavor flavour prepared ready mixture blend medley
       side special style a_la alla nfs restaurant`,
     additions: [UNNAMED_INGREDIENTS],
   },
   {
-    words: `italienisch griechisch franzoesisch spanisch tuerkisch ungarisch polnisch russisch schwedisch mediterran provenzalisch
-      toskanisch orientalisch arabisch libanesisch marokkanisch afrikanisch indisch mexikanisch amerikanisch karibisch
+    words: `italienisch griechisch franzoesisch spanisch tuerkisch ungarisch polnisch russisch schwedisch
+      toskanisch amerikanisch
       bayerisch bayrisch schwaebisch fraenkisch badisch rheinisch westfaelisch saechsisch hessisch steirisch
       tiroler suedtiroler elsaesser pfaelzer schwarzwaelder berner prager alplaendisch alpenlaendisch sizilianisch andalusisch baskisch portugiesisch
       kroatisch serbisch balkan skandinavisch finnisch levantinisch persisch syrisch aegyptisch tunesisch aethiopisch
-      westafrikanisch suedafrikanisch brasilianisch peruanisch kubanisch kreolisch tex_mex toskana toscana provence
+      westafrikanisch suedafrikanisch brasilianisch peruanisch kubanisch toskana toscana provence
       herbstlich winterlich sommerlich al_forno
-      sicilian portuguese persian ethiopian brazilian peruvian cuban creole hawaiian southern
-      italian greek french spanish turkish hungarian polish russian swedish swiss english mediterranean tuscan oriental
-      lebanese moroccan african indian mexican american caribbean bavarian`,
-    additions: [UNNAMED_INGREDIENTS],
+      sicilian portuguese persian ethiopian brazilian peruvian cuban hawaiian southern
+      italian greek french spanish turkish hungarian polish russian swedish swiss english tuscan american bavarian`,
+    additions: [
+      { foodKind: 'unseasonedMeatOrFish', possibleIngredientIds: ['garlic', 'onion'] },
+      UNNAMED_INGREDIENTS,
+    ],
+  },
+  {
+    words: `gewuerzt wuerzig pikant feurig herzhaft deftig mediterran provenzalisch orientalisch arabisch
+      libanesisch marokkanisch afrikanisch indisch mexikanisch karibisch kreolisch tex_mex
+      seasoned spicy savory savoury rotisserie barbecued blackened mediterranean oriental
+      lebanese moroccan african indian mexican caribbean creole`,
+    additions: SEASONING,
   },
   {
     words:
       'asiatisch asia chinesisch japanisch koreanisch thailaendisch vietnamesisch indonesisch balinesisch malaysisch philippinisch asian chinese japanese korean thai vietnamese indonesian',
-    additions: [{ possibleIngredientIds: ['soy-sauce', 'sesame'] }, UNNAMED_INGREDIENTS],
+    additions: [{ possibleIngredientIds: ['soy-sauce', 'sesame'] }, ...SEASONING],
   },
   {
     words: 'suess_sauer suess_saure sweet_sour sweet_und_sour',

@@ -33,6 +33,7 @@ export const STRUCTURE_WORDS: VocabularyEntry[] = [
   {
     kind: 'condition',
     words: `nicht nein weder nie niemals fast nahezu kaum teilweise teils weitgehend ueberwiegend meist
+      beinahe quasi eher groesstenteils
       not neither non never isnt almost nearly mostly partly partially`,
   },
   {
@@ -40,8 +41,10 @@ export const STRUCTURE_WORDS: VocabularyEntry[] = [
     words: `auch optional wahlweise alternativ wunsch anfrage nachfrage erhaeltlich moeglich verfuegbar
       bestellbar aufpreis evtl eventuell ggf gegebenenfalls vielleicht ggfs vermutlich wahrscheinlich
       moeglicherweise angeblich bevorzugt vorzugsweise idealerweise am_besten gern wenn falls
+      hoffentlich moeglichst noetig bedarf belieben wahl
       also option optionally alternatively available request possible possibly maybe perhaps probably
-      likely preferably preferred recommended ideally if can_be could_be`,
+      likely preferably preferred recommended ideally if can_be could_be
+      hopefully needed desired of_choice your_choice`,
   },
   { kind: 'traces', words: 'spuren kann koennen koennte traces trace may might can_contain' },
 ];
