@@ -22,8 +22,20 @@ const PHRASES = [
   `(?:plus more |plus extra )?(?:to (?:serve|garnish|decorate)|for (?:${PURPOSES_EN}))`,
 ].join('|');
 
+const CONDITIONS =
+  'evtl\\.?|eventuell|ggf\\.?|optional|n\\. ?b\\.?|nach \\p{L}+|(?:as|if) (?:needed|required|desired)';
+const QUALIFIERS =
+  'frei|free|vegan|vegetari(?:sch|an)|pflanzlich|plant-based|decaf|(?:ohne|without) \\p{L}{1,20}';
+
+/** Beside a qualifier, "optional" is no amount, and must stay: "pasta (gluten-free if needed)". */
+const QUALIFIER_CONDITION = [
+  `(?:${CONDITIONS}) (?:\\p{L}{1,20}[ -]?)?(?:${QUALIFIERS})`,
+  `(?:${CONDITIONS}): [\\p{L}-]{0,20}(?:${QUALIFIERS})(?:\\)|$)`,
+  `(?<=(?:${QUALIFIERS})\\p{L}{0,2},? \\(?)(?:${CONDITIONS})`,
+].join('|');
+
 const VAGUE_AMOUNT = new RegExp(
-  `(?:^(?:${LEADING_PHRASES})|(?<![\\p{L}-])(?:${PHRASES}))(?![\\p{L}-]):?`,
+  `(?<![\\p{L}-])(?!${QUALIFIER_CONDITION})(?:^(?:${LEADING_PHRASES})|${PHRASES})(?![\\p{L}-]):?`,
   'giu',
 );
 

@@ -178,6 +178,22 @@ describe('compounds', () => {
   });
 });
 
+describe('a name that shares its ending with the next one', () => {
+  it.each([
+    ['Weiß- und Maismehl', 'wheat', 'possible'],
+    ['Erd-, Wal- und Haselnüsse', 'peanuts', 'possible'],
+    ['Kiwi- oder Sojajoghurt', 'milk', 'possible'],
+    ['Mager-/Sojamilch', 'milk', 'possible'],
+    ['whole or almond milk', 'milk', 'possible'],
+    ['Hafermilch oder normale', 'milk', 'possible'],
+    ['Reis- und Maismehl', 'wheat', 'absent'],
+    ['Hafer- oder Sojamilch', 'milk', 'absent'],
+    ['soy or almond milk', 'milk', 'absent'],
+  ])('in %s, %s is %s', (text, trigger, presence) => {
+    expect(getPresence(text, trigger)).toBe(presence);
+  });
+});
+
 describe('unrecognized words', () => {
   it.each([
     ['Reis mit Blörg', ['Blörg']],

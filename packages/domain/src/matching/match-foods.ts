@@ -1,8 +1,10 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
+import type { Food } from '../foods/food.ts';
 import { attachGroups } from './attach-groups.ts';
 import { createMatch, type FoodMatch, toUncertainMatch } from './food-match.ts';
 import { groupTerms } from './group-terms.ts';
-import { hasCondition } from './has-condition.ts';
+import { hasCondition, isOrdinaryAlternative } from './has-condition.ts';
+import { listAbbreviatedFoods } from './list-abbreviated-foods.ts';
 import { type Component, listComponents } from './list-components.ts';
 import { listUnrecognizedWords } from './list-unrecognized-words.ts';
 import { matchGroup } from './match-group.ts';
@@ -21,6 +23,19 @@ export interface TextMatch {
   components?: Component[];
 }
 
+function addPossibleFoods(
+  textMatch: TextMatch,
+  foods: readonly Food[],
+  catalog: FoodCatalog,
+): TextMatch {
+  if (foods.length === 0) return textMatch;
+
+  const addedMatches = foods
+    .filter((food) => !textMatch.matches.some((match) => match.food === food))
+    .map((food) => toUncertainMatch(createMatch(food, catalog)));
+  return { ...textMatch, matches: [...textMatch.matches, ...addedMatches] };
+}
+
 function matchTokens(tokens: readonly Token[], catalog: FoodCatalog): TextMatch {
   const terms = readTerms(tokens, catalog);
   const trustsQualifiers = !hasCondition(terms);
@@ -28,11 +43,28 @@ function matchTokens(tokens: readonly Token[], catalog: FoodCatalog): TextMatch 
     trustsQualifiers ? terms : readTerms(tokens, catalog, trustsQualifiers),
   );
   const nounGroups = attachGroups(groups);
-  return {
+  const textMatch = {
     matches: nounGroups.flatMap((group) => matchGroup(group, catalog)),
     unrecognizedWords: listUnrecognizedWords(groups, catalog),
     components: listComponents(nounGroups, catalog),
   };
+  if (trustsQualifiers || !terms.some(isOrdinaryAlternative)) return textMatch;
+
+  const ordinaryFoodIds = textMatch.matches.flatMap(({ food }) => food.lookalikeId ?? []);
+  return addPossibleFoods(textMatch, ordinaryFoodIds.map(catalog.getFood), catalog);
+}
+
+function matchBothWordOrders(tokens: readonly Token[], catalog: FoodCatalog): TextMatch {
+  const invertedName = reorderInvertedName(tokens, catalog);
+  const textMatch = matchTokens(invertedName?.tokens ?? tokens, catalog);
+  if (!invertedName?.hidesWarning) return textMatch;
+
+  // The name supplies the nutrients, and both readings supply warnings.
+  const listMatches = matchTokens(tokens, catalog).matches;
+  const nameMatches = textMatch.matches
+    .filter(({ food }) => !listMatches.some((match) => match.food === food))
+    .map(toUncertainMatch);
+  return { ...textMatch, matches: [...listMatches, ...nameMatches] };
 }
 
 /**
@@ -52,15 +84,6 @@ export function matchFoods(text: string, catalog: FoodCatalog): TextMatch {
     return { matches: [createMatch(food, catalog)], unrecognizedWords: [], components };
   }
 
-  const tokens = tokenizeText(text);
-  const invertedName = reorderInvertedName(tokens, catalog);
-  const textMatch = matchTokens(invertedName?.tokens ?? tokens, catalog);
-  if (!invertedName?.hidesWarning) return textMatch;
-
-  // The name supplies the nutrients, and both readings supply warnings.
-  const listMatches = matchTokens(tokens, catalog).matches;
-  const nameMatches = textMatch.matches
-    .filter(({ food }) => !listMatches.some((match) => match.food === food))
-    .map(toUncertainMatch);
-  return { ...textMatch, matches: [...listMatches, ...nameMatches] };
+  const textMatch = matchBothWordOrders(tokenizeText(text), catalog);
+  return addPossibleFoods(textMatch, listAbbreviatedFoods(text, catalog), catalog);
 }

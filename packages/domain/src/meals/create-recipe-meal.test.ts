@@ -38,6 +38,14 @@ describe('createRecipeMeal', () => {
     ['Für die Deko: 20 g Mandeln', 'nuts'],
     ['Zum Bestreuen: Sesam', 'sesame'],
     ['Erdnüsse:', 'peanuts'],
+    ['200 g Nudeln (optional: glutenfrei)', 'gluten'],
+    ['1 cup flour (gluten-free is fine)', 'gluten'],
+    ['200 g helles oder glutenfreies Mehl', 'gluten'],
+    ['1 cup almond milk (or any other)', 'milk'],
+    ['8 oz pasta (gluten-free if needed)', 'gluten'],
+    ['200 g Nudeln, nach Wunsch glutenfrei', 'gluten'],
+    ['50 g Butter (vegan, optional)', 'milk'],
+    ['200 g Spätzle (optional ohne Ei)', 'eggs'],
   ])('warns that %j has %s', (line, allergen) => {
     const { meal } = createRecipe(['100 g Reis', line]);
 

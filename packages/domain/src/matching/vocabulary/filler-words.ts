@@ -5,7 +5,7 @@ const GRAMMAR_WORDS = `der die das den dem des ein eine einer unser mein dein ih
   davon jeweils insgesamt weitere andere zb ua mind mindestens max maximal knapp reichlich gut
   bereits ordentlich grosszuegig additional all taeglich
   see_note see_notes favorite favourite estimated slightly bit minimum following
-  a the our my your some few several any each per about approx approximately around as at to by
+  a the our my your some few several any any_other each per about approx approximately around as at to by
   very more less much plenty only just then than is are it its other such total least up off out well`;
 
 const AMOUNT_WORDS = `zwei drei vier fuenf sechs sieben acht neun zehn zwoelf halb viertel achtel drittel dutzend doppelt

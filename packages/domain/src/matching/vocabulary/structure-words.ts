@@ -44,7 +44,7 @@ export const STRUCTURE_WORDS: VocabularyEntry[] = [
       hoffentlich moeglichst noetig bedarf belieben wahl
       also option optionally alternatively available request possible possibly maybe perhaps probably
       likely preferably preferred recommended ideally if can_be could_be
-      hopefully needed desired of_choice your_choice`,
+      hopefully needed desired of_choice your_choice is_fine is_good`,
   },
   { kind: 'traces', words: 'spuren kann koennen koennte traces trace may might can_contain' },
 ];
