@@ -20,6 +20,7 @@ export * from './meals/edit-meal.ts';
 export * from './meals/meal-slot.ts';
 export * from './meals/meal.ts';
 export * from './meals/rename-meal.ts';
+export * from './memoize.ts';
 export * from './nutrients/nutrients.ts';
 export * from './profiles/profile.ts';
 export * from './profiles/split-allergen-text.ts';

@@ -1,6 +1,7 @@
 import {
   type CalendarDate,
   type Language,
+  memoize,
   type NutrientTotal,
   toSystemDate,
 } from '@photo-calorie/domain';
@@ -33,24 +34,15 @@ export interface Formatters {
   formatDateTime: (timestamp: string) => string;
 }
 
-/** Returns a function that creates the value of each key once. Intl formatters are slow to create. */
-function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
-  const valuesByKey = new Map<Key, Value>();
-  return (key) => {
-    const value = valuesByKey.get(key) ?? createValue(key);
-    valuesByKey.set(key, value);
-    return value;
-  };
-}
-
+/** Intl formatters are slow to create, so each is created once. */
 export function createFormatters({ language, country }: DeviceLocale, t: TFunction): Formatters {
   // Numbers follow the language of the text around them; dates also follow the region.
   const dateLocale = `${language}-${country}`;
-  const getNumberFormat = memoizeByKey(
+  const getNumberFormat = memoize(
     (maximumFractionDigits: FractionDigits) =>
       new Intl.NumberFormat(language, { maximumFractionDigits }),
   );
-  const getDateFormat = memoizeByKey(
+  const getDateFormat = memoize(
     (format: keyof typeof DATE_FORMATS) =>
       new Intl.DateTimeFormat(dateLocale, DATE_FORMATS[format]),
   );
