@@ -1,5 +1,5 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
-import { type Allergen, EU_ALLERGENS } from '../foods/triggers.ts';
+import { type Allergen, EU_ALLERGENS, type EuAllergen } from '../foods/triggers.ts';
 import { normalizeText } from '../matching/normalize-text.ts';
 import type { HealthProfile } from '../profiles/profile.ts';
 import type { Doubt, Finding } from './check-result.ts';
@@ -98,8 +98,11 @@ export function createAllergyCheck(profile: HealthProfile, catalog: FoodCatalog)
 
 /** Without health consent there is no profile to check against; lists the allergens seen instead. */
 export function describeSeenAllergens({ mentions }: MatchedMeal): Doubt {
-  const seenAllergens = EU_ALLERGENS.filter(
-    (allergen) => findTriggers(mentions, createAllergenRule([allergen])).length > 0,
+  const listFindings = (allergen: EuAllergen): Finding[] =>
+    findTriggers(mentions, createAllergenRule([allergen]));
+  const seenAllergens = EU_ALLERGENS.filter((allergen) => listFindings(allergen).length > 0);
+  const containedAllergens = seenAllergens.filter((allergen) =>
+    listFindings(allergen).some(({ evidence }) => evidence === 'contains'),
   );
-  return { code: 'noProfile', level: 'notRated', seenAllergens };
+  return { code: 'noProfile', level: 'notRated', seenAllergens, containedAllergens };
 }

@@ -106,7 +106,15 @@ describe('doubts', () => {
 
   it('reports a missing profile', () => {
     expect(evaluateChecks(buildMeal(), null, catalog)[0].reasons).toEqual([
-      { code: 'noProfile', level: 'notRated', seenAllergens: [] },
+      { code: 'noProfile', level: 'notRated', seenAllergens: [], containedAllergens: [] },
+    ]);
+  });
+
+  it('separates the certain allergens from the possible ones without a profile', () => {
+    const meal = buildMeal([{ name: 'Sesam' }, { name: 'Erdnüsse', confidence: 0.5 }]);
+
+    expect(evaluateChecks(meal, null, catalog)[0].reasons).toMatchObject([
+      { seenAllergens: ['peanuts', 'sesame'], containedAllergens: ['sesame'] },
     ]);
   });
 });

@@ -52,7 +52,7 @@ export type Doubt = { level: 'notRated' } & (
   | { code: 'unrecognizedWords'; subject: string; words: string[] }
   | { code: 'unmatchedAllergen'; text: string }
   | { code: 'unknownAmount'; nutrient: LimitedNutrient; subject: string }
-  | { code: 'noProfile'; seenAllergens: EuAllergen[] }
+  | { code: 'noProfile'; seenAllergens: EuAllergen[]; containedAllergens: EuAllergen[] }
 );
 
 export interface Thresholds {

@@ -26,7 +26,10 @@ describe('sumNutrients', () => {
 });
 
 describe('convertSodiumToSaltGrams', () => {
-  it('converts 800 mg of sodium to 2 g of salt', () => {
-    expect(convertSodiumToSaltGrams(800)).toBe(2);
+  it.each([
+    [800, 2],
+    [12, 0.03],
+  ])('converts %d mg of sodium to %d g of salt', (sodiumMg, expected) => {
+    expect(convertSodiumToSaltGrams(sodiumMg)).toBe(expected);
   });
 });

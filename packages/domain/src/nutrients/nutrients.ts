@@ -95,6 +95,8 @@ export function sumNutrients(portions: readonly Portion[]): NutrientTotals {
   );
 }
 
+/** Below 0.1 g, a second fraction digit keeps a small amount from becoming 0. */
 export function convertSodiumToSaltGrams(sodiumMg: number): number {
-  return roundToDigits(sodiumMg * SALT_GRAMS_PER_SODIUM_MG, 1);
+  const saltGrams = sodiumMg * SALT_GRAMS_PER_SODIUM_MG;
+  return roundToDigits(saltGrams, saltGrams < 0.1 ? 2 : 1);
 }
