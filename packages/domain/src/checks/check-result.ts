@@ -31,7 +31,9 @@ export type Evidence =
 export type Concern = { kind: 'trigger'; trigger: Trigger } | { kind: 'freeText'; text: string };
 
 export type Substitute =
-  { kind: 'replace'; replacedFood: FoodReference; food: FoodReference } | { kind: 'omit' };
+  | { kind: 'replace'; replacedFood: FoodReference; food: FoodReference }
+  | { kind: 'omit' }
+  | { kind: 'cookThrough' };
 
 export interface Finding {
   code: 'finding';

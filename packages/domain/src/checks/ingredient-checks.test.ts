@@ -39,6 +39,14 @@ describe('gout check', () => {
     expect(getConditionLevel('gout', 'gout', item)).toBe(expected);
   });
 
+  it('names only the high purines of beef liver', () => {
+    const { reasons } = runCheck('gout', buildMeal([{ name: 'Rinderleber' }]), {
+      conditions: ['gout'],
+    });
+
+    expect(reasons).toMatchObject([{ concern: { trigger: 'highPurine' } }]);
+  });
+
   it.each([
     [
       'an item without a trigger',

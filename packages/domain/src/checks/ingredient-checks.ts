@@ -1,3 +1,4 @@
+import type { Trigger } from '../foods/triggers.ts';
 import type { Medication } from '../profiles/profile.ts';
 import type { Doubt, Finding } from './check-result.ts';
 import { findConfidenceDoubts, findRecipeDoubts, findRecognitionDoubts } from './doubts.ts';
@@ -67,8 +68,23 @@ function findGoutTriggers(mentions: readonly Mention[]): Finding[] {
   );
 }
 
+function hasTrigger({ concern }: Finding, trigger: Trigger): boolean {
+  return concern.kind === 'trigger' && concern.trigger === trigger;
+}
+
+/** Liver is high in purines, so the moderate ones that it inherits from beef need no mention. */
+function removeOutrankedPurines(findings: Finding[]): Finding[] {
+  const highPurineSubjects = findings
+    .filter((finding) => finding.level === 'critical' && hasTrigger(finding, 'highPurine'))
+    .map(({ subject }) => subject);
+  return findings.filter(
+    (finding) =>
+      !hasTrigger(finding, 'moderatePurine') || !highPurineSubjects.includes(finding.subject),
+  );
+}
+
 export const GOUT_CHECK: IngredientCheck = {
-  listFindings: findGoutTriggers,
+  listFindings: (mentions) => removeOutrankedPurines(findGoutTriggers(mentions)),
   listDoubts: findRecognitionDoubts,
 };
 

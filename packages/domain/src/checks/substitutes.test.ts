@@ -25,6 +25,29 @@ describe('substitutes', () => {
     expect(getSubstitute('allergy', 'Sojasauce', { allergens })).toEqual({ kind: 'omit' });
   });
 
+  it.each(['Steak medium', 'Lachs glasig', 'Ei, nicht durchgegart'])(
+    'advises cooking %s through in pregnancy',
+    (name) => {
+      const substitute = getSubstitute('pregnancy', name, { conditions: ['pregnancy'] });
+
+      expect(substitute).toEqual({ kind: 'cookThrough' });
+    },
+  );
+
+  it('offers cooked ham for salami in pregnancy', () => {
+    const substitute = getSubstitute('pregnancy', 'Salami', { conditions: ['pregnancy'] });
+
+    expect(substitute.food.id).toBe('cooked-ham');
+  });
+
+  it("replaces the cream in a photo's spinach, not the spinach", () => {
+    const meal = buildMeal([{ name: 'Spinat' }], { source: 'photo' });
+
+    const { reasons } = runCheck('allergy', meal, { allergens: ['milk'] });
+
+    expect(reasons[0].substitute.replacedFood.id).toBe('cream');
+  });
+
   it('offers no substitute whose varying recipe could hide the allergen', () => {
     const { food } = getSubstitute('allergy', 'Nudeln', { allergens: ['eggs'] });
 

@@ -1,6 +1,6 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { type Food, toFoodReference } from '../foods/food.ts';
-import { isAllergen } from '../foods/triggers.ts';
+import { isAllergen, type Trigger } from '../foods/triggers.ts';
 import { createMatch } from '../matching/food-match.ts';
 import { memoize } from '../memoize.ts';
 import type { ActiveCheck } from './active-checks.ts';
@@ -8,6 +8,8 @@ import { isMoreSevere } from './check-level.ts';
 import type { Concern, Finding, LimitedNutrient, Substitute } from './check-result.ts';
 import type { MatchedMeal, Mention } from './mentions.ts';
 import { getAmountPer100g, getMealAmount, getThresholdLevel } from './nutrient-limits.ts';
+
+const RAW_TRIGGERS: readonly Trigger[] = ['rawMeat', 'rawFish', 'rawEgg'];
 
 export type SubstituteFinder = (finding: Finding) => Substitute | null;
 
@@ -46,6 +48,15 @@ function raisesNutrientLevel(
 function rulesOutConcern(food: Food, concern: Concern): boolean {
   if (concern.kind !== 'trigger') return false;
   return !isAllergen(concern.trigger) || !!food.absentTriggers?.includes(concern.trigger);
+}
+
+/** True for a fresh food that is raw only by how it is served: a steak, but not salami. */
+function canBeCookedThrough(food: Food, trigger: Trigger, catalog: FoodCatalog): boolean {
+  if (!RAW_TRIGGERS.includes(trigger)) return false;
+
+  const source = catalog.getContents(food.id).triggerSources.get(trigger);
+  const isFreshCut = (food.aisle === 'meat' || food.aisle === 'fish') && !food.isPackaged;
+  return !source || (isFreshCut && !source.isCertain);
 }
 
 /**
@@ -94,14 +105,24 @@ export function createSubstituteFinder(
   }
 
   return ({ concern, evidence, subject, foodPath }) => {
+    const trigger = concern.kind === 'trigger' ? concern.trigger : null;
     // The advice on vitamin K is a steady intake, not avoidance.
-    if (concern.kind === 'trigger' && concern.trigger === 'highVitaminK') return null;
+    if (trigger === 'highVitaminK') return null;
     // A note, such as a label's statement on traces, is no item that could be replaced.
     if (evidence === 'note') return null;
 
     const item = matchedMeal.meal.items.find(({ name }) => name === subject);
     for (const [pathIndex, reference] of foodPath.entries()) {
       const replacedFood = catalog.getFood(reference.id);
+      const isSource = pathIndex === foodPath.length - 1;
+      if (trigger && isSource && canBeCookedThrough(replacedFood, trigger, catalog)) {
+        return { kind: 'cookThrough' };
+      }
+      // Another coffee would come with the same cream.
+      if (trigger && !isSource && !catalog.getContents(reference.id).triggerSources.has(trigger)) {
+        continue;
+      }
+
       const isWholeItem = pathIndex === 0 && evidence !== 'likelyIngredient';
       const grams = item && isWholeItem ? item.grams : replacedFood.defaultPortionGrams;
       const substitute = replacedFood.substituteIds

@@ -95,8 +95,8 @@ export function sumNutrients(portions: readonly Portion[]): NutrientTotals {
   );
 }
 
-/** Below 0.1 g, a second fraction digit keeps a small amount from becoming 0. */
+/** Below 0.1 g it keeps one significant digit, so that a small amount does not become 0. */
 export function convertSodiumToSaltGrams(sodiumMg: number): number {
   const saltGrams = sodiumMg * SALT_GRAMS_PER_SODIUM_MG;
-  return roundToDigits(saltGrams, saltGrams < 0.1 ? 2 : 1);
+  return saltGrams < 0.1 ? Number(saltGrams.toPrecision(1)) : roundToDigits(saltGrams, 1);
 }
