@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     padding: SPACING.sm,
-    borderRadius: RADIUS.pill,
+    // A pill for one line; a larger radius would cut into a wrapped label.
+    borderRadius: 30,
   },
   filled: { minHeight: 52, paddingHorizontal: SPACING.lg },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },

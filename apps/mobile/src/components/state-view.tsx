@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, useColors } from '../theme/theme.ts';
+import { RADIUS, SPACING, useColors, useHasLargeText } from '../theme/theme.ts';
 import { AppText } from './app-text.tsx';
 import { Icon, type IconSource } from './icon.tsx';
 import { Column } from './layout.tsx';
@@ -17,13 +17,20 @@ interface StateViewProps {
 /** An empty, error or offline state. */
 export function StateView({ icon, title, message, children }: StateViewProps): ReactNode {
   const colors = useColors();
+  // With large text, the illustration would push the buttons out of view.
+  const hasIllustration = !useHasLargeText();
   return (
     <Column gap="md" justify="center" style={styles.container}>
-      <View
-        style={[styles.plate, { backgroundColor: colors.surface, borderColor: colors.accentSoft }]}
-      >
-        <Icon source={icon} color="accent" size={32} />
-      </View>
+      {hasIllustration && (
+        <View
+          style={[
+            styles.plate,
+            { backgroundColor: colors.surface, borderColor: colors.accentSoft },
+          ]}
+        >
+          <Icon source={icon} color="accent" size={32} />
+        </View>
+      )}
       <AppText variant="heading" role="heading" isCentered>
         {title}
       </AppText>

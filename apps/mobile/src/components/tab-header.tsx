@@ -14,16 +14,20 @@ interface TabHeaderProps {
 /** The large title of a tab, which scrolls with its content. */
 export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const subtitleText = !!subtitle && <AppText color="textMuted">{subtitle}</AppText>;
   return (
-    <Row gap="xs" justify="flex-end" wraps={hasLargeText}>
-      <Column style={styles.titles}>
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
-        {!!subtitle && <AppText color="textMuted">{subtitle}</AppText>}
-      </Column>
-      <Row gap="xs">{children}</Row>
-    </Row>
+    <Column>
+      <Row gap="xs" justify="flex-end" wraps={hasLargeText}>
+        <Column style={styles.titles}>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          {!hasLargeText && subtitleText}
+        </Column>
+        <Row gap="xs">{children}</Row>
+      </Row>
+      {hasLargeText && subtitleText}
+    </Column>
   );
 }
 
