@@ -1,21 +1,32 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { CameraView } from 'expo-camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/button.tsx';
+import { Button, IconButton } from '../../components/button.tsx';
 import { Row } from '../../components/layout.tsx';
 import { Notice } from '../../components/notice.tsx';
 import { Screen } from '../../components/screen.tsx';
+import { StateView } from '../../components/state-view.tsx';
 import { Touchable } from '../../components/touchable.tsx';
 import { useServices } from '../../services/services.ts';
 import { RADIUS, useColors } from '../../theme/theme.ts';
 import { CameraPermissionGate } from './camera-permission-gate.tsx';
 import { PhotoFrame } from './photo-frame.tsx';
+
+function CameraFailureView({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation(['photos', 'common']);
+  return (
+    <StateView icon={CameraOff} title={t('cameraFailed.title')} message={t('cameraFailed.message')}>
+      <Button variant="secondary" label={t('common:retry')} onPress={onRetry} />
+    </StateView>
+  );
+}
 
 interface PhotoCaptureProps {
   maxSidePx: number;
@@ -48,6 +59,11 @@ export function PhotoCapture({ maxSidePx, onPhoto, children }: PhotoCaptureProps
       return uri ? readPhoto(uri, maxSidePx) : null;
     },
   });
+
+  function markCameraReady(): void {
+    // `onCameraReady` can follow `onMountError`.
+    setCameraStatus((status) => (status === 'failed' ? status : 'ready'));
+  }
 
   function capturePhoto(source: 'camera' | 'gallery'): void {
     photoMutation.mutate(source, {
@@ -88,19 +104,22 @@ export function PhotoCapture({ maxSidePx, onPhoto, children }: PhotoCaptureProps
       }
     >
       <CameraPermissionGate>
-        <PhotoFrame>
-          {isFocused && (
-            <CameraView
-              ref={cameraRef}
-              enableTorch={isTorchOn}
-              onCameraReady={() => setCameraStatus('ready')}
-              onMountError={() => setCameraStatus('failed')}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </PhotoFrame>
+        {cameraStatus === 'failed' ? (
+          <CameraFailureView onRetry={() => setCameraStatus('starting')} />
+        ) : (
+          <PhotoFrame>
+            {isFocused && (
+              <CameraView
+                ref={cameraRef}
+                enableTorch={isTorchOn}
+                onCameraReady={markCameraReady}
+                onMountError={() => setCameraStatus('failed')}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </PhotoFrame>
+        )}
       </CameraPermissionGate>
-      {cameraStatus === 'failed' && <Notice isError message={t('cameraFailed')} />}
       {photoMutation.isError && <Notice isError message={t('readFailed')} />}
       {children}
     </Screen>

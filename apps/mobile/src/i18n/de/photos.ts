@@ -5,12 +5,14 @@ export const photos: typeof english = {
   gallery: 'Aus der Galerie wählen',
   torchOn: 'Licht einschalten',
   torchOff: 'Licht ausschalten',
-  cameraFailed: 'Die Kamera startet nicht. Du kannst ein Foto aus der Galerie wählen.',
+  cameraFailed: {
+    title: 'Die Kamera startet nicht',
+    message: 'Du kannst auch ein Foto aus der Galerie wählen.',
+  },
   readFailed: 'Das Foto konnte nicht gelesen werden. Bitte versuch ein anderes.',
   permission: {
     title: 'Kein Zugriff auf die Kamera',
-    message:
-      'Die App braucht die Kamera nur für das Foto. Du kannst unten auch eines aus der Galerie wählen.',
+    message: 'Die App braucht sie nur fürs Foto. Du kannst auch die Galerie nutzen.',
     allow: 'Kamera erlauben',
     openSettings: 'Einstellungen öffnen',
   },
