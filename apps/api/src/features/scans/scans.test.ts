@@ -42,7 +42,12 @@ describe('a scan', () => {
     const { body } = await api.scanPhoto(await api.createUser(), { mode: 'quick', reply });
 
     expect(body.checks[0].reasons).toEqual([
-      { code: 'noProfile', level: 'notRated', seenAllergens: ['gluten', 'soybeans'] },
+      {
+        code: 'noProfile',
+        level: 'notRated',
+        seenAllergens: ['gluten', 'soybeans'],
+        containedAllergens: ['gluten', 'soybeans'],
+      },
     ]);
   });
 

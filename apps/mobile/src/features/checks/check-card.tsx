@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { Card } from '../../components/card.tsx';
-import { Row } from '../../components/layout.tsx';
+import { Column, Row } from '../../components/layout.tsx';
 import { useColors } from '../../theme/theme.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { AmountView } from './amount-view.tsx';
@@ -32,12 +32,28 @@ function getSubjectKey(finding: Finding): string {
   return isFromLongNote(finding) ? 'longNotes' : `subject:${finding.subject}`;
 }
 
-function SeenAllergens({ allergens }: { allergens: readonly EuAllergen[] }): ReactNode {
+function SeenAllergens({ reason }: { reason: Extract<Doubt, { code: 'noProfile' }> }): ReactNode {
+  const { seenAllergens, containedAllergens } = reason;
   const { t } = useTranslation('checks');
-  if (allergens.length === 0) return <AppText>{t('noSeenAllergens')}</AppText>;
+  if (seenAllergens.length === 0) return <AppText>{t('noSeenAllergens')}</AppText>;
 
-  const names = allergens.map((allergen) => t(`allergens.${allergen}`)).join(', ');
-  return <AppText variant="label">{t('seenAllergens', { names })}</AppText>;
+  const possibleAllergens = seenAllergens.filter(
+    (allergen) => !containedAllergens.includes(allergen),
+  );
+  const formatNames = (allergens: readonly EuAllergen[]): string =>
+    allergens.map((allergen) => t(`allergens.${allergen}`)).join(', ');
+  return (
+    <Column gap="xs">
+      {containedAllergens.length > 0 && (
+        <AppText variant="label">
+          {t('containedAllergens', { names: formatNames(containedAllergens) })}
+        </AppText>
+      )}
+      {possibleAllergens.length > 0 && (
+        <AppText>{t('possibleAllergens', { names: formatNames(possibleAllergens) })}</AppText>
+      )}
+    </Column>
+  );
 }
 
 function CheckedMedications({ medications }: { medications: readonly Medication[] }): ReactNode {
@@ -96,7 +112,7 @@ export function CheckCard({ result, renderFindingAction }: CheckCardProps): Reac
         </Fragment>
       ))}
       {!isAmountMostSevere && amountViews}
-      {noProfileReason && <SeenAllergens allergens={noProfileReason.seenAllergens} />}
+      {noProfileReason && <SeenAllergens reason={noProfileReason} />}
       <DoubtList doubts={reasons.filter(isDoubt)} isCollapsible={isWarningLevel(level)} />
       {medicationsReason && <CheckedMedications medications={medicationsReason.medications} />}
       {check === 'allergy' && (

@@ -17,8 +17,8 @@ function SubstituteTip({ substitute }: { substitute: Substitute }): ReactNode {
     <Row>
       <Icon source={ArrowRightLeft} color="accent" size={15} />
       <AppText variant="caption">
-        {substitute.kind === 'omit'
-          ? t('substitute.omit')
+        {substitute.kind !== 'replace'
+          ? t(`substitute.${substitute.kind}`)
           : t('substitute.replace', {
               food: substitute.food.name[language],
               replacedFood: substitute.replacedFood.name[language],
@@ -43,12 +43,20 @@ export function ItemFindings({ findings, renderAction }: ItemFindingsProps): Rea
   const substituteGroups = groupByKey(findings, ({ substitute }) => JSON.stringify(substitute));
   const pathTexts = findings
     .filter(hasHiddenSource)
-    .map(({ foodPath }) => foodPath.map(({ name }) => name[language]).join(' → '));
+    .map((finding) => listPathNames(finding).join(' → '));
+
+  /** The path of a likely ingredient starts at that ingredient, so its item is put first. */
+  function listPathNames({ evidence, subject, foodPath }: Finding): string[] {
+    const foodNames = foodPath.map(({ name }) => name[language]);
+    return evidence === 'likelyIngredient' ? [subject, ...foodNames] : foodNames;
+  }
 
   /** "pad thai → peanuts" would only repeat the sentence. */
   function hasHiddenSource(finding: Finding): boolean {
     const concernName = getConcernName(finding);
-    return finding.foodPath.slice(1).some(({ name }) => name[language] !== concernName);
+    return listPathNames(finding)
+      .slice(1)
+      .some((name) => name !== concernName);
   }
 
   function describeFindings(group: Group<Finding>): string {

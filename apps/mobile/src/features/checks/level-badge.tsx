@@ -6,6 +6,7 @@ import { AppText } from '../../components/app-text.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { Row } from '../../components/layout.tsx';
 import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
+import { groupResultsByLevel } from './group-results-by-level.ts';
 import { LEVEL_ICONS } from './level-icons.ts';
 
 /** A level is always word, icon and colour. */
@@ -22,27 +23,21 @@ export function LevelBadge({ level }: { level: CheckLevel }): ReactNode {
   );
 }
 
-/** For a list row: the highest level of `results`, and the checks that have it. */
+/** For a list row: each level of `results`, and the checks that have it. */
 export function LevelSummary({
-  results,
+  results = [],
 }: {
   results: readonly CheckResult[] | undefined;
 }): ReactNode {
   const { t } = useTranslation('checks');
-  const level = results?.[0]?.level;
-  if (!level) return null;
-
-  const checkNames = results
-    .filter((result) => result.level === level)
-    .map(({ check }) => t(`names.${check}`));
-  return (
-    <Row wraps style={styles.summary}>
+  return groupResultsByLevel(results).map(({ level, checks }) => (
+    <Row key={level} wraps style={styles.summary}>
       <LevelBadge level={level} />
       <AppText variant="caption" color="textMuted">
-        {checkNames.join(', ')}
+        {checks.map((check) => t(`names.${check}`)).join(', ')}
       </AppText>
     </Row>
-  );
+  ));
 }
 
 const styles = StyleSheet.create({

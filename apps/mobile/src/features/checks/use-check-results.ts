@@ -1,4 +1,4 @@
-import { type CheckResult, evaluateChecks, type Meal } from '@photo-calorie/domain';
+import { type CheckResult, evaluateChecks, hasAllergies, type Meal } from '@photo-calorie/domain';
 import { useMemo } from 'react';
 import { useAccount } from '../accounts/account-queries.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
@@ -8,4 +8,12 @@ export function useCheckResults(meal: Meal): CheckResult[] | undefined {
   const { profile } = useAccount();
   const catalog = useFoodCatalog();
   return useMemo(() => catalog && evaluateChecks(meal, profile, catalog), [meal, profile, catalog]);
+}
+
+/** For a list row. Without allergies, the allergy level would read as a rating of the whole meal. */
+export function useRowCheckResults(meal: Meal): CheckResult[] | undefined {
+  const { profile } = useAccount();
+  const results = useCheckResults(meal);
+  if (profile && hasAllergies(profile)) return results;
+  return results?.filter(({ check }) => check !== 'allergy');
 }

@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/button.tsx';
-import { useCheckResults } from '../checks/use-check-results.ts';
+import { useRowCheckResults } from '../checks/use-check-results.ts';
 import { diaryCollection } from './diary-collection.ts';
 import { EntryRow, useEntryTexts } from './entry-row.tsx';
 import { RowSyncStatus } from './row-sync-status.tsx';
@@ -12,7 +12,7 @@ import { RowSyncStatus } from './row-sync-status.tsx';
 function MealEntryRow({ entry, action }: { entry: MealEntry; action: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const { meal, scanId } = entry;
-  const checkResults = useCheckResults(meal);
+  const checkResults = useRowCheckResults(meal);
   return (
     <EntryRow
       entry={entry}

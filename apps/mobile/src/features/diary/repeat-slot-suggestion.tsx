@@ -12,12 +12,12 @@ import { useErrorToast } from '../../i18n/use-error-message.ts';
 import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
 import { useToday } from '../accounts/use-today.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
-import { useCheckResults } from '../checks/use-check-results.ts';
+import { useRowCheckResults } from '../checks/use-check-results.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { useCopyEntriesMutation } from './entry-mutations.ts';
 
 function SuggestedMeal({ meal }: { meal: Meal }): ReactNode {
-  const results = useCheckResults(meal);
+  const results = useRowCheckResults(meal);
   return (
     <Column>
       <AppText color="textMuted">{meal.name}</AppText>

@@ -18,7 +18,7 @@ export function DailyReferencesCard({ references }: { references: DailyReference
           <ProgressBar
             label={t(`references.${nutrient}`)}
             valueText={t('references.amount', {
-              amount: formatTotal(eatenGrams, 'g', 1),
+              amount: formatTotal(eatenGrams, 'g', 3),
               reference: formatAmount(referenceGrams, 'g'),
             })}
             ratio={eatenGrams.amount / referenceGrams}

@@ -5,6 +5,7 @@ import {
 } from '@photo-calorie/api/test/builders.ts';
 import { listEntries, saveEntries } from '@photo-calorie/api/test/diary-requests.ts';
 import { buildMeal } from '@photo-calorie/domain/test';
+import { screen } from '@testing-library/react-native';
 import { expectServerEntries, launchWithEntries } from '../../../test/diary-actions.ts';
 import { createMemberPhone, launchApp, launchAsMember } from '../../../test/launch-app.tsx';
 import { waitForOutboxSize } from '../../../test/sync-controls.ts';
@@ -44,6 +45,31 @@ describe('Home', () => {
     await launchWithEntries([buildMealEntry({ meal })]);
 
     await expectText('≤1,500');
+  });
+
+  it("shows a meal's possible allergen beside a more severe result of another check", async () => {
+    const meal = buildMeal([
+      { name: 'peanuts', confidence: 0.5, nutrientsPer100g: { sodiumMg: 900 } },
+    ]);
+
+    await launchWithEntries([buildMealEntry({ meal })], {
+      profile: { allergens: ['peanuts'], conditions: ['hypertension'] },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Critical' })).toHaveTextContent(
+      /Critical.*Blood pressure.*Noteworthy.*Allergies/,
+    );
+  });
+
+  it('shows no allergy level to a member without allergies', async () => {
+    const meal = buildMeal([{ confidence: 0.5, nutrientsPer100g: { sodiumMg: 900 } }]);
+
+    await launchWithEntries([buildMealEntry({ meal })], {
+      profile: { conditions: ['hypertension'] },
+    });
+
+    await expectText('Blood pressure');
+    expect(screen.queryByText('Allergies')).not.toBeOnTheScreen();
   });
 
   it('says when the target is limited', async () => {

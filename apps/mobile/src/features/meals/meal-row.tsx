@@ -2,7 +2,7 @@ import type { Meal } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/list-row.tsx';
 import { LevelSummary } from '../checks/level-badge.tsx';
-import { useCheckResults } from '../checks/use-check-results.ts';
+import { useRowCheckResults } from '../checks/use-check-results.ts';
 import { useMealKcalText } from './use-meal-kcal-text.ts';
 
 interface MealRowProps {
@@ -16,7 +16,7 @@ interface MealRowProps {
 /** A meal in a list, rated for the member's current profile. */
 export function MealRow({ meal, caption, onPress, action }: MealRowProps): ReactNode {
   const getKcalText = useMealKcalText();
-  const results = useCheckResults(meal);
+  const results = useRowCheckResults(meal);
   return (
     <ListRow
       title={meal.name}

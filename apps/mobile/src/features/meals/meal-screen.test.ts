@@ -190,6 +190,12 @@ describe('a check card', () => {
     await expectText('“soy sauce” contains wheat and gluten.');
   });
 
+  it('names the likely ingredient that causes a finding', async () => {
+    await openScanResult([{ likelyIngredients: ['soy sauce'] }], { allergens: ['wheat'] });
+
+    await expectText(/^rice → soy sauce/);
+  });
+
   it('names the items that contribute the most to an amount', async () => {
     const items = [
       { name: 'rice', sodiumMg: 9 },
@@ -233,6 +239,14 @@ describe('a check card', () => {
       expect(screen.queryAllByText(/^You have set no allergies/)).toHaveLength(expectedCount);
     },
   );
+});
+
+describe('the nutrient table', () => {
+  it('gives a small known amount of salt as a lower bound', async () => {
+    await openScanResult([{ sodiumMg: 12 }, { name: 'Xylqz', sodiumMg: null }]);
+
+    await expectText('at least 0.03 g');
+  });
 });
 
 describe('typing a meal', () => {

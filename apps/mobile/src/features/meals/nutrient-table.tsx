@@ -29,7 +29,7 @@ function NutrientRow({ label, total, unit = 'g', isIndented }: NutrientRowProps)
     <Row accessible wraps style={[styles.row, isIndented && styles.indentedRow]}>
       <AppText color={color}>{label}</AppText>
       <AppText color={color} variant={isIndented ? 'body' : 'label'} style={styles.amount}>
-        {formatTotal(total, unit, 1)}
+        {formatTotal(total, unit, 3)}
       </AppText>
     </Row>
   );

@@ -115,9 +115,10 @@ export const checks: typeof english = {
     unmatchedAllergen: 'Wir können {{quotes}} nur am Namen erkennen.',
     unknownAmount: 'Für {{quotes}} haben wir keinen Wert.',
     noProfile:
-      'Ohne deine Einwilligung können wir die Mahlzeit nicht für dich prüfen. Die Liste kann unvollständig sein.',
+      'Ohne deine Einwilligung können wir die Mahlzeit nicht für dich prüfen. Allergene können unentdeckt bleiben.',
   },
-  seenAllergens: 'Kann enthalten: {{names}}',
+  containedAllergens: 'Enthält: {{names}}',
+  possibleAllergens: 'Kann enthalten: {{names}}',
   noSeenAllergens: 'Wir haben keines der 14 Hauptallergene erkannt.',
   nutrients: {
     sodiumMg: 'Natrium',
@@ -141,6 +142,7 @@ export const checks: typeof english = {
   longNote: 'Der Begleittext nennt {{food}}; das deutet auf {{concern}} hin.',
   substitute: {
     replace: 'Ersatz für {{replacedFood}}: {{food}}',
+    cookThrough: 'Ganz durchgaren lassen',
     omit: 'Am besten weglassen',
   },
   nothingFound: 'In den aufgeführten Zutaten nichts gefunden.',

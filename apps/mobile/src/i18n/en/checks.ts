@@ -111,9 +111,10 @@ export const checks = {
     unmatchedAllergen: 'We can look for {{quotes}} only by name.',
     unknownAmount: 'We have no figure for {{quotes}}.',
     noProfile:
-      'Without your health consent we cannot check this meal for you. The list may be incomplete.',
+      'Without your health consent we cannot check this meal for you. We may have missed allergens.',
   },
-  seenAllergens: 'May contain: {{names}}',
+  containedAllergens: 'Contains: {{names}}',
+  possibleAllergens: 'May contain: {{names}}',
   noSeenAllergens: 'We saw none of the 14 main allergens.',
   nutrients: {
     sodiumMg: 'Sodium',
@@ -137,6 +138,7 @@ export const checks = {
   longNote: 'The accompanying text mentions {{food}}, which points to {{concern}}.',
   substitute: {
     replace: 'Instead of {{replacedFood}}: {{food}}',
+    cookThrough: 'Have it cooked through',
     omit: 'Leave it out',
   },
   nothingFound: 'Nothing found in the listed items.',
