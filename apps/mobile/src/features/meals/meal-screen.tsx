@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionScreen } from '../../components/action-screen.tsx';
 import { AppText } from '../../components/app-text.tsx';
+import { Button } from '../../components/button.tsx';
 import { Card } from '../../components/card.tsx';
 import { Column } from '../../components/layout.tsx';
 import { LoadingView } from '../../components/state-view.tsx';
@@ -31,7 +32,7 @@ import { UsualPortions } from './usual-portions.tsx';
 /** The result of a scan or a typed meal, and the editor of a logged one. Each edit re-rates it. */
 export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNode {
   const { meal: initialMeal, scanId, photoUri, remark } = route.params;
-  const { t } = useTranslation('meals');
+  const { t } = useTranslation(['meals', 'common']);
   const hasLargeText = useHasLargeText();
   const { consents, profile } = useAccount();
   const catalog = useFoodCatalog();
@@ -53,7 +54,7 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
     <ActionScreen
       aboveFooter={canSave && <SlotControl slot={slot} onSelect={setSlot} />}
       footer={
-        canSave && (
+        canSave ? (
           // Saving closes the screen, so it waits until the checks are shown.
           <SaveMealButton
             isDisabled={!results}
@@ -61,6 +62,8 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
             params={{ ...route.params, meal }}
             onSaved={closeScreen}
           />
+        ) : (
+          <Button label={t('common:done')} onPress={closeScreen} />
         )
       }
     >
@@ -68,7 +71,11 @@ export function MealScreen({ route, navigation }: ScreenProps<'Meal'>): ReactNod
         {profile && results && <CheckSummary meal={meal} profile={profile} results={results} />}
         {scanId && <UpgradeScanButton meal={meal} scanId={scanId} onUpgraded={enableAllChecks} />}
         <Card>
-          <MealHeader meal={meal} photoUri={photoUri} onRename={() => setIsRenaming(true)} />
+          <MealHeader
+            meal={meal}
+            photoUri={photoUri}
+            onRename={canSave ? () => setIsRenaming(true) : undefined}
+          />
           {!hasLargeText && <MacroFigures meal={meal} />}
           <PortionControl
             meal={meal}

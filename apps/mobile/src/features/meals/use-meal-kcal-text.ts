@@ -9,6 +9,6 @@ export function useMealKcalText(): (meal: Meal) => string {
   return ({ items, isPortionConfirmed }) => {
     const { kcal } = sumNutrients(items);
     const kcalText = formatTotal(kcal, 'kcal');
-    return kcal.isComplete && !isPortionConfirmed ? `${t('about')} ${kcalText}` : kcalText;
+    return kcal.isComplete && !isPortionConfirmed ? `${t('about')}\u00a0${kcalText}` : kcalText;
   };
 }

@@ -9,12 +9,14 @@ import { useHasLargeText } from '../../theme/theme.ts';
 import { useRecentMeals } from '../diary/diary-queries.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 
+const MIN_DIFFERENCE_RATIO = 0.15;
+
 interface UsualPortionsProps {
   meal: Meal;
   onChange: (meal: Meal) => void;
 }
 
-/** Offers the member's last confirmed portion for each item that has another weight. */
+/** Offers the member's last confirmed portion for each item whose weight clearly differs. */
 export function UsualPortions({ meal, onChange }: UsualPortionsProps): ReactNode {
   const { t } = useTranslation('meals');
   const { formatAmount } = useFormatters();
@@ -29,7 +31,8 @@ export function UsualPortions({ meal, onChange }: UsualPortionsProps): ReactNode
 
   return meal.items.map(({ name, grams }, index) => {
     const usualGrams = findUsualGrams(name);
-    if (usualGrams === undefined || usualGrams === grams) return null;
+    if (usualGrams === undefined) return null;
+    if (Math.abs(grams - usualGrams) <= usualGrams * MIN_DIFFERENCE_RATIO) return null;
     return (
       <Layout key={index} gap="sm" justify="space-between">
         <AppText variant="caption">{`${name}: ${formatAmount(grams, 'g', 1)}`}</AppText>

@@ -119,8 +119,8 @@ describe('scanning', () => {
   });
 
   it.each([
-    [{ errorCode: 'modelTimeout' }, 'The analysis took too long'],
-    [{ status: 'noFood' }, 'We found no food in this photo'],
+    [{ errorCode: 'modelTimeout' }, 'The analysis took too long.'],
+    [{ status: 'noFood' }, 'We found no food in this photo.'],
   ])('explains the failed reply %j', async (reply, expectedMessage) => {
     const { api } = await launchAsMember();
 
@@ -219,7 +219,16 @@ describe('a quick scan', () => {
     await photographMeal(api, buildDoneReply([{ name: 'soy sauce' }]));
 
     await expectHeading('Allergies: Not Rated');
-    await expectText('May contain: Gluten, Soy');
+    await expectText('Contains: Gluten, Soy');
+  });
+
+  it('is listed on Home without the health consent', async () => {
+    const { api } = await launchAsMember({ consents: { health: false }, profile: null });
+    await photographMeal(api, buildDoneReply());
+
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', { name: 'Boiled rice' })).toBeOnTheScreen();
   });
 
   it('closes without a question after an edit that cannot be saved', async () => {
@@ -283,6 +292,19 @@ describe('the scan history', () => {
     await pressButton('Boiled rice');
 
     await expectHeading('Allergies: Critical');
+  });
+
+  it("corrects the entry of today's scan instead of logging it twice", async () => {
+    const { api } = await launchAsMember();
+    await photographMeal(api, buildDoneReply([{ kcal: 312 }]));
+    await pressButton('Save to diary');
+    await pressButton('Scan history');
+    await pressButton('Boiled rice');
+
+    await pressControl('radio', '½×');
+    await pressButton('Save changes');
+
+    await expectText(/^Eaten: 156 kcal of/);
   });
 
   it('deletes a scan', async () => {

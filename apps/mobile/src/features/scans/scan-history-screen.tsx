@@ -1,68 +1,38 @@
-import type { ScanHistoryEntry } from '@photo-calorie/api-contract';
+import type { MealEntry, ScanHistoryEntry } from '@photo-calorie/api-contract';
+import { getCalendarDate } from '@photo-calorie/domain';
 import Camera from 'lucide-react-native/icons/camera';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/button.tsx';
-import { ListCard } from '../../components/card.tsx';
-import { QueryFallback } from '../../components/query-fallback.tsx';
-import { ListScreen } from '../../components/screen.tsx';
 import { StateView } from '../../components/state-view.tsx';
-import { useErrorToast } from '../../i18n/use-error-message.ts';
-import { useServices } from '../../services/services.ts';
+import { useAccount } from '../accounts/account-queries.ts';
+import { useToday } from '../accounts/use-today.ts';
+import { useDiaryDay } from '../diary/diary-queries.ts';
 import { ScanButton } from './scan-buttons.tsx';
-import { ScanHistoryRow } from './scan-history-row.tsx';
-import { useDeleteScanMutation, useScanHistoryQuery } from './scan-queries.ts';
-
-function DeleteScanButton({ scan }: { scan: ScanHistoryEntry }): ReactNode {
-  const { t } = useTranslation(['scans', 'common']);
-  const { showConfirmation } = useServices();
-  const showErrorToast = useErrorToast();
-  const deleteMutation = useDeleteScanMutation();
-
-  async function deleteScan(): Promise<void> {
-    const isConfirmed = await showConfirmation({
-      title: t('history.deleteTitle'),
-      message: t('history.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      cancelLabel: t('common:cancel'),
-    });
-    if (isConfirmed) deleteMutation.mutate(scan.id, { onError: showErrorToast });
-  }
-
-  return (
-    <IconButton
-      icon={Trash}
-      label={t('history.delete', { name: scan.meal.name })}
-      onPress={() => void deleteScan()}
-      isDisabled={deleteMutation.isPending}
-    />
-  );
-}
+import { ScanHistoryList } from './scan-history-list.tsx';
 
 export function ScanHistoryScreen(): ReactNode {
   const { t } = useTranslation('scans');
-  const historyQuery = useScanHistoryQuery();
+  const { timeZone } = useAccount();
+  const { day } = useDiaryDay(useToday());
 
-  const emptyState = (
-    <StateView icon={Camera} title={t('history.emptyTitle')} message={t('history.emptyMessage')}>
-      <ScanButton />
-    </StateView>
-  );
+  /** A scan that was taken and logged today is edited, not logged twice. An older one is a repeat. */
+  function findTodaysEntry({ id, createdAt }: ScanHistoryEntry): MealEntry | undefined {
+    if (getCalendarDate(new Date(createdAt), timeZone) !== day.date) return undefined;
+    return day.entries.filter((entry) => entry.type === 'meal').find(({ scanId }) => scanId === id);
+  }
 
   return (
-    <ListScreen
-      data={historyQuery.data}
-      renderItem={({ item: scan }) => (
-        <ListCard>
-          <ScanHistoryRow scan={scan} action={<DeleteScanButton scan={scan} />} />
-        </ListCard>
-      )}
-      onEndReached={() => {
-        if (historyQuery.hasNextPage && !historyQuery.isFetching) void historyQuery.fetchNextPage();
-      }}
-      ListEmptyComponent={historyQuery.data ? emptyState : <QueryFallback query={historyQuery} />}
-      ListFooterComponent={historyQuery.hasNextPage ? <QueryFallback query={historyQuery} /> : null}
+    <ScanHistoryList
+      findEntry={findTodaysEntry}
+      emptyView={
+        <StateView
+          icon={Camera}
+          title={t('history.emptyTitle')}
+          message={t('history.emptyMessage')}
+        >
+          <ScanButton />
+        </StateView>
+      }
     />
   );
 }

@@ -24,14 +24,17 @@ const PHOTO_FAILURES: readonly string[] = [
   'payloadTooLarge',
 ];
 
-function FailureNotice({ scanState: { scan, error } }: { scanState: ScanState }): ReactNode {
+function FailureNotice({ scanState }: { scanState: ScanState }): ReactNode {
+  const { request, scan, error } = scanState;
   const { t } = useTranslation('scans');
   const premium = usePremium();
   if (premium && getErrorCode(error) === 'quotaExceeded') {
     return <Notice message={t('readyToSend')} />;
   }
   if (scan?.status === 'failed') {
-    return <Notice isError title={t(`failures.${scan.failure}`)} message={t('notCounted')} />;
+    const failureText = t(`failures.${scan.failure}`);
+    if (premium || request?.mode === 'quick') return <Notice isError message={failureText} />;
+    return <Notice isError title={failureText} message={t('notCounted')} />;
   }
   if (getErrorCode(error) === 'networkError') {
     return (

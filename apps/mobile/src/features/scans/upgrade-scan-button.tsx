@@ -1,6 +1,7 @@
 import { listSkippedChecks, type Meal } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 import { Button } from '../../components/button.tsx';
 import { useErrorToast } from '../../i18n/use-error-message.ts';
 import { getErrorCode } from '../../services/app-error.ts';
@@ -27,7 +28,9 @@ export function UpgradeScanButton({ meal, scanId, onUpgraded }: UpgradeScanButto
     upgradeMutation.mutate(scanId, {
       onSuccess: onUpgraded,
       onError: (error) => {
-        if (getErrorCode(error) === 'quotaExceeded') openQuotaPaywall();
+        const errorCode = getErrorCode(error);
+        if (errorCode === 'quotaExceeded') openQuotaPaywall();
+        else if (errorCode === 'notFound') toast.error(t('upgradeUnavailable'));
         else showErrorToast(error);
       },
     });

@@ -28,7 +28,7 @@ export const home: typeof english = {
   },
   quickScans: {
     title: 'Schnellscans',
-    checksOffTitle: 'Deine Checks sind ausgeschaltet',
+    checksOffTitle: 'Deine Checks sind aus',
     checksOffMessage:
       'Ein Schnellscan zeigt Nährwerte und die Allergene, die wir erkennen. Für Checks, Tagebuch und Plan brauchen wir deine Einwilligung zu Gesundheitsdaten.',
     reviewConsent: 'Einwilligung ansehen',

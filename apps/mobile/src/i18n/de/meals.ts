@@ -50,7 +50,7 @@ export const meals: typeof english = {
   typed: {
     title: 'Mahlzeit eintippen',
     label: 'Was isst du?',
-    placeholder: '2 Scheiben Vollkornbrot mit Butter, 1 Apfel',
+    placeholder: '2 Scheiben Vollkornbrot mit Butter, 1\u00a0Apfel',
     hint: 'Du kannst auch eine Zeile aus der Speisekarte oder die Zutatenliste vom Etikett einfügen. Das geht offline und kostet keinen Scan.',
     check: 'Mahlzeit prüfen',
     empty: 'Gib mindestens ein Lebensmittel ein.',

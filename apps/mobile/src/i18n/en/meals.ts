@@ -48,7 +48,7 @@ export const meals = {
   typed: {
     title: 'Type a meal',
     label: 'What are you eating?',
-    placeholder: '2 slices of wholegrain bread with butter, 1 apple',
+    placeholder: '2 slices of wholegrain bread with butter, 1\u00a0apple',
     hint: 'You can also paste a line from a menu or the ingredients from a label. This works offline and uses no scan.',
     check: 'Check the meal',
     empty: 'Enter at least one food.',
