@@ -1,5 +1,6 @@
 import {
   convertSodiumToSaltGrams,
+  createPortionMeal,
   createRecipeMeal,
   EU_ALLERGENS,
   matchFoods,
@@ -15,9 +16,8 @@ const SERVING_LIMITS = {
   snack: { minKcal: 60, maxKcal: 400, maxSaltGrams: 2 },
 };
 
-const SOFT_EGG =
-  /Spiegelei|wachsweich|Carbonara|Hollandaise|bis das (?:Eiweiß|Weiße)|\bEier\b[^.]*(?:pochieren| [3-7] Minuten (?:kochen|braten))/i;
-const PINK_MEAT = /(?:innen|Kern) rosa|seite[^.,]* rosa braten/i;
+const UNDERCOOKED_SUFFIX = ', nicht durchgegart';
+const RAW_TRIGGERS = ['rawEgg', 'rawMeat', 'rawFish'];
 const PULSE = /bohnen|kichererbsen|linsen/i;
 const COOKED = /^gekochte |aus der Dose$/;
 
@@ -78,20 +78,19 @@ function listUnlistedAllergenFaults(itemMatches, stepNouns, listedNouns) {
     .map(({ noun }) => `the steps name "${noun}", whose allergen is in no ingredient`);
 }
 
-/** The pregnancy check reads the ingredients, so they must say what is not cooked through. */
-function listDonenessFaults(itemMatches, text) {
-  const hasTrigger = (trigger) => itemMatches.some((match) => match.triggerSources.has(trigger));
-  const hasEgg = itemMatches.some(({ food }) => ['egg', 'egg-yolk'].includes(food.id));
-  return [
-    hasEgg &&
-      SOFT_EGG.test(text) &&
-      !hasTrigger('rawEgg') &&
-      'an egg is served soft, which no ingredient line says',
-    PINK_MEAT.test(text) &&
-      !hasTrigger('rawMeat') &&
-      !hasTrigger('rawFish') &&
-      'meat or fish is served pink, which no ingredient line says',
-  ];
+function hasRawTrigger(name) {
+  return matchFoods(name, catalog).matches.some(({ triggerSources }) =>
+    RAW_TRIGGERS.some((trigger) => triggerSources.has(trigger)),
+  );
+}
+
+/** Reads the steps like those of an import. The lines must say what these leave undercooked. */
+function listDonenessFaults(recipe) {
+  return createPortionMeal({ ...recipe, sourceText: '' }, 1, catalog)
+    .items.filter(({ name }) => name.endsWith(UNDERCOOKED_SUFFIX))
+    .map(({ name }) => name.replace(UNDERCOOKED_SUFFIX, ''))
+    .filter((name) => !hasRawTrigger(name))
+    .map((name) => `"${name}" is not cooked through, which its ingredient line must say`);
 }
 
 /** A cook who takes dried beans for canned ones serves them raw, and raw beans are toxic. */
@@ -120,7 +119,7 @@ export function listRecipeFaults({ title, servings, mealSlots, ingredients, step
     ...meal.items.flatMap(listItemFaults),
     ...meal.items.flatMap(listPulseFaults),
     ...listServingFaults(meal, mealSlots[0]),
-    ...listDonenessFaults(itemMatches, `${title}. ${stepText}`),
+    ...listDonenessFaults({ title, servings, ingredients, steps }),
     ...listUnlistedAllergenFaults(itemMatches, stepNouns, listNouns(ingredients.join(' '))),
     isHeated && !/\d (?:Sekunde|Minute|Stunde)/.test(stepText) && 'the steps give no time',
     /ofen\b/i.test(stepText) && !/\d °C/.test(stepText) && 'the steps give no oven temperature',

@@ -2,8 +2,10 @@ export { isExcludingResult, rateRecipeMeal, type RecipeRating } from './exclusio
 export { createPortionMeal } from './portion-meal.ts';
 export * from './recipe-index.ts';
 export * from './recipe.ts';
+export { listRepeatedNoteFindings } from './repeated-note-findings.ts';
 export { scaleStep } from './scale-step.ts';
 export * from './search-recipes.ts';
 export * from './source-doubts.ts';
+export { splitStepSentences } from './step-sentences.ts';
 export * from './substitutions.ts';
 export { type ScaledLine, scaleIngredientLines } from './scale-ingredient-lines.ts';

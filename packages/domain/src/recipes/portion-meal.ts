@@ -3,6 +3,7 @@ import { splitByLength } from '../ingredients/text-length.ts';
 import { createRecipeMeal } from '../meals/create-recipe-meal.ts';
 import { scaleMeal } from '../meals/edit-meal.ts';
 import { MAX_MEAL_NOTE_LENGTH, type Meal } from '../meals/meal.ts';
+import { markUndercookedItems } from './mark-undercooked-items.ts';
 import { isImportedRecipe, type Recipe } from './recipe.ts';
 
 // Notes are cut at spaces. Without one after each separator, a cut could divide a food's name.
@@ -21,5 +22,9 @@ export function listSourceNotes(recipe: Recipe): string[] {
 export function createPortionMeal(recipe: Recipe, portion: number, catalog: FoodCatalog): Meal {
   const { title, servings, ingredients } = recipe;
   const { meal } = createRecipeMeal({ title, servings, ingredientLines: ingredients }, catalog);
-  return scaleMeal({ ...meal, notes: [...meal.notes, ...listSourceNotes(recipe)] }, portion);
+  // The lines of a curated recipe state the doneness themselves.
+  const items = isImportedRecipe(recipe)
+    ? markUndercookedItems(meal.items, recipe, catalog)
+    : meal.items;
+  return scaleMeal({ ...meal, items, notes: [...meal.notes, ...listSourceNotes(recipe)] }, portion);
 }

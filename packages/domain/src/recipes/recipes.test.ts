@@ -5,6 +5,7 @@ import { mealSchema } from '../meals/meal.ts';
 import { rateRecipeMeal } from './exclusions.ts';
 import { createPortionMeal } from './portion-meal.ts';
 import { createRecipeIndex } from './recipe-index.ts';
+import { listRepeatedNoteFindings } from './repeated-note-findings.ts';
 import { scaleIngredientLines } from './scale-ingredient-lines.ts';
 import { scaleStep } from './scale-step.ts';
 import { searchRecipes } from './search-recipes.ts';
@@ -66,6 +67,28 @@ describe('the source doubts of an import', () => {
     const doubts = listSourceDoubts(checks, recipe, createPortionMeal(recipe, 1, catalog));
 
     expect(doubts.map(({ subject }) => subject)).toEqual(expectedSubjects);
+  });
+});
+
+describe('the repeated note findings of an import', () => {
+  it.each([
+    [
+      'are all that an ingredient has too',
+      '50 g Erdnüsse',
+      ['Reis mit Erdnüssen', 'Dazu Erdnüsse'],
+    ],
+    ['leave the first one that no ingredient has', '50 g Reis', ['Dazu Erdnüsse']],
+  ])('%s', (_, line, expectedSubjects) => {
+    const recipe = buildRecipe({
+      title: 'Reis mit Erdnüssen',
+      ingredients: [line],
+      sourceText: 'Dazu Erdnüsse',
+    });
+    const [{ reasons }] = rateRecipe(recipe, { allergens: ['peanuts'] }).checks;
+
+    expect(listRepeatedNoteFindings(reasons).map(({ subject }) => subject)).toEqual(
+      expectedSubjects,
+    );
   });
 });
 
@@ -181,6 +204,8 @@ describe('a doubled step', () => {
     'In 4 gleiche, 2 cm dicke Stücke teilen und bei 200 °C 20 Minuten backen.',
     'Je 1 TL Füllung daraufsetzen.',
     'Auf jedes Blatt Teig 1 TL Füllung setzen.',
+    'In jede Portion eine Mulde drücken, 1 TL Füllung hineingeben.',
+    'Jede Kugel ausrollen, dünn ausziehen und mit 1 EL Öl beträufeln.',
     'Für eine Portion 85 g Müsli abwiegen.',
   ])('leaves "%s" unchanged', (step) => {
     expect(scaleStep(step, 2, formatAmount)).toBe(step);

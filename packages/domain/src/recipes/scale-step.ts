@@ -5,7 +5,8 @@ import { scaleDisplayAmount } from './scale-ingredient-lines.ts';
 const MEASURED_AMOUNT =
   /(?:\d \d\/\d|\d+(?:[,/]\d+)?) (?:g|kg|ml|l|Liter|EL|TL|Prisen?)(?=[ ,.]|$)/g;
 /** "Je 1 TL Füllung" is the amount for one piece, however many pieces there are. */
-const PER_PIECE_CLAUSE = /\b(?:je|jeweils|jede[mnrs]?|eine Portion)\b[^,.\d]*$/i;
+const PER_PIECE_CLAUSE =
+  /\b(?:je|jeweils|pro|eine Portion)\b[^,.\d]*$|\bjede[mnrs]?\b(?! Seite)[^.]*$/i;
 
 /** Multiplies the weights, volumes and spoons in a German step by `factor`, but no count or time. */
 export function scaleStep(

@@ -14,6 +14,7 @@ import type { HealthProfile } from '../profiles/profile.ts';
 import { createPortionMeal } from './portion-meal.ts';
 import type { Recipe } from './recipe.ts';
 import { roundQuantity } from './scale-ingredient-lines.ts';
+import { toPerishableFood } from './step-doneness.ts';
 
 // The purpose decides how much of a fat is eaten, so the new line keeps it.
 const PURPOSE = / (?:zum \p{L}+en|for \w+ing)$/u;
@@ -54,6 +55,12 @@ export function applySubstitutions(
     substitutions.reduce((text, substitution) => substituteLine(text, substitution, catalog), line),
   );
   return { ...recipe, ingredients };
+}
+
+/** The steps do not cook the fresh salmon that replaces smoked salmon, so the recipe must say it. */
+export function addsUncookedFood({ foodId }: Substitution, catalog: FoodCatalog): boolean {
+  const food = catalog.findFood(foodId);
+  return !!food && toPerishableFood(food) !== null;
 }
 
 /** An import's caption is not rewritten, so the findings in it remain. */

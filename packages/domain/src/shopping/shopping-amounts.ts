@@ -12,6 +12,7 @@ const DIVISIBLE_UNITS: IngredientUnit[] = [...METRIC_UNITS, 'teaspoon', 'tablesp
 const MAX_FRACTIONAL_QUANTITY = 10;
 const FRACTION_STEP = 0.25;
 const METRIC_STEP = 5;
+const TEASPOONS_PER_TABLESPOON = 3;
 const EXACT_FRACTION_DIGITS = 6;
 /** The ingredient parser reads some units only before a name, and "cloves" only before this one. */
 const PLACEHOLDER_NAME = 'garlic';
@@ -47,10 +48,17 @@ function roundUpQuantity(quantity: number, unit: IngredientUnit): number {
   return Math.max(Math.ceil(exactQuantity / step), 1) * step;
 }
 
-/** Sums each unit separately, then rounds up to what one can buy or measure. */
+function convertTeaspoons(line: ShoppingLine): ShoppingLine {
+  if (line.unit !== 'teaspoon' || line.quantity === null) return line;
+  return { ...line, unit: 'tablespoon', quantity: line.quantity / TEASPOONS_PER_TABLESPOON };
+}
+
+/** Sums each unit, and both kinds of spoon as one, then rounds up to what one can buy or measure. */
 export function sumShoppingAmounts(lines: readonly ShoppingLine[]): ShoppingAmount[] {
+  const hasTablespoons = lines.some(({ unit }) => unit === 'tablespoon');
+  const summedLines = hasTablespoons ? lines.map(convertTeaspoons) : lines;
   return INGREDIENT_UNITS.flatMap((unit) => {
-    const unitLines = lines.filter((line) => line.unit === unit);
+    const unitLines = summedLines.filter((line) => line.unit === unit);
     const quantity = unitLines.reduce((sum, line) => sum + (line.quantity ?? 0), 0);
     if (quantity === 0) return [];
 

@@ -6,7 +6,7 @@ import { tidyPunctuation } from '../ingredients/punctuation.ts';
 import { removeVagueAmounts } from '../ingredients/vague-amounts.ts';
 import type { Meal } from '../meals/meal.ts';
 import { mapNutrients } from '../nutrients/nutrients.ts';
-import type { HealthProfile } from '../profiles/profile.ts';
+import { hasAllergies, type HealthProfile } from '../profiles/profile.ts';
 import { identifyProduct, type ProductIdentity } from './identify-product.ts';
 import { findPackagedProduct, type PackagedProduct } from './packaged-product.ts';
 import type { ShoppingLine } from './shopping-line.ts';
@@ -16,7 +16,7 @@ interface UnratedProduct extends ProductIdentity {
 }
 
 export interface ShoppingProduct extends UnratedProduct {
-  /** Null for an unpackaged food with nothing to report. */
+  /** Null with nothing to report on an unpackaged food, or to a member without allergies. */
   allergyResult: CheckResult | null;
 }
 
@@ -49,6 +49,8 @@ function rateProduct(
   const [result = null] = evaluateChecks(createProductMeal(name), profile, catalog);
   const isUnremarkable = result?.level === 'unremarkable';
   if (isPackaged === false) return isUnremarkable || !profile ? null : result;
+  // Without allergies, a green level could only be mistaken for that of another check.
+  if (isPackaged && isUnremarkable && profile && !hasAllergies(profile)) return null;
   if (!isUnremarkable || packagedProduct) return result;
 
   // The catalog's cucumber says nothing about the mustard in a jar of them.

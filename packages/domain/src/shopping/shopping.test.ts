@@ -203,6 +203,7 @@ describe('mergeShoppingLines', () => {
     [['112,5 g Reis'], 115],
     [['454 g Reis'], 454],
     [['1/3 TL Zimt'], 0.5],
+    [['2 EL Rapsöl', '3 TL Rapsöl'], 3],
   ])('rounds the sum of %j up to %d', (texts, quantity) => {
     expect(listEntries(texts)).toMatchObject([{ amounts: [{ quantity }] }]);
   });
@@ -238,6 +239,8 @@ describe('allergy levels', () => {
     ['Zucker', ['soybeans'], 'unremarkable'],
     ['Xylofrobs', ['soybeans'], 'notRated'],
     ['Xylofrobs', [], 'notRated'],
+    ['Salami', [], undefined],
+    ['1 Glas Gurken', [], undefined],
     ['1 Glas Gurken', ['mustard'], 'notRated'],
     ['1 Dose Hering', ['milk'], 'notRated'],
     ['1 Dose Hering', ['fish'], 'critical'],

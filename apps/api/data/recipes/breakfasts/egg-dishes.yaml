@@ -217,7 +217,7 @@
   mealSlots: [breakfast]
   tags: [german]
   ingredients:
-    - 4 Eier
+    - 4 Eier (weich serviert)
     - 3 Scheiben glutenfreies Brot
     - 12 g Butter
     - 1 Prise Salz

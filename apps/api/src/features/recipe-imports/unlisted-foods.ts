@@ -1,8 +1,6 @@
-import { type FoodCatalog, matchFoods } from '@photo-calorie/domain';
+import { type FoodCatalog, matchFoods, splitStepSentences } from '@photo-calorie/domain';
 import type { ParsedRecipe } from '../../adapters/vision-model/parse-recipe.ts';
 import { cleanText } from './clean-text.ts';
-
-const SENTENCE_BOUNDARY = /(?<=[.!?]) (?=\p{Lu})/u;
 
 /** Lists the title and the steps' sentences that name a food which the ingredient list lacks. */
 export function listSentencesWithUnlistedFoods(
@@ -13,7 +11,7 @@ export function listSentencesWithUnlistedFoods(
     matchFoods(cleanText(text), catalog).matches.map(({ food }) => food.id);
 
   const listedFoodIds = new Set(ingredients.flatMap(listFoodIds));
-  return [title, ...steps.flatMap((step) => step.split(SENTENCE_BOUNDARY))].filter((sentence) =>
+  return [title, ...splitStepSentences(steps)].filter((sentence) =>
     listFoodIds(sentence).some((foodId) => !listedFoodIds.has(foodId)),
   );
 }

@@ -1,11 +1,17 @@
 import { type ClientPlanEntry, getClientPlanRoute } from '@photo-calorie/api-contract';
-import { type CalendarDate, getPlanWeekStarts, listPlanDates } from '@photo-calorie/domain';
+import {
+  type CalendarDate,
+  getPlanWeekStarts,
+  isExcludingResult,
+  listPlanDates,
+} from '@photo-calorie/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { Screen } from '../../components/screen.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { PlanDayCard } from '../meal-plans/plan-day-card.tsx';
 import { usePlanDate } from '../meal-plans/use-plan-date.ts';
 import { WeekControl } from '../meal-plans/week-control.tsx';
@@ -22,19 +28,29 @@ function PlanDays({
   entries: ClientPlanEntry[];
 }): ReactNode {
   const { t } = useTranslation('coaches');
+  const { formatDate } = useFormatters();
   if (entries.length === 0) {
     return <EmptyCategoryView grant="mealPlan" message={t('client.noPlan')} />;
   }
 
+  const dates = listPlanDates(weekStart);
+  const flaggedDateTexts = dates
+    .filter((date) =>
+      entries.some((entry) => entry.date === date && entry.checks?.some(isExcludingResult)),
+    )
+    .map((date) => formatDate(date, 'full'));
   return (
     <>
+      {flaggedDateTexts.length > 0 && (
+        <Notice isError title={t('client.flaggedDays')} message={flaggedDateTexts.join('\n')} />
+      )}
       {entries.some(({ portion }) => portion === undefined) && (
         <Notice icon={Lock} message={t('client.noPortions')} />
       )}
       {entries.some(({ checks }) => !checks) && (
         <Notice icon={Lock} message={t('client.noChecks')} />
       )}
-      {listPlanDates(weekStart).map((date) => (
+      {dates.map((date) => (
         <PlanDayCard key={date} date={date} entries={entries} />
       ))}
     </>

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { generateMealPlanRoute, saveLabValuesRoute } from '@photo-calorie/api-contract';
+import {
+  generateMealPlanRoute,
+  saveLabValuesRoute,
+  savePlannedMealRoute,
+} from '@photo-calorie/api-contract';
 import {
   buildExerciseEntry,
   buildMealEntry,
@@ -181,6 +185,26 @@ describe('the client view', () => {
     await pressButton('Meal plan');
 
     await expectText(/^Calories are for one serving/);
+  });
+
+  it('points out a planned meal that does not fit the checks', async () => {
+    const { api, member, coach } = await startApiWithLink(['mealPlan', 'profileConditions'], {
+      profile: { conditions: ['pregnancy'] },
+    });
+    await api.callRouteAs(member, savePlannedMealRoute, {
+      body: {
+        date: '2027-07-11',
+        slot: 'breakfast',
+        recipeId: 'eier-im-glas-mit-kresse',
+        portion: 1,
+        substitutions: [],
+      },
+    });
+    await openClient(api, coach);
+
+    await pressButton('Meal plan');
+
+    await expectText('Not every meal fits the checks');
   });
 
   it('lists the conditions', async () => {

@@ -28,14 +28,19 @@ import { useRefreshControl } from './use-refresh-control.tsx';
 
 const MIN_SEARCHABLE_CLIENT_COUNT = 6;
 
+/** Sorts by name, with the clients who share nothing at the end. */
 function searchClients(
   clients: readonly Client[],
   searchText: string,
   language: Language,
 ): Client[] {
-  return clients
+  const matchingClients = clients
     .filter(({ displayName }) => matchesSearchText(displayName, searchText))
     .sort((left, right) => left.displayName.localeCompare(right.displayName, language));
+  return [
+    ...matchingClients.filter(({ grants }) => grants.length > 0),
+    ...matchingClients.filter(({ grants }) => grants.length === 0),
+  ];
 }
 
 function ClientRow({ client, onPress }: { client: Client; onPress: () => void }): ReactNode {

@@ -1,4 +1,5 @@
 import type { MealPlan } from '@photo-calorie/api-contract';
+import { toMealSlot } from '@photo-calorie/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Search from 'lucide-react-native/icons/search';
@@ -26,7 +27,7 @@ export function MealPlanScreen(): ReactNode {
   const { t } = useTranslation(['mealPlans', 'recipes', 'shopping']);
   const navigation = useNavigation();
   const dateState = usePlanDate();
-  const { today, date, weekStart, selectDate } = dateState;
+  const { today, date, week, weekStart, selectDate, selectWeek } = dateState;
   const query = useMealPlanQuery(weekStart);
   const ratedMeals = useRatedMeals(query.data?.meals);
   const todayDiary = useDiaryDay(today);
@@ -45,6 +46,10 @@ export function MealPlanScreen(): ReactNode {
 
   function renderMainAction(plan: MealPlan): ReactNode {
     if (!plan.isGenerated) return <GeneratePlanButton plan={plan} keptSlots={keptSlots} />;
+    const hasRemainingMainMeal = remainingEntries.some(({ slot }) => toMealSlot(slot) !== 'snack');
+    if (week === 'current' && ratedMeals && !hasRemainingMainMeal) {
+      return <Button label={t('showNextWeek')} onPress={() => selectWeek('next')} />;
+    }
     return <Button label={t('shop.label')} onPress={() => setIsShopSheetOpen(true)} />;
   }
 

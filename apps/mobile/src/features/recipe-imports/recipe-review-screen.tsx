@@ -75,7 +75,7 @@ export function RecipeReviewScreen({ route, navigation }: ScreenProps<'RecipeRev
         origin={draft.origin}
         unresolvedLines={serving?.unresolvedLines}
       />
-      <StepsSection steps={draft.steps} substitutionNames={[]} />
+      <StepsSection steps={draft.steps} />
       <MealSlotsField {...fieldProps} />
       {hasNutrients && (
         <Column gap="sm">

@@ -18,7 +18,11 @@ export function PortionFigures({ meal }: { meal: Meal }): ReactNode {
   return (
     <Row accessible justify="space-between" wraps>
       <Row align="baseline" gap="xs" wraps style={isStacked && styles.fullWidth}>
-        {!totals.kcal.isComplete && <AppText color="textMuted">{t('atLeast')}</AppText>}
+        {!totals.kcal.isComplete && (
+          <AppText color="textMuted" style={hasLargeText && styles.fullWidth}>
+            {t('atLeast')}
+          </AppText>
+        )}
         <AppText variant="numeral">{formatNumber(totals.kcal.amount)}</AppText>
         <AppText color="textMuted">kcal</AppText>
       </Row>

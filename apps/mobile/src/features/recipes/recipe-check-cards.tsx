@@ -1,6 +1,7 @@
 import {
   type CheckResult,
   type Finding,
+  listRepeatedNoteFindings,
   listSourceDoubts,
   type Meal,
   type Recipe,
@@ -31,7 +32,8 @@ export function RecipeCheckCards({
   );
 
   return results.map((result) => {
-    const reasons = result.reasons.filter((reason) => !sourceDoubts.includes(reason));
+    const hiddenReasons = [...sourceDoubts, ...listRepeatedNoteFindings(result.reasons)];
+    const reasons = result.reasons.filter((reason) => !hiddenReasons.includes(reason));
     return (
       <Fragment key={result.check}>
         <CheckCard result={{ ...result, reasons }} renderFindingAction={renderFindingAction} />

@@ -1,8 +1,15 @@
-import type { CheckResult, Finding, FoodCatalog, Substitution } from '@photo-calorie/domain';
+import {
+  addsUncookedFood,
+  type CheckResult,
+  type Finding,
+  type FoodCatalog,
+  type Substitution,
+} from '@photo-calorie/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/app-text.tsx';
 import { Button, IconButton } from '../../components/button.tsx';
 import { ListCard } from '../../components/card.tsx';
 import { ListRow } from '../../components/list-row.tsx';
@@ -84,7 +91,11 @@ export function AppliedSubstitutions({
               onPress={() => onChange(substitutions.filter((other) => other !== substitution))}
             />
           }
-        />
+        >
+          {addsUncookedFood(substitution, catalog) && (
+            <AppText variant="captionStrong">{t('substitution.cookThrough')}</AppText>
+          )}
+        </ListRow>
       ))}
     </ListCard>
   );

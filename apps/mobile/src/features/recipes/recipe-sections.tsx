@@ -17,7 +17,6 @@ import { SPACING, TEXT_STYLES, useHasLargeText } from '../../theme/theme.ts';
 import { LevelSummary } from '../checks/level-badge.tsx';
 import { QuantityStepper } from './quantity-stepper.tsx';
 import { RecipePlate } from './recipe-plate.tsx';
-import type { SubstitutionNames } from './substitution-names.ts';
 import { useAmountText } from './use-amount-text.ts';
 import { useRecipeTexts } from './use-recipe-texts.ts';
 
@@ -100,21 +99,22 @@ export function IngredientsSection({
 interface StepsSectionProps {
   steps: readonly string[];
   description?: string;
-  substitutionNames: readonly SubstitutionNames[];
+  substitutionNotes?: readonly string[];
 }
 
 export function StepsSection({
   steps,
   description,
-  substitutionNames,
+  substitutionNotes = [],
 }: StepsSectionProps): ReactNode {
   const { t } = useTranslation('recipes');
   if (steps.length === 0) return null;
 
-  const notes = substitutionNames.map((names) => t('substitution.stepNote', { ...names }));
   return (
     <Section title={t('steps')} description={description}>
-      {notes.length > 0 && <Notice icon={ArrowRightLeft} message={notes.join('\n')} />}
+      {substitutionNotes.length > 0 && (
+        <Notice icon={ArrowRightLeft} message={substitutionNotes.join('\n')} />
+      )}
       <Card style={styles.steps}>
         {steps.map((step, index) => (
           <Row key={index} accessible align="flex-start">

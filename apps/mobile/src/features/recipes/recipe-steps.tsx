@@ -1,4 +1,5 @@
 import {
+  addsUncookedFood,
   type FoodCatalog,
   isImportedRecipe,
   type Recipe,
@@ -38,13 +39,16 @@ export function RecipeSteps({
     servings: formatPortion(recipe.servings),
   });
 
+  function describeSubstitution(substitution: Substitution): string {
+    const key = addsUncookedFood(substitution, catalog) ? 'uncookedStepNote' : 'stepNote';
+    return t(`substitution.${key}`, { ...getSubstitutionNames(substitution, 'de', catalog) });
+  }
+
   return (
     <StepsSection
       steps={steps}
       description={factor === 1 ? undefined : description}
-      substitutionNames={substitutions.map((substitution) =>
-        getSubstitutionNames(substitution, 'de', catalog),
-      )}
+      substitutionNotes={substitutions.map(describeSubstitution)}
     />
   );
 }

@@ -122,6 +122,15 @@ describe('an applied substitute', () => {
     await expectText('Use Haferdrink wherever the steps say Milch.');
   });
 
+  it('that is raw meat comes with the instruction to cook it', async () => {
+    await openPlan({ ingredients: ['200 g Lachs'], profile: { allergens: ['fish'] } });
+    await pressButton(/Tomatenreis/);
+
+    await pressButton('Use chicken breast');
+
+    await expectText('Use Hähnchenbrust wherever the steps say Lachs, and cook it through.');
+  });
+
   it('goes on the shopping list', async () => {
     const { callRoute } = await applySubstitute();
 

@@ -5,7 +5,7 @@ import {
   toFoodReference,
 } from '@photo-calorie/domain';
 
-export interface SubstitutionNames {
+interface SubstitutionNames {
   food: string;
   replacedFood: string;
 }

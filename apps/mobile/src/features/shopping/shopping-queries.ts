@@ -10,7 +10,6 @@ import {
   type ShoppingEntry,
   type ShoppingLine,
 } from '@photo-calorie/domain';
-import { useNavigation } from '@react-navigation/native';
 import {
   useMutation,
   type UseMutationResult,
@@ -29,6 +28,7 @@ import { useSession } from '../../services/session/session.ts';
 import { useAccount } from '../accounts/account-queries.ts';
 import { useFoodCatalog } from '../foods/use-food-catalog.ts';
 import { SHOPPING_LIST_QUERY_KEY, shoppingCollection } from './shopping-collection.ts';
+import { useOpenListAction } from './use-open-list-action.tsx';
 
 export type ListEntry = ShoppingEntry<ShoppingItem>;
 
@@ -114,16 +114,9 @@ export function useAddToShoppingListMutation(): UseMutationResult<
   readonly ShoppingLine[]
 > {
   const { t } = useTranslation('shopping');
-  const navigation = useNavigation();
   const saveLines = useSaveShoppingLines();
   const showError = useErrorToast();
-  const action = {
-    label: t('openList'),
-    onClick: () => {
-      toast.dismiss();
-      navigation.navigate('ShoppingList');
-    },
-  };
+  const action = useOpenListAction();
 
   return useMutation({
     mutationFn: saveLines,

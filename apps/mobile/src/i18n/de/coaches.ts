@@ -92,6 +92,7 @@ export const coaches: typeof english = {
       'Scans zeigen, was auf dem Foto erkannt wurde. Korrekturen des Mitglieds stehen nur im Tagebuch.',
     noScans: 'Bisher wurde keine Mahlzeit gescannt.',
     noLabValues: 'Bisher wurde kein Laborwert gespeichert.',
+    flaggedDays: 'Nicht jede Mahlzeit passt zu den Checks',
     noPlan: 'Für diese Woche ist nichts geplant.',
     noProfile: 'Das Profil ist noch nicht eingerichtet.',
     noPortions:

@@ -21,6 +21,7 @@ export const mealPlans: typeof english = {
     message: 'Sieben Tage Rezepte für dein Kalorienziel, deinen Geschmack und alle deine Checks.',
   },
   generate: 'Meine Woche planen',
+  showNextWeek: 'Zur nächsten Woche',
   regenerate: {
     label: 'Woche neu planen',
     title: 'Geplante Mahlzeiten ersetzen?',

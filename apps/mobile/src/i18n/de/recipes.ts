@@ -44,6 +44,8 @@ export const recipes: typeof english = {
     applied: '{{food}} statt {{replacedFood}}',
     sameWeight: 'Bei gleichem Gewicht. Pass die Menge beim Kochen an.',
     stepNote: 'In allen Schritten: {{food}} statt {{replacedFood}}.',
+    uncookedStepNote: 'In allen Schritten: {{food}} statt {{replacedFood}}, ganz durchgegart.',
+    cookThrough: 'Ganz durchgaren, auch wenn es nicht in den Schritten steht.',
   },
   disclaimer:
     'Dieses Rezept hat ein KI-Modell geschrieben, probegekocht wurde es nicht. Nährwerte und Checks sind aus den Zutaten für deine Portion berechnet.',

@@ -85,6 +85,7 @@ export const coaches = {
       'Scans show what was recognized in the photo. The client’s corrections are only in the diary.',
     noScans: 'No meal has been scanned yet.',
     noLabValues: 'No lab value has been saved yet.',
+    flaggedDays: 'Not every meal fits the checks',
     noPlan: 'Nothing is planned for this week.',
     noProfile: 'The profile is not set up yet.',
     noPortions:

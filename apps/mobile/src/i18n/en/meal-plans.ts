@@ -19,6 +19,7 @@ export const mealPlans = {
     message: 'Seven days of recipes for your calorie target, your taste and all of your checks.',
   },
   generate: 'Plan my week',
+  showNextWeek: 'Go to next week',
   regenerate: {
     label: 'Plan the week again',
     title: 'Replace the planned meals?',

@@ -41,6 +41,8 @@ export const recipes = {
     applied: 'With {{food}} instead of {{replacedFood}}',
     sameWeight: 'At the same weight. Adjust it as you cook.',
     stepNote: 'Use {{food}} wherever the steps say {{replacedFood}}.',
+    uncookedStepNote: 'Use {{food}} wherever the steps say {{replacedFood}}, and cook it through.',
+    cookThrough: 'Cook it through, even if the steps do not.',
   },
   disclaimer:
     'An AI model wrote this recipe, and nobody has test-cooked it. Nutrients and checks are calculated from the ingredients, for your portion.',
