@@ -11,51 +11,58 @@ import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Notice } from './notice.tsx';
 
-/**
- * Shows that a record is not synced yet, or why the API rejected it; nothing without `write`.
- * It can contain buttons, so put it beside a pressable row, not inside it.
- */
-export function SyncStatus({ write }: { write: OutboxWrite | undefined }): ReactNode {
+/** Shows why the API rejected the first of `writes`, and retries or discards all of them. */
+export function RejectedWritesNotice({ writes }: { writes: readonly OutboxWrite[] }): ReactNode {
   const { t } = useTranslation(['common', 'errors']);
   const { outbox } = useSession();
   const { showConfirmation } = useServices();
   const showError = useErrorToast();
-  if (!write) return null;
+  const rejection = writes[0]?.rejection;
+  if (!rejection) return null;
 
-  async function confirmDiscard(rejectedWrite: OutboxWrite): Promise<void> {
+  async function confirmDiscard(): Promise<void> {
     const isConfirmed = await showConfirmation({
       title: t('sync.discardTitle'),
       message: t('sync.discardMessage'),
       confirmLabel: t('sync.discard'),
       cancelLabel: t('cancel'),
     });
-    if (isConfirmed) await outbox.discardWrite(rejectedWrite);
+    if (isConfirmed) await Promise.all(writes.map(outbox.discardWrite));
   }
 
-  if (!write.rejection) {
-    return (
-      <Row gap="xs">
-        <Icon source={CloudOff} color="textMuted" size={14} />
-        <AppText variant="caption" color="textMuted">
-          {t('sync.pending')}
-        </AppText>
-      </Row>
-    );
-  }
   return (
-    <Notice isError title={t('sync.rejected')} message={t(`errors:${write.rejection}`)}>
+    <Notice isError title={t('sync.rejected')} message={t(`errors:${rejection}`)}>
       <Row justify="flex-end" wraps>
         <Button
           variant="destructive"
           label={t('sync.discard')}
-          onPress={() => void confirmDiscard(write).catch(showError)}
+          onPress={() => void confirmDiscard().catch(showError)}
         />
         <Button
           variant="text"
           label={t('retry')}
-          onPress={() => void outbox.retryWrite(write).catch(showError)}
+          onPress={() => void Promise.all(writes.map(outbox.retryWrite)).catch(showError)}
         />
       </Row>
     </Notice>
+  );
+}
+
+/**
+ * Shows that a record is not synced yet, or why the API rejected it; nothing without `write`.
+ * It can contain buttons, so put it beside a pressable row, not inside it.
+ */
+export function SyncStatus({ write }: { write: OutboxWrite | undefined }): ReactNode {
+  const { t } = useTranslation();
+  if (!write) return null;
+  if (write.rejection) return <RejectedWritesNotice writes={[write]} />;
+
+  return (
+    <Row gap="xs">
+      <Icon source={CloudOff} color="textMuted" size={14} />
+      <AppText variant="caption" color="textMuted">
+        {t('sync.pending')}
+      </AppText>
+    </Row>
   );
 }

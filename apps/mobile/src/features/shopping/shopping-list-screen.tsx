@@ -10,7 +10,7 @@ import { Notice } from '../../components/notice.tsx';
 import { QueryFallback } from '../../components/query-fallback.tsx';
 import { ScreenFrame } from '../../components/screen.tsx';
 import { StateView } from '../../components/state-view.tsx';
-import { SyncStatus } from '../../components/sync-status.tsx';
+import { RejectedWritesNotice, SyncStatus } from '../../components/sync-status.tsx';
 import type { ScreenProps } from '../../navigation/root-stack.ts';
 import type { OutboxWrite } from '../../services/outbox/outbox-store.ts';
 import { useOutboxWrites } from '../../services/outbox/use-outbox.ts';
@@ -27,6 +27,7 @@ import { useShoppingActions } from './use-shopping-actions.ts';
 interface ListSummaryProps {
   uncheckedCount: number;
   pendingWrite: OutboxWrite | undefined;
+  rejectedWrites: readonly OutboxWrite[];
   isPartial: boolean;
   onDeliver: (() => void) | undefined;
 }
@@ -34,6 +35,7 @@ interface ListSummaryProps {
 function ListSummary({
   uncheckedCount,
   pendingWrite,
+  rejectedWrites,
   isPartial,
   onDeliver,
 }: ListSummaryProps): ReactNode {
@@ -52,6 +54,7 @@ function ListSummary({
           <Button variant="text" icon={Truck} label={t('delivery.label')} onPress={onDeliver} />
         )}
       </Row>
+      <RejectedWritesNotice writes={rejectedWrites} />
       {isPartial && <Notice message={t('partialList')} />}
     </Column>
   );
@@ -76,6 +79,7 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>):
   const { t } = useTranslation('shopping');
   const { entries, query } = useShoppingList();
   const writes = useOutboxWrites(shoppingCollection);
+  const rejectedWrites = writes.filter(({ rejection }) => rejection);
   const groceryUrls = useGroceryUrls();
   const { toggleEntry, removeEntries } = useShoppingActions();
   const [editedEntry, setEditedEntry] = useState<ListEntry | null>(null);
@@ -90,7 +94,7 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>):
     <ScreenFrame footer={<AddItemsForm />}>
       <ShoppingSections
         entries={entries ?? []}
-        rejectedWrites={writes.filter(({ rejection }) => rejection)}
+        rejectedWrites={rejectedWrites}
         onToggle={toggleEntry}
         onEdit={setEditedEntry}
         onRemove={removeEntries}
@@ -98,6 +102,7 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>):
           <ListSummary
             uncheckedCount={entries?.filter(({ isChecked }) => !isChecked).length ?? 0}
             pendingWrite={writes.find(({ rejection }) => !rejection)}
+            rejectedWrites={rejectedWrites}
             isPartial={!query.data && !query.isFetching}
             onDeliver={groceryUrls && (() => navigation.navigate('Delivery'))}
           />

@@ -5,7 +5,6 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text.tsx';
 import { Button } from '../../components/button.tsx';
 import { Row } from '../../components/layout.tsx';
-import { SyncStatus } from '../../components/sync-status.tsx';
 import type { OutboxWrite } from '../../services/outbox/outbox-store.ts';
 import { RADIUS, SPACING, useColors } from '../../theme/theme.ts';
 import type { ListEntry } from './shopping-queries.ts';
@@ -35,7 +34,7 @@ export function ShoppingSections({
   onEdit,
   onRemove,
 }: ShoppingSectionsProps): ReactNode {
-  const { t } = useTranslation('shopping');
+  const { t } = useTranslation(['shopping', 'common']);
   const colors = useColors();
   const hasEntries = entries.length > 0;
   const checkedEntries = entries.filter(({ isChecked }) => isChecked);
@@ -49,7 +48,7 @@ export function ShoppingSections({
   ].filter(({ data }) => data.length > 0);
 
   function renderEntry(entry: ListEntry, index: number, entryCount: number): ReactElement {
-    const rejectedWrite = rejectedWrites.find((write) =>
+    const isRejected = rejectedWrites.some((write) =>
       entry.lines.some(({ id }) => id === write.id),
     );
     return (
@@ -62,10 +61,10 @@ export function ShoppingSections({
       >
         {index > 0 && <View style={[styles.separator, { backgroundColor: colors.separator }]} />}
         <ShoppingRow entry={entry} onToggle={onToggle} onEdit={onEdit} />
-        {rejectedWrite && (
-          <View style={styles.rejection}>
-            <SyncStatus write={rejectedWrite} />
-          </View>
+        {isRejected && (
+          <AppText variant="captionStrong" color="critical" style={styles.rejection}>
+            {t('common:sync.rejected')}
+          </AppText>
         )}
       </View>
     );
@@ -113,6 +112,6 @@ const styles = StyleSheet.create({
   firstRow: { borderTopLeftRadius: RADIUS.surface, borderTopRightRadius: RADIUS.surface },
   lastRow: { borderBottomLeftRadius: RADIUS.surface, borderBottomRightRadius: RADIUS.surface },
   separator: { height: StyleSheet.hairlineWidth, marginHorizontal: SPACING.lg },
-  rejection: { padding: SPACING.sm, paddingTop: 0 },
+  rejection: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   hint: { marginTop: SPACING.lg },
 });
