@@ -10,7 +10,7 @@ import { checkResultSchema } from './checks.ts';
 import { diaryEntrySchema, listDailyIntakesRoute, listWeightsRoute } from './diary.ts';
 import { listLabValuesRoute } from './labs.ts';
 import { GRANTS, idParamsSchema, idSchema, type Route, timestampSchema } from './route.ts';
-import { listScansRoute } from './scans.ts';
+import { finishedScanSchema, listScansRoute } from './scans.ts';
 
 /** Counts a member's coaches and open invites together. */
 export const MAX_COACH_LINK_COUNT = 10;
@@ -163,7 +163,10 @@ export const listClientScansRoute = {
   access: { grant: 'scans' },
   params: clientParamsSchema,
   query: listScansRoute.query,
-  response: listScansRoute.response.merge({ checksById: checksByIdSchema }),
+  response: listScansRoute.response.merge({
+    scans: finishedScanSchema.array(),
+    checksById: checksByIdSchema,
+  }),
 } satisfies Route;
 
 export const listClientLabValuesRoute = {

@@ -37,7 +37,16 @@ const scanSchema = type({ id: idSchema, mode: scanModeSchema, createdAt: timesta
   ),
 );
 
-const scanHistoryEntrySchema = type({ id: idSchema, createdAt: timestampSchema, meal: mealSchema });
+export const finishedScanSchema = type({
+  id: idSchema,
+  createdAt: timestampSchema,
+  meal: mealSchema,
+});
+
+const scanHistoryEntrySchema = finishedScanSchema.merge({
+  /** The diary entry whose corrections `meal` has. */
+  entryId: idSchema.or('null'),
+});
 
 const scanQuotaSchema = type({
   dailyLimit: 'number',
@@ -49,6 +58,7 @@ export type ScanMode = typeof scanModeSchema.infer;
 export type ScanQuestion = typeof scanQuestionSchema.infer;
 export type ScanFailure = typeof scanFailureSchema.infer;
 export type Scan = typeof scanSchema.infer;
+export type FinishedScan = typeof finishedScanSchema.infer;
 export type ScanHistoryEntry = typeof scanHistoryEntrySchema.infer;
 export type ScanQuota = typeof scanQuotaSchema.infer;
 

@@ -22,8 +22,8 @@ export function RejectedWritesNotice({ writes }: { writes: readonly OutboxWrite[
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await showConfirmation({
-      title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
+      title: t('sync.discardTitle', { count: writes.length }),
+      message: t('sync.discardMessage', { count: writes.length }),
       confirmLabel: t('sync.discard'),
       cancelLabel: t('cancel'),
     });

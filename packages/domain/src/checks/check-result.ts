@@ -31,7 +31,13 @@ export type Evidence =
 export type Concern = { kind: 'trigger'; trigger: Trigger } | { kind: 'freeText'; text: string };
 
 export type Substitute =
-  | { kind: 'replace'; replacedFood: FoodReference; food: FoodReference }
+  | {
+      kind: 'replace';
+      replacedFood: FoodReference;
+      food: FoodReference;
+      /** True if `food` replaces a raw food and is itself bought raw. */
+      needsCooking: boolean;
+    }
   | { kind: 'omit' }
   | { kind: 'cookThrough' };
 

@@ -78,14 +78,25 @@ export function findTriggers(mentions: readonly Mention[], rule: TriggerRule): F
   return findings;
 }
 
-/** Keeps one finding for each concern and item, and the dish name's only if no item has it. */
+/** Both findings have the same concern. */
+function repeatsFinding(finding: Finding, earlierFinding: Finding): boolean {
+  if (finding.subject === earlierFinding.subject || finding.evidence === 'dishName') return true;
+  return finding.evidence === 'note' && finding.foodPath[0]?.id === earlierFinding.foodPath[0]?.id;
+}
+
+/**
+ * Keeps one finding for each concern and item. A dish name's finding must add a concern, and a
+ * note's must add a concern or a food.
+ */
 export function removeRepeatedFindings(findings: readonly Finding[]): Finding[] {
-  const subjectsByConcern = new Map<string, Set<string>>();
-  return sortBySeverity(findings).filter(({ concern, subject, evidence }) => {
+  const keptFindingsByConcern = new Map<string, Finding[]>();
+  return sortBySeverity(findings).filter((finding) => {
+    const { concern } = finding;
     const concernKey = concern.kind === 'trigger' ? concern.trigger : concern.text;
-    const subjects = subjectsByConcern.get(concernKey) ?? new Set();
-    const isRepeated = subjects.has(subject) || (evidence === 'dishName' && subjects.size > 0);
-    subjectsByConcern.set(concernKey, subjects.add(subject));
-    return !isRepeated;
+    const keptFindings = keptFindingsByConcern.get(concernKey) ?? [];
+    if (keptFindings.some((keptFinding) => repeatsFinding(finding, keptFinding))) return false;
+
+    keptFindingsByConcern.set(concernKey, [...keptFindings, finding]);
+    return true;
   });
 }

@@ -40,6 +40,12 @@ describe('substitutes', () => {
     expect(substitute.food.id).toBe('cooked-ham');
   });
 
+  it('says that the salmon which replaces smoked salmon needs cooking', () => {
+    const substitute = getSubstitute('pregnancy', 'Räucherlachs', { conditions: ['pregnancy'] });
+
+    expect(substitute).toMatchObject({ food: { id: 'salmon' }, needsCooking: true });
+  });
+
   it("replaces the cream in a photo's spinach, not the spinach", () => {
     const meal = buildMeal([{ name: 'Spinat' }], { source: 'photo' });
 

@@ -1,5 +1,6 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { type Food, toFoodReference } from '../foods/food.ts';
+import { RAW_TRIGGERS, toPerishableFood } from '../foods/perishable-food.ts';
 import { isAllergen, type Trigger } from '../foods/triggers.ts';
 import { createMatch } from '../matching/food-match.ts';
 import { memoize } from '../memoize.ts';
@@ -8,8 +9,6 @@ import { isMoreSevere } from './check-level.ts';
 import type { Concern, Finding, LimitedNutrient, Substitute } from './check-result.ts';
 import type { MatchedMeal, Mention } from './mentions.ts';
 import { getAmountPer100g, getMealAmount, getThresholdLevel } from './nutrient-limits.ts';
-
-const RAW_TRIGGERS: readonly Trigger[] = ['rawMeat', 'rawFish', 'rawEgg'];
 
 export type SubstituteFinder = (finding: Finding) => Substitute | null;
 
@@ -50,9 +49,13 @@ function rulesOutConcern(food: Food, concern: Concern): boolean {
   return !isAllergen(concern.trigger) || !!food.absentTriggers?.includes(concern.trigger);
 }
 
+function isRawTrigger(trigger: Trigger | null): boolean {
+  return Object.values(RAW_TRIGGERS).some((rawTrigger) => rawTrigger === trigger);
+}
+
 /** True for a fresh food that is raw only by how it is served: a steak, but not salami. */
 function canBeCookedThrough(food: Food, trigger: Trigger, catalog: FoodCatalog): boolean {
-  if (!RAW_TRIGGERS.includes(trigger)) return false;
+  if (!isRawTrigger(trigger)) return false;
 
   const source = catalog.getContents(food.id).triggerSources.get(trigger);
   const isFreshCut = (food.aisle === 'meat' || food.aisle === 'fish') && !food.isPackaged;
@@ -129,7 +132,12 @@ export function createSubstituteFinder(
         .map(catalog.getFood)
         .find((food) => !raisesAnyCheck({ replacedFood, food, grams }, concern));
       if (substitute) {
-        return { kind: 'replace', replacedFood: reference, food: toFoodReference(substitute) };
+        return {
+          kind: 'replace',
+          replacedFood: reference,
+          food: toFoodReference(substitute),
+          needsCooking: isRawTrigger(trigger) && toPerishableFood(substitute) !== null,
+        };
       }
     }
     return { kind: 'omit' };

@@ -1,6 +1,6 @@
-// The patterns match one German or English sentence of a recipe, after `normalizeText`.
+import type { PerishableKind } from '../foods/perishable-food.ts';
 
-export type PerishableKind = 'egg' | 'meat' | 'fish';
+// The patterns match one German or English sentence of a recipe, after `normalizeText`.
 
 const SERVED_RAW =
   /\broh (?:servier|verzehr|ess|geniess|lass|anricht)|\bbleib\w+ roh\b|\b(?:serve|eat|leave|stay)\w* (?:\w+ ){0,2}raw\b/;

@@ -2,7 +2,6 @@ export { isExcludingResult, rateRecipeMeal, type RecipeRating } from './exclusio
 export { createPortionMeal } from './portion-meal.ts';
 export * from './recipe-index.ts';
 export * from './recipe.ts';
-export { listRepeatedNoteFindings } from './repeated-note-findings.ts';
 export { scaleStep } from './scale-step.ts';
 export * from './search-recipes.ts';
 export * from './source-doubts.ts';

@@ -1,26 +1,15 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
+import { type PerishableFood, RAW_TRIGGERS, toPerishableFood } from '../foods/perishable-food.ts';
 import type { Trigger } from '../foods/triggers.ts';
 import { getMainFood } from '../matching/main-food.ts';
 import { matchFoods, type TextMatch } from '../matching/match-foods.ts';
 import { splitWords } from '../matching/normalize-text.ts';
 import type { MealItem } from '../meals/meal.ts';
 import type { Language, LocalizedText } from '../text/language.ts';
-import type { PerishableKind } from './doneness-patterns.ts';
 import type { Recipe } from './recipe.ts';
-import {
-  type Doneness,
-  type PerishableFood,
-  readDoneness,
-  toPerishableFood,
-} from './step-doneness.ts';
+import { type Doneness, readDoneness } from './step-doneness.ts';
 
 const ENGLISH_WORDS = ['the', 'and', 'with', 'until', 'cup', 'cups', 'tbsp', 'tsp', 'egg', 'eggs'];
-
-const RAW_TRIGGERS: Record<PerishableKind, Trigger> = {
-  egg: 'rawEgg',
-  meat: 'rawMeat',
-  fish: 'rawFish',
-};
 
 // `matchFoods` reads both as preparations that add the raw trigger of the food's kind.
 const UNDERCOOKED_SUFFIX: LocalizedText = { de: 'nicht durchgegart', en: 'undercooked' };

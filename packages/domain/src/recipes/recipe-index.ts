@@ -61,7 +61,8 @@ function createServing(
   catalog: FoodCatalog,
 ): Serving {
   const meal = createPortionMeal(recipe, 1, catalog);
-  const matchedMeal = matchMeal(meal, catalog);
+  // Notes add to no amount, and an import's caption is slow to match.
+  const matchedMeal = matchMeal({ ...meal, notes: [] }, catalog);
   const [mainItem] = [...meal.items].sort((left, right) => getItemKcal(right) - getItemKcal(left));
   return {
     meal,

@@ -5,7 +5,6 @@ import { mealSchema } from '../meals/meal.ts';
 import { rateRecipeMeal } from './exclusions.ts';
 import { createPortionMeal } from './portion-meal.ts';
 import { createRecipeIndex } from './recipe-index.ts';
-import { listRepeatedNoteFindings } from './repeated-note-findings.ts';
 import { scaleIngredientLines } from './scale-ingredient-lines.ts';
 import { scaleStep } from './scale-step.ts';
 import { searchRecipes } from './search-recipes.ts';
@@ -70,14 +69,10 @@ describe('the source doubts of an import', () => {
   });
 });
 
-describe('the repeated note findings of an import', () => {
+describe('a food in both the title and the caption', () => {
   it.each([
-    [
-      'are all that an ingredient has too',
-      '50 g Erdnüsse',
-      ['Reis mit Erdnüssen', 'Dazu Erdnüsse'],
-    ],
-    ['leave the first one that no ingredient has', '50 g Reis', ['Dazu Erdnüsse']],
+    ['is reported for its ingredient alone', '50 g Erdnüsse', ['Erdnüsse']],
+    ['is reported once if no ingredient has it', '50 g Reis', ['Reis mit Erdnüssen']],
   ])('%s', (_, line, expectedSubjects) => {
     const recipe = buildRecipe({
       title: 'Reis mit Erdnüssen',
@@ -86,7 +81,7 @@ describe('the repeated note findings of an import', () => {
     });
     const [{ reasons }] = rateRecipe(recipe, { allergens: ['peanuts'] }).checks;
 
-    expect(listRepeatedNoteFindings(reasons).map(({ subject }) => subject)).toEqual(
+    expect(reasons.filter(({ code }) => code === 'finding').map(({ subject }) => subject)).toEqual(
       expectedSubjects,
     );
   });

@@ -1,5 +1,11 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import type { Food } from '../foods/food.ts';
+import {
+  FRESH_EGG_IDS,
+  type PerishableFood,
+  type PerishableKind,
+  toPerishableFood,
+} from '../foods/perishable-food.ts';
 import { normalizeText, splitWords } from '../matching/normalize-text.ts';
 import {
   BAKING,
@@ -8,7 +14,6 @@ import {
   FIRM_YOLK,
   HEATING,
   NEGATED_DONENESS,
-  type PerishableKind,
   RAW_EGG_HANDLING,
   SEPARATELY_HEATED_FOOD,
   SIDE_DISH_SENTENCE,
@@ -18,30 +23,17 @@ import {
 import type { Recipe } from './recipe.ts';
 import { splitStepSentences } from './step-sentences.ts';
 
-const FRESH_EGG_IDS = ['egg', 'egg-yolk', 'egg-white', 'quail-egg', 'duck-egg', 'goose-egg'];
 const CUT_ENDING = /(?:wuerfel|streife|stuecke?|scheibe|filet|masse)[ns]?$/;
 const PLURAL_ENDING = /[ens]$/;
 
 /** A step states `undercooked`, whereas `unheated` only means that no step was found to heat it. */
 export type Doneness = 'cooked' | 'undercooked' | 'unheated';
 
-export interface PerishableFood {
-  food: Food;
-  kind: PerishableKind;
-}
-
 interface Sentence {
   /** Normalized, and without negated statements on doneness. */
   text: string;
   /** The recipe's perishable ingredients that the sentence refers to. */
   foods: Food[];
-}
-
-/** Returns null for a food that needs no cooking, such as ham or smoked salmon. */
-export function toPerishableFood(food: Food): PerishableFood | null {
-  if (FRESH_EGG_IDS.includes(food.id)) return { food, kind: 'egg' };
-  if (!food.cooked || food.isPackaged) return null;
-  return food.aisle === 'meat' || food.aisle === 'fish' ? { food, kind: food.aisle } : null;
 }
 
 /** "Das Hähnchen" refers to the chicken breast. A name that fits no ingredient refers to its kind. */

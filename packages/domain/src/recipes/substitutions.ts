@@ -4,6 +4,7 @@ import type { CheckResult, Finding } from '../checks/check-result.ts';
 import { evaluateChecks } from '../checks/evaluate-checks.ts';
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { toFoodReference } from '../foods/food.ts';
+import { toPerishableFood } from '../foods/perishable-food.ts';
 import { getIngredientGrams } from '../ingredients/ingredient-grams.ts';
 import { matchIngredient } from '../ingredients/match-ingredient.ts';
 import { parseIngredientLine } from '../ingredients/parse-ingredient-line.ts';
@@ -14,7 +15,6 @@ import type { HealthProfile } from '../profiles/profile.ts';
 import { createPortionMeal } from './portion-meal.ts';
 import type { Recipe } from './recipe.ts';
 import { roundQuantity } from './scale-ingredient-lines.ts';
-import { toPerishableFood } from './step-doneness.ts';
 
 // The purpose decides how much of a fat is eaten, so the new line keeps it.
 const PURPOSE = / (?:zum \p{L}+en|for \w+ing)$/u;

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type {
   RecipeFilters,
   RecipeResult,
@@ -7,6 +8,7 @@ import type {
 } from '@photo-calorie/api-contract';
 import {
   createRecipeIndex,
+  isImportedRecipe,
   mergeRecipeIndexes,
   rateRecipeMeal,
   type Recipe,
@@ -43,6 +45,9 @@ export async function searchRecipePage(
   const results: RecipeResult[] = [];
   for (const [offset, recipe] of recipes.entries()) {
     if (results.length === PAGE_SIZE) return { results, nextCursor: String(startIndex + offset) };
+
+    // An import is parsed for each search, which must not block the other requests.
+    if (isImportedRecipe(recipe)) await setImmediate();
 
     const { meal, kcal } = index.getServing(recipe);
     const { checks, exclusion } = rateRecipeMeal({ meal, tags: recipe.tags }, profile, catalog);

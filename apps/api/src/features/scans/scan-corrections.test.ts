@@ -1,4 +1,4 @@
-import { deleteDiaryEntryRoute, getScanRoute } from '@photo-calorie/api-contract';
+import { deleteDiaryEntryRoute, getScanRoute, listScansRoute } from '@photo-calorie/api-contract';
 import { describe, expect } from 'vitest';
 import { buildMealEntry } from '../../../test/builders.ts';
 import { saveEntries } from '../../../test/diary-requests.ts';
@@ -20,6 +20,16 @@ describe('a scan that is saved to the diary', () => {
     await saveEntries(api, member, [buildCorrectedEntry(scan, { name: 'Couscous' })]);
 
     expect((await getScanMeal(api, member, scan)).name).toBe('Couscous');
+  });
+
+  it('names the entry in the history', async ({ api, member }) => {
+    const { body: scan } = await api.scanPhoto(member);
+    const entry = buildCorrectedEntry(scan, {});
+    await saveEntries(api, member, [entry]);
+
+    const { body } = await api.callRoute(member, listScansRoute);
+
+    expect(body.scans).toMatchObject([{ entryId: entry.id }]);
   });
 
   it('takes a later edit of the entry', async ({ api, member }) => {

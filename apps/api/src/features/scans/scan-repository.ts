@@ -78,7 +78,7 @@ export async function listFinishedScans(
 ): Promise<ScanHistoryPage> {
   const rows = await database
     .selectFrom('scans')
-    .select(['id', 'createdAt', 'meal', 'sequenceNumber'])
+    .select(['id', 'createdAt', 'meal', 'entryId', 'sequenceNumber'])
     .where('userId', '=', userId)
     .where('status', '=', 'done')
     .where('sequenceNumber', '<=', Number(cursor ?? Number.MAX_SAFE_INTEGER))
@@ -88,9 +88,12 @@ export async function listFinishedScans(
     .execute();
 
   return {
-    scans: rows
-      .slice(0, PAGE_SIZE)
-      .map(({ id, createdAt, meal }) => ({ id, createdAt: createdAt.toISOString(), meal })),
+    scans: rows.slice(0, PAGE_SIZE).map(({ id, createdAt, meal, entryId }) => ({
+      id,
+      createdAt: createdAt.toISOString(),
+      meal,
+      entryId,
+    })),
     nextCursor: rows[PAGE_SIZE]?.sequenceNumber.toString() ?? null,
   };
 }

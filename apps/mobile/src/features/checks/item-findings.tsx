@@ -19,7 +19,7 @@ function SubstituteTip({ substitute }: { substitute: Substitute }): ReactNode {
       <AppText variant="caption">
         {substitute.kind !== 'replace'
           ? t(`substitute.${substitute.kind}`)
-          : t('substitute.replace', {
+          : t(substitute.needsCooking ? 'substitute.replaceCooked' : 'substitute.replace', {
               food: substitute.food.name[language],
               replacedFood: substitute.replacedFood.name[language],
             })}

@@ -7,7 +7,7 @@ import {
   type Route,
   type RouteInput,
   type RouteOutput,
-  type ScanHistoryEntry,
+  type FinishedScan,
 } from '@photo-calorie/api-contract';
 import type { CheckResult } from '@photo-calorie/domain';
 import {
@@ -73,7 +73,7 @@ export function useClientDataQuery<R extends Route>(
   });
 }
 
-export type ClientScan = ScanHistoryEntry & { checks?: CheckResult[] };
+export type ClientScan = FinishedScan & { checks?: CheckResult[] };
 
 export function useClientScansQuery(client: Client): UseInfiniteQueryResult<ClientScan[]> {
   const session = useSession();

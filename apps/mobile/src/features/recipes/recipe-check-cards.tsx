@@ -1,7 +1,6 @@
 import {
   type CheckResult,
   type Finding,
-  listRepeatedNoteFindings,
   listSourceDoubts,
   type Meal,
   type Recipe,
@@ -32,8 +31,7 @@ export function RecipeCheckCards({
   );
 
   return results.map((result) => {
-    const hiddenReasons = [...sourceDoubts, ...listRepeatedNoteFindings(result.reasons)];
-    const reasons = result.reasons.filter((reason) => !hiddenReasons.includes(reason));
+    const reasons = result.reasons.filter((reason) => !sourceDoubts.includes(reason));
     return (
       <Fragment key={result.check}>
         <CheckCard result={{ ...result, reasons }} renderFindingAction={renderFindingAction} />

@@ -47,10 +47,10 @@ interface ScanHistoryRowProps {
 export function ScanHistoryRow({ scan, entry }: ScanHistoryRowProps): ReactNode {
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
-  // Corrections reach the API's scan together with its diary entry.
+  // Corrections reach the API's scan together with its diary entry; a repeat has another id.
   const unsentEntry = useOutboxWrites(diaryCollection)
     .flatMap(({ record }) => (record?.type === 'meal' ? record : []))
-    .find(({ scanId }) => scanId === scan.id);
+    .find(({ id, scanId }) => (scan.entryId ? id === scan.entryId : scanId === scan.id));
   const meal = unsentEntry?.meal ?? scan.meal;
 
   return (

@@ -1,7 +1,6 @@
 import { listSkippedChecks, type Meal } from '@photo-calorie/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { Button } from '../../components/button.tsx';
 import { useErrorToast } from '../../i18n/use-error-message.ts';
 import { getErrorCode } from '../../services/app-error.ts';
@@ -28,9 +27,7 @@ export function UpgradeScanButton({ meal, scanId, onUpgraded }: UpgradeScanButto
     upgradeMutation.mutate(scanId, {
       onSuccess: onUpgraded,
       onError: (error) => {
-        const errorCode = getErrorCode(error);
-        if (errorCode === 'quotaExceeded') openQuotaPaywall();
-        else if (errorCode === 'notFound') toast.error(t('upgradeUnavailable'));
+        if (getErrorCode(error) === 'quotaExceeded') openQuotaPaywall();
         else showErrorToast(error);
       },
     });

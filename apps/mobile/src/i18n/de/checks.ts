@@ -142,6 +142,7 @@ export const checks: typeof english = {
   longNote: 'Der Begleittext nennt {{food}}; das deutet auf {{concern}} hin.',
   substitute: {
     replace: 'Ersatz für {{replacedFood}}: {{food}}',
+    replaceCooked: 'Ersatz für {{replacedFood}}: {{food}}, ganz durchgegart',
     cookThrough: 'Ganz durchgaren lassen',
     omit: 'Am besten weglassen',
   },

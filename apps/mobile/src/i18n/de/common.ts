@@ -25,8 +25,12 @@ export const common: typeof english = {
     pending: 'Noch nicht übertragen',
     rejected: 'Nur auf diesem Handy',
     discard: 'Verwerfen',
-    discardTitle: 'Änderung verwerfen?',
-    discardMessage: 'Sie ist nur auf diesem Handy gespeichert und lässt sich nicht zurückholen.',
+    discardTitle_one: 'Änderung verwerfen?',
+    discardTitle_other: '{{count}} Änderungen verwerfen?',
+    discardMessage_one:
+      'Sie ist nur auf diesem Handy gespeichert und lässt sich nicht zurückholen.',
+    discardMessage_other:
+      'Sie sind nur auf diesem Handy gespeichert und lassen sich nicht zurückholen.',
   },
   crash: {
     title: 'Hier ist etwas schiefgegangen',

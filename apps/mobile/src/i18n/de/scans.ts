@@ -51,7 +51,6 @@ export const scans: typeof english = {
     discardMessage: 'Das Foto wird gelöscht, und der Scan zählt nicht.',
   },
   upgrade: 'Alles prüfen (1\u00a0Vollscan)',
-  upgradeUnavailable: 'Dieser Scan wurde gelöscht. Tipp die Mahlzeit ein, um alles zu prüfen.',
   history: {
     title: 'Scan-Verlauf',
     emptyTitle: 'Noch keine Scans',

@@ -63,6 +63,8 @@ export const shopping: typeof english = {
   units: {
     gram: 'g',
     milliliter: 'ml',
+    piece_one: 'Stück',
+    piece_other: 'Stück',
     teaspoon: 'TL',
     tablespoon: 'EL',
     cup_one: 'Tasse',

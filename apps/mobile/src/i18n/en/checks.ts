@@ -138,6 +138,7 @@ export const checks = {
   longNote: 'The accompanying text mentions {{food}}, which points to {{concern}}.',
   substitute: {
     replace: 'Instead of {{replacedFood}}: {{food}}',
+    replaceCooked: 'Instead of {{replacedFood}}: {{food}}, cooked through',
     cookThrough: 'Have it cooked through',
     omit: 'Leave it out',
   },

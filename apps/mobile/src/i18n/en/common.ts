@@ -23,8 +23,10 @@ export const common = {
     pending: 'Not synced yet',
     rejected: 'Only on this phone',
     discard: 'Discard',
-    discardTitle: 'Discard this change?',
-    discardMessage: 'It exists only on this phone and cannot be restored.',
+    discardTitle_one: 'Discard this change?',
+    discardTitle_other: 'Discard {{count}} changes?',
+    discardMessage_one: 'It exists only on this phone and cannot be restored.',
+    discardMessage_other: 'They exist only on this phone and cannot be restored.',
   },
   crash: {
     title: 'This screen ran into a problem',

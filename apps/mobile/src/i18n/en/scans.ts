@@ -49,7 +49,6 @@ export const scans = {
     discardMessage: 'The photo is deleted, and the scan is not counted.',
   },
   upgrade: 'Run all checks (1\u00a0full\u00a0scan)',
-  upgradeUnavailable: 'This scan was deleted. Type the meal to run all checks.',
   history: {
     title: 'Scan history',
     emptyTitle: 'No scans yet',

@@ -52,6 +52,8 @@ export const shopping = {
   units: {
     gram: 'g',
     milliliter: 'ml',
+    piece_one: 'piece',
+    piece_other: 'pieces',
     teaspoon: 'tsp',
     tablespoon: 'tbsp',
     cup_one: 'cup',
