@@ -21,6 +21,7 @@ function createProject(platform, testMatch) {
     testMatch,
     testEnvironment: '<rootDir>/test/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/native-mocks.js', '<rootDir>/test/setup.ts'],
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/fake-icon.js' },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   };
@@ -31,6 +32,7 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/*.test.ts';
 module.exports = {
   globalSetup: '<rootDir>/test/start-api-host.js',
   globalTeardown: '<rootDir>/test/stop-api-host.js',
+  testSequencer: require.resolve('./test/platform-sequencer.js'),
   // The first test of a run also waits for Babel to transform React Native's lazy modules.
   testTimeout: 120_000,
   // The default leaves one core idle, which doubles the time on two.

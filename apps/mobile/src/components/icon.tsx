@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useColors, useHasLargeText } from '../theme/theme.ts';
 
@@ -14,7 +14,12 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ source: Source, color = 'text', size = 22 }: IconProps): ReactNode {
+/** Memoized, because an SVG costs more to render than the row around it. */
+export const Icon = memo(function Icon({
+  source: Source,
+  color = 'text',
+  size = 22,
+}: IconProps): ReactNode {
   const colors = useColors();
   const scale = useHasLargeText() ? LARGE_TEXT_SCALE : 1;
   return (
@@ -22,4 +27,4 @@ export function Icon({ source: Source, color = 'text', size = 22 }: IconProps): 
       <Source color={colors[color]} size={Math.round(size * scale)} />
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import {
   type Client,
+  type FinishedScan,
   listClientScansRoute,
   listClientsRoute,
   redeemInviteRoute,
@@ -7,7 +8,6 @@ import {
   type Route,
   type RouteInput,
   type RouteOutput,
-  type FinishedScan,
 } from '@photo-calorie/api-contract';
 import type { CheckResult } from '@photo-calorie/domain';
 import {
