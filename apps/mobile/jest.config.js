@@ -1,5 +1,3 @@
-const { availableParallelism } = require('node:os');
-
 // Packages that publish ES modules, Flow or TypeScript, which Jest has to transform.
 const UNCOMPILED_PACKAGES = [
   'react-native',
@@ -9,9 +7,14 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'sonner-native',
-  'lucide-react-native',
   'arktype',
   'd3-',
+];
+
+// Code that runs in Jest without React Native's Babel preset.
+const PLAIN_MODULE_PATHS = [
+  'packages/(domain|api-contract)/',
+  'node_modules/(arktype|d3-|@react-navigation|standard-navigation|react-native-reanimated)',
 ];
 
 function createProject(platform, testMatch) {
@@ -22,7 +25,10 @@ function createProject(platform, testMatch) {
     testEnvironment: '<rootDir>/test/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/native-mocks.js', '<rootDir>/test/setup.ts'],
     moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/fake-icon.js' },
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      [`/(${PLAIN_MODULE_PATHS.join('|')}).*\\.[jt]sx?$`]: '<rootDir>/test/esbuild-transformer.js',
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   };
 }
@@ -32,11 +38,10 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/*.test.ts';
 module.exports = {
   globalSetup: '<rootDir>/test/start-api-host.js',
   globalTeardown: '<rootDir>/test/stop-api-host.js',
-  testSequencer: require.resolve('./test/platform-sequencer.js'),
   // The first test of a run also waits for Babel to transform React Native's lazy modules.
   testTimeout: 120_000,
-  // The default leaves one core idle, which doubles the time on two.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // Jest kills a worker that takes 500 ms to free its memory, so `npm test` runs shards instead.
+  maxWorkers: 1,
   projects: [
     createProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/src/**/*.test.{ts,tsx}']),
     createProject('android', [ACCEPTANCE_TESTS, '<rootDir>/src/services/native/*.test.{ts,tsx}']),

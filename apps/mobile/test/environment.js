@@ -18,7 +18,7 @@ module.exports = class extends ReactNativeEnvironment {
     };
   }
 
-  /** A pending timer, such as the query persister's throttle, would keep the worker from exiting. */
+  /** A pending timer, such as the query persister's throttle, would keep Jest from exiting. */
   async teardown() {
     for (const timer of this.timers) clearTimeout(timer);
     await super.teardown();
