@@ -9,7 +9,10 @@ import { readAmount } from './read-amount.ts';
 import { isMetricUnit } from './read-unit.ts';
 import { getLeadingVagueAmount } from './vague-amounts.ts';
 
-const PLURAL_MARKER = /(?<=\p{L})(?:\((?:e?[nrs]|s?e)\)|\/(?:e?[nr]|e)(?!\p{L}))/gu;
+const PLURAL_MARKER = new RegExp(
+  String.raw`(?<=\p{L})(?:\((?:e?[nrs]|s?e)\)|\/(?:e?[nr]|e)(?!\p{L}))`,
+  'gu',
+);
 const EGG_GRADE = /\b(?:[Gg]rö(?:ß|ss)e|Gr\.|Kl\.|Klasse|size) ?(?:S|M|X?L)(?![\p{L}&])/gu;
 const FRUIT_PART =
   /^((?:(?:finely|grated|abgeriebene|saft|schale|abrieb|mark|juice|zest|und|and) ){1,5})(?:von |of |from )?/i;

@@ -1,6 +1,7 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { matchFoods } from '../matching/match-foods.ts';
 import { toNameKey } from '../matching/normalize-text.ts';
+import { addImpliedPickling } from './add-implied-pickling.ts';
 import { extractAmount } from './extract-amount.ts';
 import type { Ingredient } from './ingredient.ts';
 import { parseIngredientLine } from './parse-ingredient-line.ts';
@@ -34,7 +35,7 @@ function losesTrigger(text: string, description: string, catalog: FoodCatalog): 
 
 /** Parses `line`, and keeps it whole if what looks like an amount belongs to a food's name. */
 export function parseItem(line: string, catalog: FoodCatalog): ParsedItem {
-  const text = removeBullet(collapseWhitespace(line));
+  const text = addImpliedPickling(removeBullet(collapseWhitespace(line)), catalog);
   const ingredient = parseIngredientLine(text);
   const { description } = extractAmount(text);
   if (description === '') return { ingredient, itemName: text };

@@ -17,7 +17,10 @@ import { extractTraces } from './traces.ts';
 
 const MIN_UNTITLED_LABEL_ITEM_COUNT = 4;
 
-const HYPHENATED_LINE_END = /(?<=\p{L})-\n(?!(?:und|oder|and|or) )(?=\p{Ll}|\p{Lu}{2})/gu;
+const HYPHENATED_LINE_END = new RegExp(
+  String.raw`(?<=\p{L})-\n(?!(?:und|oder|and|or) )(?=\p{Ll}|\p{Lu}{2})`,
+  'gu',
+);
 // Two asterisks without a partner are a footnote mark.
 const BOLD_TEXT = /\*\*([\p{L}\d][^*\n]*)\*\*/gu;
 const HEADER_WORD = '(?:zutaten(?:liste)?|inhaltsstoffe|ingr[eé]dients)';

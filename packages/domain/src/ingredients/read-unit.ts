@@ -79,12 +79,16 @@ const CONVERSIONS_BY_SPELLING = new Map<string, UnitConversion>([
   ),
 ]);
 
-const UNIT_WORD =
-  /^(?:fl\.? ?oz|fluid ounces?|h(?:and|ände) voll|bowls? of|\p{L}+)(?:\.|(?![\p{L}\d-]))/iu;
+const UNIT_WORD = new RegExp(
+  String.raw`^(?:fl\.? ?oz|fluid ounces?|h(?:and|ände) voll|bowls? of|\p{L}+)(?:\.|(?![\p{L}\d-]))`,
+  'iu',
+);
 
 /** Foods whose name starts with the spelling of a unit. Cloves are a unit only for garlic. */
-const FOOD_NAME =
-  /^(?:glass? n(?:oo|u)d|pound cake|port |st\.? galler|t bone|head cheese|cube steak|bottle gourd|löffel biskuit|cloves?(?![\p{L} ]{0,20}garlic)\b|\p{L}+ (?:and|or|und|oder) )/iu;
+const FOOD_NAME = new RegExp(
+  String.raw`^(?:glass? n(?:oo|u)d|pound cake|port |st\.? galler|t bone|head cheese|cube steak|bottle gourd|löffel biskuit|cloves?(?![\p{L} ]{0,20}garlic)\b|\p{L}+ (?:and|or|und|oder) )`,
+  'iu',
+);
 
 export function readUnit(text: string): Prefix<UnitConversion> | null {
   if (FOOD_NAME.test(text)) return null;

@@ -6,8 +6,10 @@ import { MIN_PART_LENGTH } from './split-compound.ts';
 
 const POSSIBLE_ABBREVIATION = /-[ ,/]| or /;
 /** The groups are "Weiß" and "Maismehl" in "Weiß-, Reis- und Maismehl". */
-const GERMAN_ABBREVIATION =
-  /(?<!\p{L})(\p{L}{2,20})-(?=(?:, ?\p{L}{2,20}-){0,5}(?:,|\/| und| oder| &) ?(\p{L}{5,30}))/giu;
+const GERMAN_ABBREVIATION = new RegExp(
+  String.raw`(?<!\p{L})(\p{L}{2,20})-(?=(?:, ?\p{L}{2,20}-){0,5}(?:,|\/| und| oder| &) ?(\p{L}{5,30}))`,
+  'giu',
+);
 /** The groups are "whole" and "milk" in "whole or almond milk". */
 const ENGLISH_ABBREVIATION = /\b([a-z]{2,20}) or (?=[a-z]{2,20} ([a-z]{2,20}))/gi;
 

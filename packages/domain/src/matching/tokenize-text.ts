@@ -10,7 +10,7 @@ export interface Token {
 }
 
 const ABBREVIATION = /(?:[zZ]\. ?[bB]|u\. ?a)\.|(?:g\. ?g\. ?A|g\. ?U|i\. ?Tr)\b\.?/u;
-const WORD = /\p{L}[\p{L}\p{M}\d\u00ad]*(?:['’`´]\p{L}+)*/u;
+const WORD = new RegExp(String.raw`\p{L}[\p{L}\p{M}\d\u00ad]*(?:['’\x60´]\p{L}+)*`, 'u');
 // A footnote's asterisk counts as a number, since it names no food either.
 const NUMBER = /\p{N}+(?:[.,/]\p{N}+)*(?: ?[%€])?|\*+/u;
 const PUNCTUATION = /[,;:.!?()[\]{}/|+\n•·–—]|\s-(?=\s)/u;
@@ -21,8 +21,10 @@ const TOKEN = new RegExp(
 );
 
 // "gluten- und laktosefrei": the hyphen stands for the "frei" of the last word.
-const OMITTED_FREE_SUFFIX =
-  /(\p{L})-(?=(?:, ?\p{L}{1,20}-){0,5}(?:,| und| and| &) \p{L}{1,20}-?fre[ie])/gu;
+const OMITTED_FREE_SUFFIX = new RegExp(
+  String.raw`(\p{L})-(?=(?:, ?\p{L}{1,20}-){0,5}(?:,| und| and| &) \p{L}{1,20}-?fre[ie])`,
+  'gu',
+);
 
 /** Splits `text` into words, numbers and punctuation. An emoji counts as a word. */
 export function tokenizeText(text: string): Token[] {
