@@ -1,10 +1,11 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
 import { getMainFood } from '../matching/main-food.ts';
 import { matchFoods } from '../matching/match-foods.ts';
+import type { Nutrients } from '../nutrients/nutrients.ts';
 import { extractAmount } from './extract-amount.ts';
 import { findPrintedPercentage } from './label-grams.ts';
 import { namesNoFood } from './match-ingredient.ts';
-import { removeNutritionTable } from './nutrition-table.ts';
+import { readStatedNutrients, removeNutritionTable } from './nutrition-table.ts';
 import {
   collapseWhitespace,
   hasContent,
@@ -43,6 +44,8 @@ export interface MealText {
   itemTexts: string[];
   /** Text that can name food, but weighs nothing: a title, footnotes and statements on traces. */
   notes: string[];
+  /** From a nutrition table. They replace the estimate of every item. */
+  statedNutrientsPer100g: Partial<Nutrients>;
 }
 
 /** Joins "Voll-" and "milch". The hyphens of "Soja-Lecithin" and "Weizen- und Roggenmehl" stay. */
@@ -116,7 +119,8 @@ function isDishTitle(title: string, entries: readonly string[], catalog: FoodCat
 
 /** Divides a typed meal or a pasted ingredient label into its title, items and notes. */
 export function parseMealText(typedText: string, catalog: FoodCatalog): MealText {
-  const text = removeNutritionTable(joinHyphenatedLines(cleanText(typedText)));
+  const fullText = joinHyphenatedLines(cleanText(typedText));
+  const text = removeNutritionTable(fullText);
   const [mealTitleMatch] = text.matchAll(MEAL_TITLE);
   const { title, body, hasHeader } = splitTitle(text.replace(MEAL_TITLE, '').trim());
   const isLabel = isLabelText(body, hasHeader);
@@ -134,5 +138,6 @@ export function parseMealText(typedText: string, catalog: FoodCatalog): MealText
     isLabel,
     itemTexts: isTitleAnItem ? [title, ...itemTexts] : itemTexts,
     notes: notes.filter(hasContent).map(collapseWhitespace),
+    statedNutrientsPer100g: readStatedNutrients(fullText, isLabel || itemTexts.length === 1),
   };
 }

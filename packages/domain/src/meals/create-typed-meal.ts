@@ -97,7 +97,10 @@ export function createTypedMeal(text: string, catalog: FoodCatalog): TypedMealRe
       isPortionConfirmed,
       hasUnansweredQuestion: false,
       notes,
-      items,
+      items: items.map((item) => ({
+        ...item,
+        nutrientsPer100g: { ...item.nutrientsPer100g, ...mealText.statedNutrientsPer100g },
+      })),
     },
     unrecognizedWords: [...new Set(unrecognizedWords)],
   };

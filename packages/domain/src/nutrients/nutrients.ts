@@ -100,3 +100,7 @@ export function convertSodiumToSaltGrams(sodiumMg: number): number {
   const saltGrams = sodiumMg * SALT_GRAMS_PER_SODIUM_MG;
   return saltGrams < 0.1 ? Number(saltGrams.toPrecision(1)) : roundToDigits(saltGrams, 1);
 }
+
+export function convertSaltToSodiumMg(saltGrams: number): number {
+  return saltGrams / SALT_GRAMS_PER_SODIUM_MG;
+}
