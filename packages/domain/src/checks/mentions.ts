@@ -1,4 +1,5 @@
 import type { FoodCatalog } from '../foods/food-catalog.ts';
+import { addImpliedPickling } from '../ingredients/add-implied-pickling.ts';
 import { listUnexplainedMarks } from '../ingredients/footnote-marks.ts';
 import { matchFoods, type TextMatch } from '../matching/match-foods.ts';
 import type { Meal, MealItem } from '../meals/meal.ts';
@@ -50,7 +51,7 @@ function listItemMentions(item: MealItem, meal: Meal, catalog: FoodCatalog): Men
   const subject = item.name;
   const isFromModel = item.nameSource === 'model';
   const mention = createMention(
-    { origin: 'item', subject, text: item.name, isFromModel, item },
+    { origin: 'item', subject, text: addImpliedPickling(item.name, catalog), isFromModel, item },
     catalog,
   );
   return [

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { catalog, runCheck } from '../../test/builders.ts';
+import { buildMeal, catalog, runCheck } from '../../test/builders.ts';
 import { createRecipeMeal } from '../meals/create-recipe-meal.ts';
 import { addImpliedPickling } from './add-implied-pickling.ts';
 
@@ -26,3 +26,12 @@ it('warns of the mustard in a jar of cucumbers', () => {
 
   expect(reasons[0]).toMatchObject({ code: 'finding', concern: { trigger: 'mustard' } });
 });
+
+it.each(['Glas Gurken', 'jarred cucumbers', 'canned herring'])(
+  'gives no all-clear for mustard in an item named "%s"',
+  (name) => {
+    const { level } = runCheck('allergy', buildMeal([{ name }]), { allergens: ['mustard'] });
+
+    expect(level).not.toBe('unremarkable');
+  },
+);

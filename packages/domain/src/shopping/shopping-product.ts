@@ -53,7 +53,7 @@ function rateProduct(
   if (isPackaged && isUnremarkable && profile && !hasAllergies(profile)) return null;
   if (!isUnremarkable || packagedProduct) return result;
 
-  // The catalog's cucumber says nothing about the mustard in a jar of them.
+  // The catalog's fresh carrot says nothing about the other ingredients of a can.
   if (isPackaged) {
     return createNotRatedResult({ code: 'variableRecipe', level: 'notRated', subject: name });
   }
