@@ -61,3 +61,10 @@ export async function photographMeal(api, ...replies) {
   await pressButton('Scan a meal');
   await pressButton('Take the photo');
 }
+
+/** From Home: types a meal and opens its result. */
+export async function typeMeal(text) {
+  await pressButton('Type a meal');
+  await enterText('What are you eating?', text);
+  await pressButton('Check the meal');
+}

@@ -10,7 +10,6 @@ import {
   photographMeal,
   pressButton,
   pressControl,
-  setConnection,
 } from '../../../test/user-actions.ts';
 
 async function openScanResult(items, profile = {}) {
@@ -23,12 +22,6 @@ async function weighItem(name, gramsText) {
   await pressButton(name);
   await enterText('Weight (g)', gramsText);
   await pressButton('Done');
-}
-
-async function typeMeal(text) {
-  await pressButton('Type a meal');
-  await enterText('What are you eating?', text);
-  await pressButton('Check the meal');
 }
 
 describe('editing a meal', () => {
@@ -246,53 +239,6 @@ describe('the nutrient table', () => {
     await openScanResult([{ sodiumMg: 12 }, { name: 'Xylqz', sodiumMg: null }]);
 
     await expectText('at least 0.03 g');
-  });
-});
-
-describe('typing a meal', () => {
-  it('works offline', async () => {
-    const { phone } = await launchAsMember({ profile: { allergens: ['milk'] } });
-    await expectText('6 full scans left today');
-    await setConnection(phone, false);
-
-    await typeMeal('2 Scheiben Vollkornbrot mit Butter, 1 Apfel');
-
-    await expectHeading('Allergies: Critical');
-  });
-
-  it('shows what it did not recognize', async () => {
-    await launchAsMember();
-
-    await typeMeal('1 Apfel, 50 g Xylqz');
-
-    await expectText('Not recognized: Xylqz');
-  });
-
-  it('names the unrecognized words that leave a nutrient check Not Rated', async () => {
-    await launchAsMember({ profile: { conditions: ['hypertension'] } });
-
-    await typeMeal('50 g Xylqz, 200 g rice Blorbart');
-
-    await expectText('We did not recognize “Xylqz” and “Blorbart” (in rice Blorbart).');
-  });
-
-  it('suggests foods for a misspelled item', async () => {
-    await launchAsMember();
-    await typeMeal('100 g brocxoli');
-
-    await pressButton('Not recognized: brocxoli');
-
-    expect(await screen.findByRole('button', { name: 'broccoli' })).toBeOnTheScreen();
-  });
-
-  it('refuses a text past the limit and keeps it', async () => {
-    await launchAsMember();
-    const text = 'Apfel, '.repeat(600);
-
-    await typeMeal(text);
-
-    await expectText('The text is too long. At most 4,000 characters fit.');
-    expect(screen.getByLabelText('What are you eating?').props.value).toBe(text);
   });
 });
 
