@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { catalog, runCheck } from '../../test/builders.ts';
 import { createTypedMeal } from '../meals/create-typed-meal.ts';
+import { sumNutrients } from '../nutrients/nutrients.ts';
 import { readStatedNutrients } from './nutrition-table.ts';
 
 function getBloodPressureLevel(text) {
@@ -25,6 +26,24 @@ it("rates a label's stated salt instead of the estimate", () => {
   expect(getBloodPressureLevel('Zutaten: Reis, Öl. Nährwerte pro 100 g: Salz 2 g')).toBe(
     'critical',
   );
+});
+
+it.each(['Reis, Öl, Salz', 'Öl, Zucker', 'Xylqz'])(
+  'totals the stated salt for %j',
+  (ingredients) => {
+    const { meal } = createTypedMeal(
+      `Zutaten: ${ingredients}. Nährwerte pro 100 g: Salz 2 g`,
+      catalog,
+    );
+
+    expect(sumNutrients(meal.items).sodiumMg).toEqual({ amount: 800, isComplete: true });
+  },
+);
+
+it('attributes the stated salt to the salt, not to the rice', () => {
+  const { meal } = createTypedMeal('Zutaten: Reis, Salz. Nährwerte pro 100 g: Salz 2 g', catalog);
+
+  expect(sumNutrients([meal.items[1]]).sodiumMg.amount).toBeGreaterThan(790);
 });
 
 it.each([

@@ -44,7 +44,7 @@ export interface MealText {
   itemTexts: string[];
   /** Text that can name food, but weighs nothing: a title, footnotes and statements on traces. */
   notes: string[];
-  /** From a nutrition table. They replace the estimate of every item. */
+  /** From a nutrition table, for all items together. */
   statedNutrientsPer100g: Partial<Nutrients>;
 }
 

@@ -12,6 +12,7 @@ import { collapseWhitespace, removeBullet } from '../ingredients/punctuation.ts'
 import { splitByLength, truncateText } from '../ingredients/text-length.ts';
 import { getMainFood } from '../matching/main-food.ts';
 import { matchFoods } from '../matching/match-foods.ts';
+import { applyStatedNutrients } from './apply-stated-nutrients.ts';
 import { clampItemGrams } from './edit-meal.ts';
 import {
   MAX_MEAL_ITEM_COUNT,
@@ -97,10 +98,7 @@ export function createTypedMeal(text: string, catalog: FoodCatalog): TypedMealRe
       isPortionConfirmed,
       hasUnansweredQuestion: false,
       notes,
-      items: items.map((item) => ({
-        ...item,
-        nutrientsPer100g: { ...item.nutrientsPer100g, ...mealText.statedNutrientsPer100g },
-      })),
+      items: applyStatedNutrients(items, mealText.statedNutrientsPer100g),
     },
     unrecognizedWords: [...new Set(unrecognizedWords)],
   };
